@@ -1,0 +1,42 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+import { defineConfig } from "@playwright/test";
+
+const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8091);
+
+function findChromium(): string {
+  const candidates = (process.env.PATH ?? "")
+    .split(path.delimiter)
+    .flatMap((directory) => [path.join(directory, "chromium"), path.join(directory, "chromium-browser")]);
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+  if (!executablePath) throw new Error("Chromium is a prerequisite. Put it on PATH or set CHROMIUM_PATH.");
+  return executablePath;
+}
+
+export default defineConfig({
+  testDir: "e2e",
+  globalSetup: "./e2e/support/global-setup.ts",
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  workers: 2,
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: "list",
+  use: {
+    baseURL: `http://localhost:${PREVIEW_PORT}`,
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: findChromium() },
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    hasTouch: true,
+    contextOptions: { reducedMotion: "reduce" },
+  },
+  webServer: {
+    command: `node --conditions=dev-browser scripts/expo.js start --web --localhost --no-dev --port ${PREVIEW_PORT}`,
+    port: PREVIEW_PORT,
+    // PREVIEW_PORT=8081 runs the tests against the preview of `npm run dev`.
+    reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
+    // EXPO_UNSTABLE_HEADLESS disables the React Native DevTools download and Bonjour advertising.
+    env: { BROWSER: "none", EXPO_UNSTABLE_HEADLESS: "1" },
+  },
+});
