@@ -1,0 +1,12 @@
+export type KeyErrorCode =
+  "passphrase-required" | "wrong-passphrase" | "public-key" | "unknown-format" | "unsupported-type";
+
+export class KeyError extends Error {
+  readonly code: KeyErrorCode;
+
+  constructor(code: KeyErrorCode, details?: string) {
+    super(details ? `${code}: ${details}` : code);
+    this.name = "KeyError";
+    this.code = code;
+  }
+}

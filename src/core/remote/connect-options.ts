@@ -1,0 +1,40 @@
+import type { HostIdentity } from "@/core/servers/known-hosts";
+import type { Credential, Server } from "@/core/servers/server";
+import type { RemoteClient } from "./remote-client";
+
+export type Endpoint = Pick<
+  Server,
+  "protocol" | "host" | "port" | "username" | "ftpsMode" | "passiveMode" | "allowsLegacyAlgorithms"
+>;
+
+/** One round of SSH keyboard-interactive authentication (RFC 4256). */
+export interface LoginChallenge {
+  instructions: string;
+  fields: { label: string; isSecret: boolean }[];
+}
+
+/** Everything needed to log in to one host. The connection timeout is suspended while a callback is pending. */
+export interface LoginOptions {
+  endpoint: Endpoint;
+  credential: Credential;
+  /** The stored host key or certificate pin. */
+  trustedIdentity?: HostIdentity;
+  /**
+   * Called before any credential is sent, for each SSH host key and for each certificate that neither the system nor
+   * `trustedIdentity` vouches for. A rejection ends the connection attempt with that error.
+   */
+  verifyIdentity: (identity: HostIdentity) => Promise<void>;
+  /** Returns one answer for each field. A rejection ends the connection attempt with that error. */
+  answerChallenge: (challenge: LoginChallenge) => Promise<string[]>;
+  /** The SSH server to tunnel through. */
+  jumpHost?: LoginOptions;
+}
+
+export interface ConnectOptions extends LoginOptions {
+  /** Limits connecting, and the server's silence afterwards. Defaults to NETWORK_TIMEOUT_MS. */
+  timeoutMs?: number;
+  /** Called once when a client that was returned can no longer be used. */
+  onClose?: () => void;
+}
+
+export type ConnectRemote = (options: ConnectOptions) => Promise<RemoteClient>;

@@ -1,0 +1,75 @@
+import * as z from "zod/mini";
+import { RemoteError } from "@/core/remote/remote-error";
+import type { KeyValueStorage } from "@/core/storage/key-value-storage";
+import { loadPersistedStore, type PersistedStore } from "@/core/storage/persisted-store";
+import type { DocumentFormat } from "@/core/storage/stored-document";
+import type { CredentialStore } from "./credential-store";
+import { type Credential, getNextTimestamp, type Server, type ServerSettings, serverSchema } from "./server";
+
+const SERVERS_FORMAT: DocumentFormat<Server[]> = { key: "servers", formatVersion: 1, schema: z.array(serverSchema) };
+
+/** The state includes tombstones, which are servers with `deleted` set. */
+export interface ServerStore extends PersistedStore<Server[]> {
+  /** Throws "server-missing" for an unknown or deleted server. */
+  getServer(serverId: string): Server;
+  /** Returns the new server's id. */
+  addServer(settings: ServerSettings, credential: Credential): Promise<string>;
+  /** Keeps the stored credential if `credential` is omitted. */
+  editServer(serverId: string, changes: Partial<ServerSettings>, credential?: Credential): Promise<void>;
+  deleteServer(serverId: string): Promise<void>;
+  /** Sets `lastConnectedAt`. It leaves `updatedAt` alone, so connecting never wins a merge against an edit. */
+  recordConnection(serverId: string): Promise<void>;
+}
+
+export function findServer(servers: Server[], serverId: string | undefined): Server | undefined {
+  return servers.find((server) => server.id === serverId && !server.deleted);
+}
+
+export function omitTombstones(servers: Server[]): Server[] {
+  return servers.filter((server) => !server.deleted);
+}
+
+export async function loadServerStore(storage: KeyValueStorage, credentials: CredentialStore): Promise<ServerStore> {
+  const store = await loadPersistedStore(storage, SERVERS_FORMAT, []);
+
+  function getServer(serverId: string): Server {
+    const server = findServer(store.getState(), serverId);
+    if (!server) throw new RemoteError("server-missing", { details: `serverId=${serverId}` });
+    return server;
+  }
+
+  function applyChanges(serverId: string, changes: Partial<Server>): Server[] {
+    return store.getState().map((server) => (server.id === serverId ? { ...server, ...changes } : server));
+  }
+
+  function editServer(serverId: string, changes: Partial<Server>, credential?: Credential): Promise<void> {
+    return store.update(async () => {
+      const updatedAt = getNextTimestamp(getServer(serverId).updatedAt);
+      if (credential) await credentials.setCredential(serverId, credential);
+      return applyChanges(serverId, { ...changes, updatedAt });
+    });
+  }
+
+  return {
+    ...store,
+    getServer,
+    editServer,
+    async addServer(settings, credential) {
+      const id = crypto.randomUUID();
+      await store.update(async (servers) => {
+        await credentials.setCredential(id, credential);
+        const createdAt = getNextTimestamp(servers.at(-1)?.createdAt);
+        return [
+          ...servers,
+          { ...settings, id, createdAt, updatedAt: createdAt, lastConnectedAt: undefined, deleted: false },
+        ];
+      });
+      return id;
+    },
+    async deleteServer(serverId) {
+      await editServer(serverId, { deleted: true });
+      await credentials.deleteCredential(serverId);
+    },
+    recordConnection: (serverId) => store.update(() => applyChanges(serverId, { lastConnectedAt: Date.now() })),
+  };
+}

@@ -1,0 +1,122 @@
+import type { OpenMode } from "ssh2";
+import type { WriteFileOptions } from "@/core/remote/remote-client";
+import { hasErrorCode, ignoreErrorCodes, RemoteError, throwIfAborted } from "@/core/remote/remote-error";
+import { runChunkPipeline } from "./chunk-pipeline";
+import type { FlowWindow } from "./flow-window";
+import type { SftpChannel, SftpHandle } from "./sftp-channel";
+import type { SftpChannelPool } from "./sftp-channel-pool";
+import { diagnoseCreateFailure, diagnoseWriteFailure } from "./sftp-diagnosis";
+
+/** OpenSSH accepts 2 MiB for each channel and round trip. Below this size, opening more channels takes longer. */
+const MIN_STRIPED_BYTES = 8 * 1024 * 1024;
+const OPEN_FLAGS: Record<WriteFileOptions["disposition"], OpenMode> = { create: "wx", truncate: "w", resume: "r+" };
+
+/** The destination file as opened on one channel. */
+interface Stripe {
+  channel: SftpChannel;
+  handle: SftpHandle;
+  inFlightCount: number;
+}
+
+async function openDestination(
+  channel: SftpChannel,
+  path: string,
+  { disposition, mode }: WriteFileOptions,
+): Promise<SftpHandle> {
+  try {
+    return await channel.openFile(path, OPEN_FLAGS[disposition], { mode });
+  } catch (error) {
+    if (disposition === "resume" && hasErrorCode(error, "unsupported", "operation-failed", "permission-denied")) {
+      throw new RemoteError("resume-refused", { path });
+    }
+    throw disposition === "create" ? await diagnoseCreateFailure(channel, path, error) : error;
+  }
+}
+
+/** Sends each chunk on the least busy of `stripes`, which can grow during the call. */
+function writeChunks(stripes: Stripe[], window: FlowWindow, options: WriteFileOptions): Promise<void> {
+  return runChunkPipeline({
+    offset: options.offset,
+    endOffset: options.endOffset,
+    signal: options.signal,
+    window,
+    chunkBytes: stripes[0].channel.maxWriteBytes,
+    async sendRequest(offset, length) {
+      const chunk = await options.readChunk(offset, length);
+      if (chunk.length !== length) {
+        throw new RemoteError("size-mismatch", {
+          details: `Read ${chunk.length} of ${length} bytes at offset=${offset}`,
+        });
+      }
+      const stripe = stripes.reduce((best, other) => (other.inFlightCount < best.inFlightCount ? other : best));
+      stripe.inFlightCount += 1;
+      await stripe.channel.write(stripe.handle, offset, chunk);
+      stripe.inFlightCount -= 1;
+      return offset + length;
+    },
+    async onResult(contiguousAckedOffset) {
+      options.onAcknowledged?.(contiguousAckedOffset);
+      return "continue";
+    },
+  });
+}
+
+/** Closes and removes each stripe. A server can report a failed write only now. */
+async function closeStripes(stripes: Stripe[]): Promise<void> {
+  await Promise.all(stripes.splice(0).map(({ channel, handle }) => channel.closeHandle(handle)));
+}
+
+function writeStriped(
+  channels: SftpChannelPool,
+  stripes: Stripe[],
+  window: FlowWindow,
+  options: WriteFileOptions,
+): Promise<void> {
+  async function addStripe(opening: Promise<SftpChannel | null>): Promise<void> {
+    const channel = await opening;
+    if (!channel) return;
+    stripes.push({ channel, handle: await channel.openFile(stripes[0].handle.path, "r+"), inFlightCount: 0 });
+  }
+
+  return channels.withSecondaryChannels(async (secondaryChannels) => {
+    // A stripe that cannot be opened only costs speed.
+    const additions = Promise.allSettled(secondaryChannels.map(addStripe));
+    await writeChunks(stripes, window, options).finally(() => additions);
+    await closeStripes(stripes);
+  });
+}
+
+export async function writeSftpFile(
+  channels: SftpChannelPool,
+  window: FlowWindow,
+  path: string,
+  options: WriteFileOptions,
+): Promise<void> {
+  throwIfAborted(options.signal);
+  const channel = await channels.getPrimaryChannel();
+  const handle = await openDestination(channel, path, options);
+  const stripes: Stripe[] = [{ channel, handle, inFlightCount: 0 }];
+  // Object-store gateways treat each handle as a separate upload. fsync indicates handles on a real file system.
+  const canStripe = channel.hasExtension("fsync@openssh.com");
+
+  try {
+    // The server's umask applies to the mode in the open request. Some file systems refuse modes altogether.
+    if (options.mode !== undefined) {
+      await ignoreErrorCodes(
+        channel.fchmod(handle, options.mode),
+        "unsupported",
+        "permission-denied",
+        "operation-failed",
+      );
+    }
+    if (canStripe && options.endOffset - options.offset >= MIN_STRIPED_BYTES) {
+      await writeStriped(channels, stripes, window, options);
+    } else {
+      await writeChunks(stripes, window, options);
+      await closeStripes(stripes);
+    }
+  } catch (error) {
+    await Promise.allSettled([closeStripes(stripes)]);
+    throw await diagnoseWriteFailure(channel, path, error);
+  }
+}

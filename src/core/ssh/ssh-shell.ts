@@ -1,0 +1,107 @@
+import pDefer from "p-defer";
+import type { ClientChannel } from "ssh2";
+import { ignoreRejection } from "@/core/async/ignore-rejection";
+import { toBuffer } from "@/core/encoding/buffer";
+import { encodeLosslessUtf8 } from "@/core/encoding/lossless-utf8";
+import { RemoteError } from "@/core/remote/remote-error";
+import type { ChannelHandlers, RemoteShell, TerminalChannel } from "@/core/remote/remote-shell";
+import type { RequestCallback, SshConnection } from "./ssh-connection";
+
+const TERMINAL_TYPE = "xterm-256color";
+
+function wrapChannel(connection: SshConnection, channel: ClientChannel, handlers: ChannelHandlers): TerminalChannel {
+  const exit = pDefer<number | null>();
+  const pendingWrites = new Set<() => void>();
+  let exitCode: number | null = null;
+  let isClosed = false;
+  let delivery = Promise.resolve();
+
+  function markClosed(): void {
+    isClosed = true;
+    // ssh2 never calls back a write that is waiting for the window of a closed channel.
+    for (const finishWrite of pendingWrites) finishWrite();
+    exit.resolve(exitCode);
+  }
+
+  async function close(): Promise<void> {
+    markClosed();
+    if (!connection.signal.aborted) channel.close();
+  }
+
+  function failChannel(error: unknown): Promise<void> {
+    exit.reject(error);
+    return close();
+  }
+
+  function forwardOutput(stream: NodeJS.ReadableStream, onChunk: ChannelHandlers["onStdout"]): void {
+    stream.on("data", (chunk: Buffer) => {
+      stream.pause();
+      delivery = delivery
+        .then(() => (isClosed ? undefined : onChunk(chunk)))
+        .catch(failChannel)
+        .finally(() => stream.resume());
+    });
+  }
+
+  function waitForEvent(emitter: NodeJS.EventEmitter, eventName: string): Promise<void> {
+    return connection.request((callback) => emitter.once(eventName, () => callback(null)));
+  }
+
+  forwardOutput(channel, handlers.onStdout);
+  forwardOutput(channel.stderr, handlers.onStderr);
+  channel.on("error", (error: Error) => failChannel(new RemoteError("connection-lost", { details: error.message })));
+  channel.on("exit", (code: number | null) => {
+    exitCode = code;
+  });
+  Promise.all([waitForEvent(channel, "close"), waitForEvent(channel.stderr, "end")])
+    .then(() => delivery)
+    .then(markClosed, failChannel);
+  ignoreRejection(exit.promise);
+
+  return {
+    close,
+    waitForExit: () => exit.promise,
+    write: (bytes) =>
+      connection.request((callback) => {
+        function finishWrite(): void {
+          pendingWrites.delete(finishWrite);
+          callback(null);
+        }
+        pendingWrites.add(finishWrite);
+        if (isClosed || !channel.writable) finishWrite();
+        else channel.write(toBuffer(bytes), finishWrite);
+      }),
+    async endInput() {
+      if (!isClosed) channel.end();
+    },
+    async resize({ rows, columns }) {
+      if (!isClosed) channel.setWindow(rows, columns, 0, 0);
+    },
+  };
+}
+
+export function createSshShell(connection: SshConnection): RemoteShell {
+  // The channel is wrapped inside the callback, since its exit status can arrive in the same network read.
+  function openChannel(
+    send: (callback: RequestCallback<ClientChannel>) => void,
+    handlers: ChannelHandlers,
+  ): Promise<TerminalChannel> {
+    return connection.request<TerminalChannel>(
+      (callback) => send((error, channel) => callback(error, channel && wrapChannel(connection, channel, handlers))),
+      (error) => new RemoteError("shell-unavailable", { details: error.message }),
+    );
+  }
+
+  return {
+    executeCommand(command, handlers) {
+      // ssh2 also accepts a Buffer here, which keeps the bytes of names that are not UTF-8.
+      const commandBytes = toBuffer(encodeLosslessUtf8(command)) as unknown as string;
+      return openChannel((callback) => connection.client.exec(commandBytes, callback), handlers);
+    },
+    openShell: ({ rows, columns }, handlers) =>
+      openChannel(
+        (callback) => connection.client.shell({ term: TERMINAL_TYPE, rows, cols: columns }, callback),
+        handlers,
+      ),
+  };
+}
