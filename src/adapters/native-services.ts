@@ -1,0 +1,37 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { colorScheme } from "nativewind";
+import * as sodium from "react-native-libsodium";
+import QuickCrypto from "react-native-quick-crypto";
+import { createCipher } from "@/core/crypto/cipher";
+import { createKeyService } from "@/core/keys/key-service";
+import { createConnectRemote } from "@/core/remote/connect-remote";
+import type { PlatformCrypto } from "@/core/ssh/ssh-platform";
+import type { Services } from "@/services/services";
+import { createNativeAccountServices } from "./account-services";
+import { createDeviceStatus } from "./device-status";
+import { nativeFilePicker } from "./files/file-picker";
+import { createNativeLocalFiles } from "./files/local-files";
+import { createNativeLockServices } from "./lock-services";
+import { secureStorage } from "./secure-storage";
+import { createNativeSockets } from "./sockets/native-sockets";
+import { createNativeTransferServices } from "./transfer-services";
+import { NativeWebView } from "./web-view";
+
+export function createNativeServices(): Services {
+  const crypto = QuickCrypto as unknown as PlatformCrypto;
+  return {
+    connectRemote: createConnectRemote({ sockets: createNativeSockets(), crypto }),
+    keys: createKeyService(crypto),
+    cipher: createCipher(sodium),
+    storage: AsyncStorage,
+    secureStorage,
+    localFiles: createNativeLocalFiles(),
+    filePicker: nativeFilePicker,
+    deviceStatus: createDeviceStatus(),
+    WebView: NativeWebView,
+    applyAppearance: (appearance) => colorScheme.set(appearance),
+    ...createNativeAccountServices(),
+    ...createNativeLockServices(),
+    ...createNativeTransferServices(),
+  };
+}

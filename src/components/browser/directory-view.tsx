@@ -1,0 +1,148 @@
+import { useIsFocused } from "expo-router";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import FolderPlus from "lucide-react-native/icons/folder-plus";
+import Upload from "lucide-react-native/icons/upload";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { TransferSummary } from "@/components/transfers/transfer-summary";
+import { Button, IconButton } from "@/components/ui/button";
+import { BottomBar, Screen } from "@/components/ui/screen";
+import { StatusLine } from "@/components/ui/status-line";
+import type { BrowserEntry } from "@/core/browser/browser-entry";
+import { getOpenAction } from "@/core/browser/open-action";
+import type { Server } from "@/core/servers/server";
+import { useHardwareBack } from "@/hooks/use-hardware-back";
+import { useStores } from "@/hooks/use-stores";
+import { openEditor } from "@/lib/server-routes";
+import { BrowserHeader } from "./browser-header";
+import { DirectoryOverlays } from "./directory-overlays";
+import { EntryList } from "./entry-list";
+import { EntryRow } from "./entry-row";
+import type { Overlay } from "./overlay";
+import { PathBar } from "./path-bar";
+import { SelectionBar, SelectionHeader } from "./selection-bars";
+import { useDirectoryCommands } from "./use-directory-commands";
+import { useEntryActions } from "./use-entry-actions";
+import { useListing } from "./use-listing";
+import { useOnRefocus } from "./use-on-refocus";
+import { useSelection } from "./use-selection";
+
+interface DirectoryViewProps {
+  server: Server;
+  path: string;
+  onOpenDirectory(path: string): void;
+  /** Returns to the previous directory. Absent in the first one. */
+  onBack?(): void;
+}
+
+export function DirectoryView({ server, path, onOpenDirectory, onBack }: DirectoryViewProps): ReactNode {
+  const { t } = useTranslation();
+  const { directories } = useStores();
+  const [query, setQuery] = useState("");
+  const [overlay, showOverlay] = useState<Overlay>();
+  const listing = useListing(server.id, path, query);
+  const selection = useSelection(listing.visibleEntries);
+  const commands = useDirectoryCommands(server.id, path);
+  const { getSwipeActions, getMenuActions } = useEntryActions({
+    serverId: server.id,
+    commands,
+    showOverlay,
+    startSelection: selection.toggle,
+  });
+  const handleBack = selection.paths ? selection.end : onBack;
+  useHardwareBack(useIsFocused() && handleBack !== undefined, () => handleBack?.());
+  useOnRefocus(() => directories.refresh(server.id, path));
+
+  function openEntry(entry: BrowserEntry): void {
+    const action = getOpenAction(entry);
+    if (action === "browse") onOpenDirectory(entry.path);
+    else if (action === "edit") openEditor(server.id, entry.path);
+    else showOverlay({ type: action === "preview" ? "preview" : "entry-menu", entry });
+  }
+
+  function renderEntry(entry: BrowserEntry): ReactElement {
+    if (!selection.paths) {
+      return (
+        <EntryRow
+          entry={entry}
+          swipeActions={getSwipeActions(entry)}
+          onPress={() => openEntry(entry)}
+          onLongPress={() => showOverlay({ type: "entry-menu", entry })}
+        />
+      );
+    }
+    const toggleEntry = (): void => selection.toggle(entry);
+    return (
+      <EntryRow
+        entry={entry}
+        isSelected={selection.paths.has(entry.path)}
+        swipeActions={[]}
+        onPress={toggleEntry}
+        onLongPress={toggleEntry}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      {selection.paths ? (
+        <SelectionHeader selection={selection} visibleEntries={listing.visibleEntries} />
+      ) : (
+        <BrowserHeader server={server} path={path} onBack={onBack}>
+          <IconButton
+            icon={Ellipsis}
+            label={t("common.more")}
+            onPress={() => showOverlay({ type: "directory-menu" })}
+          />
+        </BrowserHeader>
+      )}
+      <PathBar
+        path={path}
+        query={query}
+        onChangeQuery={setQuery}
+        onSelectPath={(selectedPath) =>
+          selectedPath === path ? showOverlay({ type: "go-to" }) : onOpenDirectory(selectedPath)
+        }
+      />
+      <EntryList
+        server={server}
+        listing={listing}
+        renderEntry={renderEntry}
+        onClearQuery={() => setQuery("")}
+        onCreateDirectory={() => showOverlay({ type: "new-directory" })}
+      />
+      {selection.paths ? (
+        <SelectionBar serverId={server.id} selection={selection} commands={commands} showOverlay={showOverlay} />
+      ) : (
+        <BottomBar>
+          <View className="flex-1">
+            {commands.pendingOperation ? (
+              <StatusLine tone="info" label={t(`browser.${commands.pendingOperation}.pending`)} />
+            ) : (
+              <TransferSummary serverId={server.id} />
+            )}
+          </View>
+          <IconButton
+            icon={FolderPlus}
+            label={t("browser.actions.newDirectory")}
+            onPress={() => showOverlay({ type: "new-directory" })}
+          />
+          <Button icon={Upload} label={t("browser.upload")} onPress={() => showOverlay({ type: "upload-menu" })} />
+        </BottomBar>
+      )}
+      {overlay && (
+        <DirectoryOverlays
+          key={overlay.type}
+          server={server}
+          path={path}
+          overlay={overlay}
+          showOverlay={showOverlay}
+          commands={commands}
+          getMenuActions={getMenuActions}
+          onOpenDirectory={onOpenDirectory}
+        />
+      )}
+    </Screen>
+  );
+}

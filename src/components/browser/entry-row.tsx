@@ -1,0 +1,94 @@
+import FileArchive from "lucide-react-native/icons/file-archive";
+import FileBraces from "lucide-react-native/icons/file-braces";
+import FileCode from "lucide-react-native/icons/file-code";
+import FileCog from "lucide-react-native/icons/file-cog";
+import FilePlay from "lucide-react-native/icons/file-play";
+import FileSymlink from "lucide-react-native/icons/file-symlink";
+import FileText from "lucide-react-native/icons/file-text";
+import Folder from "lucide-react-native/icons/folder";
+import FolderSymlink from "lucide-react-native/icons/folder-symlink";
+import Image from "lucide-react-native/icons/image";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { CheckboxIndicator } from "@/components/ui/checkbox";
+import { type IconComponent, IconTile } from "@/components/ui/icon";
+import { type SwipeAction, SwipeRow } from "@/components/ui/swipe-row";
+import { Text } from "@/components/ui/text";
+import { type BrowserEntry, opensAsDirectory } from "@/core/browser/browser-entry";
+import { type FileKind, getFileKind } from "@/core/browser/file-kind";
+import { formatSymbolicMode } from "@/core/browser/permissions";
+import { toDisplayText } from "@/core/encoding/lossless-utf8";
+import { useFormatters } from "@/hooks/use-formatters";
+import { cn } from "@/lib/cn";
+
+const FILE_ICONS: Record<FileKind, IconComponent> = {
+  image: Image,
+  archive: FileArchive,
+  media: FilePlay,
+  document: FileText,
+  config: FileCog,
+  data: FileBraces,
+  code: FileCode,
+  text: FileText,
+};
+
+function getEntryIcon(entry: BrowserEntry): IconComponent {
+  if (entry.type === "symlink") return opensAsDirectory(entry) ? FolderSymlink : FileSymlink;
+  return entry.type === "directory" ? Folder : FILE_ICONS[getFileKind(entry.name)];
+}
+
+export function useEntrySummary({ type, size, modifiedAt, linkText, linkTarget }: BrowserEntry): string {
+  const { t } = useTranslation();
+  const { formatBytes, formatDateTime } = useFormatters();
+  const parts = linkText
+    ? [`→ ${toDisplayText(linkText)}`, !linkTarget && t("browser.brokenLink")]
+    : [type === "file" && formatBytes(size), modifiedAt !== undefined && formatDateTime(modifiedAt)];
+  return parts.filter(Boolean).join(" · ");
+}
+
+interface EntryRowProps {
+  entry: BrowserEntry;
+  /** Undefined outside selection mode. */
+  isSelected?: boolean;
+  swipeActions: SwipeAction[];
+  onPress(): void;
+  onLongPress(): void;
+}
+
+export function EntryRow({ entry, isSelected, swipeActions, onPress, onLongPress }: EntryRowProps): ReactNode {
+  const { t } = useTranslation();
+  const name = toDisplayText(entry.name);
+  const summary = useEntrySummary(entry);
+  return (
+    <SwipeRow
+      itemKey={entry.path}
+      role={isSelected === undefined ? "button" : "checkbox"}
+      aria-checked={isSelected}
+      aria-label={[name, t(`browser.types.${entry.type}`), summary].join(", ")}
+      actions={swipeActions}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      className={cn(
+        "min-h-[60px] flex-row items-center gap-3 border-b border-border/60 px-5 py-2 active:bg-muted",
+        isSelected ? "bg-card" : "bg-background",
+      )}
+    >
+      {isSelected !== undefined && <CheckboxIndicator isChecked={isSelected} />}
+      <IconTile icon={getEntryIcon(entry)} tone={opensAsDirectory(entry) ? "primary" : "neutral"} />
+      <View className="flex-1">
+        <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
+          {name}
+        </Text>
+        <Text variant="meta" numberOfLines={1}>
+          {summary}
+        </Text>
+      </View>
+      {entry.mode !== undefined && (
+        <Text variant="mono" className="text-muted-foreground">
+          {formatSymbolicMode(entry.mode)}
+        </Text>
+      )}
+    </SwipeRow>
+  );
+}

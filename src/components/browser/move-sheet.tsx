@@ -1,0 +1,88 @@
+import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
+import Folder from "lucide-react-native/icons/folder";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { ErrorPanel } from "@/components/ui/error-views";
+import { ListRow } from "@/components/ui/list-row";
+import { BottomBar } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { type BrowserEntry, opensAsDirectory } from "@/core/browser/browser-entry";
+import { toDisplayText } from "@/core/encoding/lossless-utf8";
+import { Breadcrumb } from "./breadcrumb";
+import { EntryListSkeleton } from "./entry-list-skeleton";
+import { useListing } from "./use-listing";
+
+interface SubdirectoryListProps {
+  serverId: string;
+  path: string;
+  excludedPaths: Set<string>;
+  onSelect(path: string): void;
+}
+
+function SubdirectoryList({ serverId, path, excludedPaths, onSelect }: SubdirectoryListProps): ReactNode {
+  const { t } = useTranslation();
+  const { entries, visibleEntries, error, refresh } = useListing(serverId, path);
+  if (error) return <ErrorPanel error={error} onRetry={refresh} />;
+  if (!entries) return <EntryListSkeleton />;
+  return (
+    <BottomSheetFlatList<BrowserEntry>
+      data={visibleEntries.filter((entry) => opensAsDirectory(entry) && !excludedPaths.has(entry.path))}
+      keyExtractor={(entry) => entry.path}
+      renderItem={({ item }) => (
+        <ListRow icon={Folder} label={toDisplayText(item.name)} onPress={() => onSelect(item.path)} />
+      )}
+      ListEmptyComponent={
+        <Text className="p-8 text-center text-muted-foreground">{t("browser.move.noDirectories")}</Text>
+      }
+      style={{ flex: 1 }}
+    />
+  );
+}
+
+interface MoveSheetProps {
+  serverId: string;
+  sourceDirectory: string;
+  entries: BrowserEntry[];
+  onMove(destinationDirectory: string): void;
+  onClose(): void;
+}
+
+export function MoveSheet({ serverId, sourceDirectory, entries, onMove, onClose }: MoveSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [path, setPath] = useState(sourceDirectory);
+  const subtitle =
+    entries.length === 1 ? toDisplayText(entries[0].name) : t("browser.selection.count", { count: entries.length });
+
+  function confirmMove(): void {
+    onClose();
+    onMove(path);
+  }
+
+  return (
+    <Sheet size="tall" label={t("browser.move.title")} onClose={onClose}>
+      <ScreenHeader title={t("browser.move.title")} subtitle={subtitle} navigation="close" onNavigate={onClose} />
+      <View className="flex-row border-b border-border px-1.5">
+        <Breadcrumb path={path} onSelect={setPath} />
+      </View>
+      <SubdirectoryList
+        key={path}
+        serverId={serverId}
+        path={path}
+        excludedPaths={new Set(entries.map((entry) => entry.path))}
+        onSelect={setPath}
+      />
+      <BottomBar>
+        <Button
+          className="flex-1"
+          label={t("browser.move.confirm")}
+          isDisabled={path === sourceDirectory}
+          onPress={confirmMove}
+        />
+      </BottomBar>
+    </Sheet>
+  );
+}

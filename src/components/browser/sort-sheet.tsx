@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { SheetTitle } from "@/components/ui/action-sheet";
+import { RadioRow, SwitchRow } from "@/components/ui/list-row";
+import { ListSection } from "@/components/ui/list-section";
+import { Sheet } from "@/components/ui/sheet";
+import { SORT_KEYS } from "@/core/settings/settings";
+import { useSettings } from "@/hooks/use-settings";
+
+export function SortSheet({ onClose }: { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const [settings, changeSettings] = useSettings();
+  return (
+    <Sheet label={t("browser.sort.title")} onClose={onClose}>
+      <SheetTitle title={t("browser.sort.title")} />
+      <ListSection>
+        {SORT_KEYS.map((sortKey) => (
+          <RadioRow
+            key={sortKey}
+            label={t(`browser.sort.${sortKey}`)}
+            isSelected={sortKey === settings.sortKey}
+            onSelect={() => changeSettings({ sortKey, sortsDescending: sortKey !== "name" })}
+          />
+        ))}
+      </ListSection>
+      <ListSection>
+        <SwitchRow
+          label={t("browser.sort.descending")}
+          isOn={settings.sortsDescending}
+          onChange={(sortsDescending) => changeSettings({ sortsDescending })}
+        />
+        <SwitchRow
+          label={t("browser.sort.showHidden")}
+          isOn={settings.showsHiddenFiles}
+          onChange={(showsHiddenFiles) => changeSettings({ showsHiddenFiles })}
+        />
+      </ListSection>
+    </Sheet>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+import { useFormContext, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Banner } from "@/components/ui/banner";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { PROTOCOLS } from "@/core/servers/server";
+import { applyHostAddress, applyProtocol, type ServerForm } from "@/core/servers/server-form";
+import { FormTextField, updateForm } from "./form-controls";
+
+const FTPS_MODES = ["explicit", "implicit"] as const;
+
+export function AddressFields(): ReactNode {
+  const { t } = useTranslation();
+  const form = useFormContext<ServerForm>();
+  const [protocol, ftpsMode, host] = useWatch({ control: form.control, name: ["protocol", "ftpsMode", "host"] });
+
+  function distributeAddress(): void {
+    updateForm(form, applyHostAddress);
+  }
+
+  return (
+    <View className="gap-3">
+      <SegmentedControl
+        label={t("serverEditor.protocol")}
+        value={protocol}
+        options={PROTOCOLS.map((value) => ({ value, label: value.toUpperCase() }))}
+        onChange={(value) => updateForm(form, (values) => applyProtocol(values, { protocol: value }))}
+      />
+      {protocol === "ftps" && (
+        <SegmentedControl
+          label={t("serverEditor.ftpsMode.label")}
+          value={ftpsMode}
+          options={FTPS_MODES.map((value) => ({ value, label: t(`serverEditor.ftpsMode.${value}`) }))}
+          onChange={(value) => updateForm(form, (values) => applyProtocol(values, { ftpsMode: value }))}
+        />
+      )}
+      {protocol === "ftp" && (
+        <Banner
+          tone="warning"
+          title={t("serverEditor.unencrypted.title")}
+          message={t("serverEditor.unencrypted.message")}
+        />
+      )}
+      <FormTextField name="name" label={t("serverEditor.name")} placeholder={host} />
+      <View className="flex-row gap-2">
+        <FormTextField
+          name="host"
+          kind="technical"
+          label={t("serverEditor.host")}
+          placeholder="example.com"
+          keyboardType="url"
+          className="flex-1"
+          onPaste={distributeAddress}
+          onBlur={distributeAddress}
+        />
+        <FormTextField
+          name="port"
+          kind="technical"
+          label={t("serverEditor.port")}
+          keyboardType="number-pad"
+          className="w-1/4"
+        />
+      </View>
+      <FormTextField name="username" kind="technical" label={t("serverEditor.username")} />
+    </View>
+  );
+}

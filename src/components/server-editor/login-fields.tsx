@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { useFormContext, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { KeyField } from "@/components/keys/key-field";
+import { SectionTitle } from "@/components/ui/list-section";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { getLoginMethod, type ServerForm } from "@/core/servers/server-form";
+import { FormTextField } from "./form-controls";
+
+export function LoginFields({ serverId }: { serverId?: string }): ReactNode {
+  const { t } = useTranslation();
+  const { control, setValue } = useFormContext<ServerForm>();
+  const [protocol, authMethod] = useWatch({ control, name: ["protocol", "authMethod"] });
+  const loginMethod = useWatch({ control, compute: getLoginMethod });
+  const passwordField = loginMethod === "password" && (
+    <FormTextField name="password" kind="secret" label={t("serverEditor.password")} />
+  );
+  if (protocol !== "sftp") return passwordField;
+
+  return (
+    <View className="gap-2">
+      <SectionTitle title={t("serverEditor.authMethod")} />
+      <SegmentedControl
+        label={t("serverEditor.authMethod")}
+        value={authMethod}
+        options={[
+          { value: "password", label: t("serverEditor.password") },
+          { value: "key", label: t("serverEditor.key") },
+        ]}
+        onChange={(value) => setValue("authMethod", value, { shouldDirty: true })}
+      />
+      {loginMethod === "key" ? <KeyField serverId={serverId} /> : passwordField}
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ErrorPanel } from "@/components/ui/error-views";
+import { FormScreen } from "@/components/ui/form-screen";
+import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
+import { DEFAULT_SERVER_SETTINGS } from "@/core/servers/server";
+import { type ServerForm, toServerForm } from "@/core/servers/server-form";
+import { useAsyncValue } from "@/hooks/use-async-value";
+import { useStores } from "@/hooks/use-stores";
+import { ServerEditor } from "./server-editor";
+
+interface ServerEditorScreenProps {
+  editedServerId?: string;
+  /** The server whose values a new one starts with. */
+  copiedServerId?: string;
+}
+
+/** Loads the initial values, whose credential is in the secure store. */
+export function ServerEditorScreen({ editedServerId, copiedServerId }: ServerEditorScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const { servers, credentials } = useStores();
+  const sourceServerId = editedServerId ?? copiedServerId;
+  const title = editedServerId ? t("serverEditor.editTitle") : t("serverEditor.addTitle");
+
+  async function loadInitialValues(): Promise<ServerForm> {
+    if (!sourceServerId) return toServerForm(DEFAULT_SERVER_SETTINGS, {});
+    const server = servers.getServer(sourceServerId);
+    const name = editedServerId ? server.name : t("serverEditor.copyName", { name: server.name });
+    return toServerForm({ ...server, name }, (await credentials.getCredential(server.id)) ?? {});
+  }
+
+  const { value: initialValues, error, reload } = useAsyncValue(sourceServerId ?? "", loadInitialValues);
+  if (initialValues) return <ServerEditor title={title} serverId={editedServerId} initialValues={initialValues} />;
+  return (
+    <FormScreen title={title} navigation="close">
+      {error ? (
+        <ErrorPanel error={error} onRetry={reload} />
+      ) : (
+        <Skeleton className="gap-9">
+          <SkeletonBlock className="h-11 rounded-xl" />
+          <SkeletonBlock className="h-11 rounded-xl" />
+          <SkeletonBlock className="h-11 rounded-xl" />
+        </Skeleton>
+      )}
+    </FormScreen>
+  );
+}

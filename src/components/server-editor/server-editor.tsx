@@ -1,0 +1,106 @@
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
+import { type ReactNode, useRef } from "react";
+import { FormProvider, useForm, useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Keyboard, View } from "react-native";
+import { Button } from "@/components/ui/button";
+import { FormScreen } from "@/components/ui/form-screen";
+import {
+  applyHostAddress,
+  createServerFormSchema,
+  fromServerForm,
+  getLoginMethod,
+  type ServerForm,
+} from "@/core/servers/server-form";
+import { useAsyncAction } from "@/hooks/use-async-action";
+import { useDialogs } from "@/hooks/use-dialogs";
+import { useLeaveGuard } from "@/hooks/use-leave-guard";
+import { useStores } from "@/hooks/use-stores";
+import { playHaptic } from "@/lib/feedback";
+import { navigateBack } from "@/lib/navigation";
+import { AddressFields } from "./address-fields";
+import { ConnectionTestResult, useConnectionTest } from "./connection-test";
+import { updateForm } from "./form-controls";
+import { LoginFields } from "./login-fields";
+import { OptionFields } from "./option-fields";
+
+interface ServerEditorProps {
+  title: string;
+  /** Absent for a new server. */
+  serverId?: string;
+  initialValues: ServerForm;
+}
+
+export function ServerEditor({ title, serverId, initialValues }: ServerEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const { servers } = useStores();
+  const { askConfirmation, showError } = useDialogs();
+  const lacksSecret =
+    getLoginMethod(initialValues) !== "prompt" && !initialValues.password && !initialValues.privateKey;
+  const form = useForm({
+    defaultValues: initialValues,
+    resolver: standardSchemaResolver(createServerFormSchema(!serverId || !lacksSecret)),
+  });
+  const { isDirty } = useFormState({ control: form.control });
+  const connectionTest = useConnectionTest(form);
+  const isSaved = useRef(false);
+
+  useLeaveGuard(isDirty, async () => {
+    if (isSaved.current) return true;
+    return askConfirmation({
+      title: t("serverEditor.discard.title"),
+      message: t("serverEditor.discard.message"),
+      confirmLabel: t("serverEditor.discard.confirm"),
+      isDestructive: true,
+    });
+  });
+
+  async function saveServer(values: ServerForm): Promise<void> {
+    const { settings, credential } = fromServerForm(values);
+    if (serverId) await servers.editServer(serverId, settings, credential);
+    else await servers.addServer({ ...settings, bookmarks: [] }, credential);
+    isSaved.current = true;
+    playHaptic("success");
+    navigateBack();
+  }
+  const saveAction = useAsyncAction(
+    async (values: ServerForm) => isSaved.current || saveServer(values).catch(showError),
+  );
+
+  function submitForm(onValid: (values: ServerForm) => Promise<void>): void {
+    Keyboard.dismiss();
+    updateForm(form, applyHostAddress);
+    void form.handleSubmit((values) => onValid(values))();
+  }
+
+  const footer = (
+    <View className="flex-1 gap-3">
+      <ConnectionTestResult {...connectionTest} />
+      <View className="flex-row gap-3">
+        <Button
+          variant="secondary"
+          className="flex-1"
+          label={t("serverEditor.test")}
+          isBusy={connectionTest.isPending}
+          onPress={() => submitForm(connectionTest.run)}
+        />
+        <Button
+          className="flex-1"
+          label={t("common.save")}
+          isBusy={saveAction.isPending}
+          onPress={() => submitForm(saveAction.run)}
+        />
+      </View>
+    </View>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen title={title} navigation="close" footer={footer}>
+        <AddressFields />
+        <LoginFields serverId={serverId} />
+        <OptionFields serverId={serverId} />
+      </FormScreen>
+    </FormProvider>
+  );
+}

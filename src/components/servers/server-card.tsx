@@ -1,0 +1,85 @@
+import Globe from "lucide-react-native/icons/globe";
+import KeyRound from "lucide-react-native/icons/key-round";
+import Lock from "lucide-react-native/icons/lock";
+import LockOpen from "lucide-react-native/icons/lock-open";
+import ServerIcon from "lucide-react-native/icons/server";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { Badge } from "@/components/ui/badge";
+import { IconTile } from "@/components/ui/icon";
+import { type SwipeAction, SwipeRow } from "@/components/ui/swipe-row";
+import { Text } from "@/components/ui/text";
+import { formatServerAddress, type Server } from "@/core/servers/server";
+import { useFormatters } from "@/hooks/use-formatters";
+import { useStores } from "@/hooks/use-stores";
+import { cn } from "@/lib/cn";
+
+export const PROTOCOL_BADGES = {
+  sftp: { label: "SFTP", tone: "primary", icon: KeyRound },
+  ftps: { label: "FTPS", tone: "info", icon: Lock },
+  ftp: { label: "FTP", tone: "neutral" },
+} as const;
+
+interface ServerCardProps {
+  server: Server;
+  isLocked: boolean;
+  isSelected: boolean;
+  swipeActions: SwipeAction[];
+  onPress(): void;
+  onLongPress(): void;
+}
+
+export function ServerCard({
+  server,
+  isLocked,
+  isSelected,
+  swipeActions,
+  onPress,
+  onLongPress,
+}: ServerCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatRelativeTime } = useFormatters();
+  const isConnected = useStore(useStores().connections, (statuses) => statuses[server.id] === "connected");
+  const address = formatServerAddress(server);
+  const badges = [
+    PROTOCOL_BADGES[server.protocol],
+    server.protocol === "ftp" && ({ label: t("servers.unencrypted"), tone: "warning", icon: LockOpen } as const),
+    isConnected && ({ label: t("connection.status.connected"), tone: "success", hasDot: true } as const),
+    isLocked && { label: t("servers.locked"), icon: Lock },
+  ].filter((badge) => badge !== false);
+
+  return (
+    <View className={cn("overflow-hidden rounded-xl border", isSelected ? "border-primary" : "border-border")}>
+      <SwipeRow
+        itemKey={server.id}
+        aria-label={[server.name, address, ...badges.map((badge) => badge.label)].join(", ")}
+        actions={swipeActions}
+        onPress={onPress}
+        onLongPress={onLongPress}
+        className="flex-row items-center gap-3 bg-card p-3.5 active:bg-muted"
+      >
+        <IconTile size="avatar" icon={server.protocol === "sftp" ? ServerIcon : Globe} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row items-center gap-2">
+            <Text variant="cardTitle" numberOfLines={1} className={cn("flex-1", isLocked && "text-muted-foreground")}>
+              {server.name}
+            </Text>
+            {server.lastConnectedAt !== undefined && (
+              <Text variant="meta">{formatRelativeTime(server.lastConnectedAt)}</Text>
+            )}
+          </View>
+          <Text variant="mono" numberOfLines={1} className="text-muted-foreground">
+            {address}
+          </Text>
+          <View className="flex-row flex-wrap gap-1.5 pt-1">
+            {badges.map((badge) => (
+              <Badge key={badge.label} {...badge} />
+            ))}
+          </View>
+        </View>
+      </SwipeRow>
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import { FlashList } from "@shopify/flash-list";
+import { router, useGlobalSearchParams } from "expo-router";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { ActionSheet } from "@/components/ui/action-sheet";
+import { SectionTitle } from "@/components/ui/list-section";
+import { getLockedServerIds } from "@/core/account/tiers";
+import { formatServerAddress, type Server } from "@/core/servers/server";
+import type { ServerGroup } from "@/core/servers/server-groups";
+import { useServerQuota } from "@/hooks/use-server-quota";
+import { useStores } from "@/hooks/use-stores";
+import { openBrowser } from "@/lib/server-routes";
+import { SCREEN_GUTTER_PT } from "@/theme/tokens";
+import { ServerCard } from "./server-card";
+import { useServerActions } from "./use-server-actions";
+
+/** A group's name, or a server. */
+type ListItem = string | Server;
+
+export function ServerList({ groups }: { groups: ServerGroup[] }): ReactNode {
+  const { t } = useTranslation();
+  const { serverId: selectedServerId } = useGlobalSearchParams<{ serverId?: string }>();
+  const lockedServerIds = getLockedServerIds(useStore(useStores().servers), useServerQuota().tier);
+  const { getSwipeActions, getMenuActions } = useServerActions();
+  const [menuServer, setMenuServer] = useState<Server>();
+  const hasNamedGroup = groups.some((group) => group.name);
+  const items = groups.flatMap<ListItem>((group) => (hasNamedGroup ? [group.name, ...group.servers] : group.servers));
+
+  function openServer({ id }: Server): void {
+    if (lockedServerIds.has(id)) {
+      router.push("/plans");
+    } else if (id !== selectedServerId) {
+      if (selectedServerId) router.dismissTo("/");
+      openBrowser(id);
+    }
+  }
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    if (typeof item === "string") return <SectionTitle title={item || t("servers.ungrouped")} className="py-2" />;
+    return (
+      <View className="pb-2">
+        <ServerCard
+          server={item}
+          isLocked={lockedServerIds.has(item.id)}
+          isSelected={item.id === selectedServerId}
+          swipeActions={getSwipeActions(item)}
+          onPress={() => openServer(item)}
+          onLongPress={() => setMenuServer(item)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => (typeof item === "string" ? `group:${item}` : item.id)}
+        getItemType={(item) => typeof item}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER_PT, paddingBottom: SCREEN_GUTTER_PT }}
+      />
+      {menuServer && (
+        <ActionSheet
+          title={menuServer.name}
+          subtitle={formatServerAddress(menuServer)}
+          actions={getMenuActions(menuServer)}
+          onClose={() => setMenuServer(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { router } from "expo-router";
+import Archive from "lucide-react-native/icons/archive";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Import from "lucide-react-native/icons/import";
+import Plus from "lucide-react-native/icons/plus";
+import SearchX from "lucide-react-native/icons/search-x";
+import ServerIcon from "lucide-react-native/icons/server";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { ActionSheet } from "@/components/ui/action-sheet";
+import { Button, IconButton } from "@/components/ui/button";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { SearchField } from "@/components/ui/search-field";
+import { StatePanel } from "@/components/ui/state-panel";
+import { groupServers } from "@/core/servers/server-groups";
+import { useServerQuota } from "@/hooks/use-server-quota";
+import { useStores } from "@/hooks/use-stores";
+import { ServerList } from "./server-list";
+
+function SearchableServerList(): ReactNode {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState("");
+  const groups = groupServers(useStore(useStores().servers), query);
+  return (
+    <>
+      <SearchField label={t("servers.search")} value={query} onChangeText={setQuery} className="mx-5 mb-2" />
+      {groups.length > 0 ? (
+        <ServerList groups={groups} />
+      ) : (
+        <StatePanel
+          icon={SearchX}
+          tone="neutral"
+          title={t("servers.noMatches.title")}
+          message={t("servers.noMatches.message")}
+        >
+          <Button variant="secondary" label={t("common.clearSearch")} onPress={() => setQuery("")} />
+        </StatePanel>
+      )}
+    </>
+  );
+}
+
+export function ServersScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { tier, serverCount, serverLimit, canAddServer } = useServerQuota();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const tierName = t(`servers.tiers.${tier}`);
+  const usage = Number.isFinite(serverLimit)
+    ? t("servers.usage", { serverCount, serverLimit, tier: tierName })
+    : t("servers.unlimitedUsage", { count: serverCount, tier: tierName });
+
+  function addServer(): void {
+    router.push(canAddServer ? "/server-editor" : "/plans");
+  }
+
+  const headerActions = (
+    <>
+      <IconButton icon={Ellipsis} label={t("common.more")} onPress={() => setIsMenuOpen(true)} />
+      <IconButton variant="primary" icon={Plus} label={t("common.add")} onPress={addServer} />
+    </>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("common.tabs.servers")} subtitle={usage} actions={serverCount > 0 && headerActions} />
+      {serverCount > 0 ? (
+        <SearchableServerList />
+      ) : (
+        <StatePanel icon={ServerIcon} title={t("servers.empty.title")} message={t("servers.empty.message")}>
+          <Button icon={Plus} label={t("common.add")} onPress={addServer} />
+          <Button variant="link" label={t("servers.actions.import")} onPress={() => router.push("/import")} />
+        </StatePanel>
+      )}
+      {isMenuOpen && (
+        <ActionSheet
+          title={t("common.tabs.servers")}
+          actions={[
+            { label: t("servers.actions.import"), icon: Import, onSelect: () => router.push("/import") },
+            { label: t("servers.actions.backup"), icon: Archive, onSelect: () => router.push("/backup") },
+          ]}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

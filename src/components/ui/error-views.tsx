@@ -1,0 +1,55 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import ShieldAlert from "lucide-react-native/icons/shield-alert";
+import Unplug from "lucide-react-native/icons/unplug";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { hasErrorCode, isNetworkError } from "@/core/remote/remote-error";
+import { describeError } from "@/i18n/describe-error";
+import { Banner } from "./banner";
+import { Button } from "./button";
+import { DetailsDisclosure } from "./details-disclosure";
+import type { IconComponent } from "./icon";
+import { StatePanel } from "./state-panel";
+
+function getErrorIcon(error: unknown): IconComponent {
+  if (isNetworkError(error)) return Unplug;
+  return hasErrorCode(error, "host-untrusted", "host-identity-changed") ? ShieldAlert : CircleAlert;
+}
+
+interface ErrorPanelProps {
+  error: unknown;
+  onRetry?(): void;
+  /** Further actions. */
+  children?: ReactNode;
+}
+
+export function ErrorPanel({ error, onRetry, children }: ErrorPanelProps): ReactNode {
+  const { t } = useTranslation();
+  const { title, hint, details } = describeError(error, t);
+  return (
+    <StatePanel icon={getErrorIcon(error)} tone="destructive" title={title} message={hint}>
+      {onRetry && <Button label={t("common.retry")} onPress={onRetry} />}
+      {children}
+      {details ? <DetailsDisclosure details={details} isCentered /> : null}
+    </StatePanel>
+  );
+}
+
+export function ErrorBanner({
+  error,
+  className,
+  children,
+}: {
+  error: unknown;
+  className?: string;
+  children?: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { title, hint, details } = describeError(error, t);
+  return (
+    <Banner tone="destructive" title={title} message={hint} className={className}>
+      {children}
+      {details ? <DetailsDisclosure details={details} /> : null}
+    </Banner>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { cn } from "@/lib/cn";
+import { BottomBar, CONTENT_COLUMN_CLASS, Screen } from "./screen";
+import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";
+
+/** Room for the bottom bar and a field's error between the caret and the keyboard. */
+const CARET_OFFSET_PT = 120;
+
+interface FormScreenProps extends ScreenHeaderProps {
+  /** Buttons for a bottom bar that stays above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A scrolling screen of limited width that keeps the focused field visible. For forms and settings. */
+export function FormScreen({ footer, children, ...headerProps }: FormScreenProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Screen>
+      <View className={CONTENT_COLUMN_CLASS}>
+        <ScreenHeader {...headerProps} />
+      </View>
+      <KeyboardAwareScrollView
+        bottomOffset={CARET_OFFSET_PT}
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+        contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
+      >
+        <View className={cn(CONTENT_COLUMN_CLASS, "gap-4 px-5 pb-6")}>{children}</View>
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <BottomBar className={CONTENT_COLUMN_CLASS}>{footer}</BottomBar>
+        </KeyboardStickyView>
+      )}
+    </Screen>
+  );
+}

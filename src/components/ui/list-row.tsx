@@ -1,0 +1,108 @@
+import * as Switch from "@rn-primitives/switch";
+import Check from "lucide-react-native/icons/check";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { cn } from "@/lib/cn";
+import { Icon, type IconComponent, IconTile } from "./icon";
+import { Text } from "./text";
+
+const ROW_CLASS = "min-h-[52px] flex-row items-center gap-3 px-3.5 py-2.5";
+
+interface RowContentProps {
+  label: string;
+  description?: string;
+  icon?: IconComponent;
+  isDestructive?: boolean;
+}
+
+function RowContent({ label, description, icon, isDestructive }: RowContentProps): ReactNode {
+  return (
+    <>
+      {icon && <IconTile icon={icon} size="small" tone={isDestructive ? "destructive" : "neutral"} />}
+      <View className="flex-1 gap-0.5">
+        <Text className={cn("text-left", isDestructive && "text-destructive-text")}>{label}</Text>
+        {description ? (
+          <Text variant="meta" className="text-left">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+interface ListRowProps extends RowContentProps {
+  value?: string;
+  /** Replaces the chevron. */
+  accessory?: ReactNode;
+  onPress?(): void;
+}
+
+export function ListRow({ value, accessory, onPress, ...contentProps }: ListRowProps): ReactNode {
+  const content = (
+    <>
+      <RowContent {...contentProps} />
+      {value ? (
+        <Text numberOfLines={1} className="max-w-[45%] text-muted-foreground">
+          {value}
+        </Text>
+      ) : null}
+      {accessory}
+    </>
+  );
+  if (!onPress) return <View className={ROW_CLASS}>{content}</View>;
+  return (
+    <Pressable role="button" onPress={() => onPress()} className={cn(ROW_CLASS, "active:bg-muted")}>
+      {content}
+      {accessory === undefined && <Icon icon={ChevronRight} color="muted-foreground" />}
+    </Pressable>
+  );
+}
+
+interface SwitchRowProps extends RowContentProps {
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+}
+
+export function SwitchRow({ isOn, onChange, ...contentProps }: SwitchRowProps): ReactNode {
+  return (
+    <Switch.Root
+      aria-label={contentProps.label}
+      aria-valuetext={undefined}
+      checked={isOn}
+      onCheckedChange={onChange}
+      className={cn(ROW_CLASS, "active:bg-muted")}
+    >
+      <RowContent {...contentProps} />
+      <View
+        className={cn(
+          "h-[26px] w-11 rounded-full p-[3px]",
+          isOn ? "items-end bg-primary" : "items-start bg-muted-foreground/60",
+        )}
+      >
+        <View className="size-5 rounded-full bg-background" />
+      </View>
+    </Switch.Root>
+  );
+}
+
+interface RadioRowProps extends RowContentProps {
+  isSelected: boolean;
+  onSelect(): void;
+}
+
+export function RadioRow({ isSelected, onSelect, ...contentProps }: RadioRowProps): ReactNode {
+  return (
+    <Pressable
+      role="radio"
+      aria-label={contentProps.label}
+      aria-checked={isSelected}
+      onPress={() => onSelect()}
+      className={cn(ROW_CLASS, "active:bg-muted")}
+    >
+      <RowContent {...contentProps} />
+      {isSelected && <Icon icon={Check} color="primary-text" />}
+    </Pressable>
+  );
+}

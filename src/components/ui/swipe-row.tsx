@@ -1,0 +1,109 @@
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { Pressable, type PressableProps, View } from "react-native";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { cn } from "@/lib/cn";
+import { playHaptic } from "@/lib/feedback";
+import type { MenuAction } from "./action-sheet";
+import { BUTTON_VARIANTS } from "./button";
+import { Icon } from "./icon";
+import { Text } from "./text";
+
+const ACTION_WIDTH_PT = 76;
+
+export interface SwipeAction extends MenuAction {
+  variant: "secondary" | "primary" | "destructive";
+}
+
+function SwipeActionButton({ action, onPress }: { action: SwipeAction; onPress(): void }): ReactNode {
+  const { surfaceClass, textClass, color } = BUTTON_VARIANTS[action.variant];
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className={cn("flex-1 items-center justify-center gap-1 active:opacity-70", surfaceClass)}
+    >
+      <Icon icon={action.icon} color={color} />
+      <Text variant="meta" numberOfLines={1} adjustsFontSizeToFit className={cn("font-medium", textClass)}>
+        {action.label}
+      </Text>
+    </Pressable>
+  );
+}
+
+interface SwipeRowProps
+  extends Pick<PressableProps, "role" | "aria-label" | "aria-checked" | "accessibilityHint" | "className"> {
+  /** Identifies the item, so that a recycled row closes. */
+  itemKey: string;
+  /** Revealed by a swipe, and offered to screen readers. */
+  actions: SwipeAction[];
+  onPress(): void;
+  onLongPress(): void;
+  children: ReactNode;
+}
+
+export function SwipeRow({
+  itemKey,
+  actions,
+  onPress,
+  onLongPress,
+  children,
+  ...pressableProps
+}: SwipeRowProps): ReactNode {
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [openItemKey, setOpenItemKey] = useState<string>();
+  const isOpen = openItemKey === itemKey;
+
+  useEffect(() => {
+    if (openItemKey === undefined || openItemKey === itemKey) return;
+    swipeableRef.current?.reset();
+    setOpenItemKey(undefined);
+  }, [itemKey, openItemKey]);
+
+  function selectAction(action: SwipeAction | undefined): void {
+    swipeableRef.current?.close();
+    action?.onSelect();
+  }
+
+  function handleLongPress(): void {
+    if (isOpen) return;
+    playHaptic("selection");
+    onLongPress();
+  }
+
+  // Buttons mount only during a swipe, which keeps long lists light and hidden buttons out of the focus order.
+  function renderActions(): ReactNode {
+    return (
+      <View className="flex-row" style={{ width: actions.length * ACTION_WIDTH_PT }}>
+        {isOpen &&
+          actions.map((action) => (
+            <SwipeActionButton key={action.label} action={action} onPress={() => selectAction(action)} />
+          ))}
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      enabled={actions.length > 0}
+      overshootRight={false}
+      renderRightActions={renderActions}
+      onSwipeableOpenStartDrag={() => setOpenItemKey(itemKey)}
+      onSwipeableClose={() => setOpenItemKey(undefined)}
+    >
+      <Pressable
+        role="button"
+        {...pressableProps}
+        // With a pointer, the release that ends a swipe is also a press.
+        onPress={() => isOpen || onPress()}
+        onLongPress={handleLongPress}
+        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          selectAction(actions.find(({ label }) => label === nativeEvent.actionName))
+        }
+      >
+        {children}
+      </Pressable>
+    </Swipeable>
+  );
+}

@@ -1,0 +1,102 @@
+import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import { type ReactNode, type Ref, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { TextInput, type TextInputProps, View } from "react-native";
+import { cn } from "@/lib/cn";
+import { useTheme } from "@/theme/theme";
+import { IconButton } from "./button";
+import { NO_LIGATURES, Text } from "./text";
+
+/** Keeps the keyboard from changing what is typed. On iOS, "ascii-capable" is what disables smart punctuation. */
+export const VERBATIM_INPUT_PROPS: TextInputProps = {
+  autoCapitalize: "none",
+  autoComplete: "off",
+  autoCorrect: false,
+  spellCheck: false,
+  smartInsertDelete: false,
+  keyboardType: "ascii-capable",
+};
+
+export interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  label: string;
+  /** "technical" is monospaced and verbatim. "secret" is also masked, with a button that reveals it. */
+  kind?: "text" | "technical" | "secret";
+  hint?: string;
+  error?: string;
+}
+
+export function TextField({
+  label,
+  kind = "text",
+  hint,
+  error,
+  className,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  return (
+    <View className={cn("gap-1.5", className)}>
+      <Text variant="meta" aria-hidden className="px-0.5">
+        {label}
+      </Text>
+      <View
+        className={cn(
+          "flex-row items-center rounded-[10px] border border-border bg-background",
+          isFocused && "border-primary",
+          error && "border-destructive",
+        )}
+      >
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={colors["muted-foreground"]}
+          cursorColor={colors.primary}
+          secureTextEntry={kind === "secret" && !isRevealed}
+          textAlignVertical={inputProps.multiline ? "top" : "center"}
+          style={NO_LIGATURES}
+          className={cn(
+            "min-h-11 min-w-0 flex-1 px-3 py-2.5 text-[14px] text-foreground web:outline-none",
+            kind === "text" ? "font-sans" : "font-mono",
+            inputProps.multiline && "h-32 text-[12px]",
+          )}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...(kind !== "text" && VERBATIM_INPUT_PROPS)}
+          {...inputProps}
+        />
+        {kind === "secret" && (
+          <IconButton
+            variant="ghost"
+            icon={isRevealed ? EyeOff : Eye}
+            label={isRevealed ? t("common.hidePassword") : t("common.showPassword")}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+      </View>
+      {error ? (
+        <Text variant="meta" role="alert" className="px-0.5 text-destructive-text">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="meta" className="px-0.5">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { cva, type VariantProps } from "class-variance-authority";
+import type { ComponentProps, ReactNode } from "react";
+import { Text as NativeText, type TextStyle } from "react-native";
+import { cn } from "@/lib/cn";
+
+const MAX_FONT_SCALE = 2;
+
+/** JetBrains Mono would otherwise draw "->" and "--" as single glyphs. */
+export const NO_LIGATURES: TextStyle = { fontVariant: ["no-contextual", "no-common-ligatures"] };
+
+const textVariants = cva("font-sans text-foreground", {
+  variants: {
+    variant: {
+      tabTitle: "text-[24px] font-bold leading-[30px]",
+      screenTitle: "text-[18px] font-semibold leading-[24px]",
+      cardTitle: "text-[15px] font-semibold leading-[20px]",
+      label: "text-[14px] font-medium leading-[20px]",
+      body: "text-[14px] leading-[20px]",
+      subtitle: "text-[13px] leading-[18px] text-muted-foreground",
+      meta: "text-[12px] leading-[16px] text-muted-foreground",
+      section: "text-[12px] font-semibold uppercase leading-[16px] tracking-[0.5px] text-muted-foreground",
+      mono: "font-mono text-[12px] leading-[17px]",
+    },
+  },
+  defaultVariants: { variant: "body" },
+});
+
+type TextProps = ComponentProps<typeof NativeText> & VariantProps<typeof textVariants>;
+
+export function Text({ variant, className, ...props }: TextProps): ReactNode {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      className={cn(textVariants({ variant }), className)}
+      style={variant === "mono" ? NO_LIGATURES : undefined}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export type AccountServices = Record<never, never>;

@@ -1,0 +1,1 @@
+export type LockServices = Record<never, never>;
