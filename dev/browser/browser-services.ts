@@ -1,0 +1,50 @@
+import sodium from "libsodium-wrappers-sumo";
+import { createDeviceStatus } from "@/adapters/device-status";
+import { createCipher } from "@/core/crypto/cipher";
+import type { KeyValueStorage } from "@/core/storage/key-value-storage";
+import type { Services } from "@/services/services";
+import type { PreviewConfig } from "../preview-config";
+import { createRpcPeer, type ProxiedServices } from "../rpc/rpc-peer";
+import { createBrowserAccountServices } from "./account-services";
+import { browserFilePicker } from "./file-picker";
+import { IframeWebView } from "./iframe-web-view";
+import { browserLocalFiles } from "./local-files";
+import { createBrowserLockServices } from "./lock-services";
+import { createBrowserTransferServices } from "./transfer-services";
+
+function createBrowserStorage(keyPrefix: string): KeyValueStorage {
+  return {
+    getItem: async (key) => localStorage.getItem(keyPrefix + key),
+    setItem: async (key, value) => localStorage.setItem(keyPrefix + key, value),
+    removeItem: async (key) => localStorage.removeItem(keyPrefix + key),
+  };
+}
+
+async function connectToRpcProxy({ url, token }: PreviewConfig["rpcProxy"]): Promise<ProxiedServices> {
+  const socket = new WebSocket(url, token);
+  await new Promise((resolve, reject) => {
+    socket.onopen = resolve;
+    socket.onerror = () => reject(new Error(`Cannot reach the RPC proxy at ${url}. Start it with "npm run dev".`));
+  });
+  const services = await createRpcPeer(socket).getRemoteServices();
+  if (!services) throw new Error(`The RPC proxy at ${url} offers no services`);
+  return services;
+}
+
+export async function createBrowserServices(config: PreviewConfig): Promise<Services> {
+  const [proxiedServices] = await Promise.all([connectToRpcProxy(config.rpcProxy), sodium.ready]);
+  return {
+    ...proxiedServices,
+    cipher: createCipher(sodium),
+    storage: createBrowserStorage("storage:"),
+    secureStorage: createBrowserStorage("secure:"),
+    localFiles: browserLocalFiles,
+    filePicker: browserFilePicker,
+    deviceStatus: createDeviceStatus(),
+    WebView: IframeWebView,
+    applyAppearance: (_appearance, scheme) => document.documentElement.classList.toggle("dark", scheme === "dark"),
+    ...createBrowserAccountServices(config),
+    ...createBrowserLockServices(),
+    ...createBrowserTransferServices(),
+  };
+}

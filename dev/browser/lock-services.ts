@@ -1,0 +1,5 @@
+import type { LockServices } from "@/services/lock-services";
+
+export function createBrowserLockServices(): LockServices {
+  return {};
+}

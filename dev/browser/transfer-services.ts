@@ -1,0 +1,5 @@
+import type { TransferServices } from "@/services/transfer-services";
+
+export function createBrowserTransferServices(): TransferServices {
+  return {};
+}

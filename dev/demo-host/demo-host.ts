@@ -1,0 +1,68 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import path from "node:path";
+import { createInterface } from "node:readline";
+import { DEFAULT_SERVER_SETTINGS } from "@/core/servers/server";
+import { buildGoBinary, getBinaryPath } from "../go-binary";
+import type { SeedServer } from "../preview-config";
+import { createSampleHome } from "./sample-home";
+
+const BINARY_NAME = "demo-host";
+
+interface DemoPorts {
+  sshPort: number;
+}
+
+export interface DemoHost extends DemoPorts {
+  username: string;
+  password: string;
+  privateKey: string;
+  homeDirectory: string;
+  /** The sample site inside `homeDirectory`. */
+  siteDirectory: string;
+  stop(): Promise<void>;
+}
+
+export function buildDemoHost(): void {
+  buildGoBinary("dev/demo-host", BINARY_NAME);
+}
+
+/** Requires `buildDemoHost`. Secrets and files persist in `stateDirectory`. An omitted port selects a free one. */
+export async function startDemoHost(stateDirectory: string, ports: Partial<DemoPorts> = {}): Promise<DemoHost> {
+  const homeDirectory = path.join(stateDirectory, "home");
+  createSampleHome(homeDirectory);
+  const child = spawn(
+    getBinaryPath(BINARY_NAME),
+    [`-state-directory=${stateDirectory}`, `-ssh-port=${ports.sshPort ?? 0}`],
+    { stdio: ["pipe", "pipe", "inherit"] },
+  );
+  const exited = once(child, "exit");
+  const [announcement] = await Promise.race([once(createInterface(child.stdout), "line"), exited]);
+  if (typeof announcement !== "string") throw new Error(`${BINARY_NAME} exited with code ${announcement}`);
+
+  return {
+    ...JSON.parse(announcement),
+    homeDirectory,
+    siteDirectory: path.join(homeDirectory, "bakery"),
+    async stop() {
+      child.stdin.end();
+      await exited;
+    },
+  };
+}
+
+export function getSftpSeedServer({ username, privateKey, sshPort }: DemoHost): SeedServer {
+  return {
+    settings: {
+      ...DEFAULT_SERVER_SETTINGS,
+      name: "Production",
+      group: "Bakery",
+      host: "127.0.0.1",
+      port: sshPort,
+      username,
+      authMethod: "key",
+      initialPath: "bakery",
+    },
+    credential: { privateKey },
+  };
+}

@@ -1,0 +1,105 @@
+import { existsSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import { startDemoHost } from "@dev/demo-host/demo-host";
+import { expect, test } from "./support/fixtures";
+import { getButton, getRow, selectMenuAction, swipeLeft } from "./support/gestures";
+
+test.beforeEach(({ openBrowser }) => openBrowser());
+
+async function selectDirectoryAction(page, actionName) {
+  await getButton(page, "More").click();
+  await getButton(page.getByRole("dialog"), actionName).click();
+}
+
+async function submitDialog(page, text, buttonName) {
+  await page.getByRole("alertdialog").getByRole("textbox").fill(text);
+  await getButton(page.getByRole("alertdialog"), buttonName).click();
+}
+
+test("acceptance check 3: a renamed file has its new name after a refresh", async ({ page }) => {
+  await swipeLeft(getRow(page, "robots.txt"));
+  await getButton(page, "Rename").click();
+  await submitDialog(page, "humans.txt", "Rename");
+  await selectDirectoryAction(page, "Refresh");
+
+  await expect(getRow(page, "humans.txt")).toBeVisible();
+  await expect(getRow(page, "robots.txt")).toBeHidden();
+});
+
+test("acceptance check 3: a non-empty directory is deleted only after confirmation", async ({ page, demoHost }) => {
+  await selectMenuAction(getRow(page, "releases"), "Delete");
+  await expect(page.getByRole("alertdialog")).toContainText("Everything inside is deleted too.");
+  expect(existsSync(`${demoHost.siteDirectory}/releases/v2/index.html`)).toBe(true);
+
+  await getButton(page.getByRole("alertdialog"), "Delete").click();
+
+  await expect(page.getByText("Deleted", { exact: true })).toBeVisible();
+  await expect(getRow(page, "releases")).toBeHidden();
+  expect(existsSync(`${demoHost.siteDirectory}/releases`)).toBe(false);
+});
+
+test("renaming onto an existing name overwrites nothing", async ({ page, demoHost }) => {
+  await selectMenuAction(getRow(page, "robots.txt"), "Rename");
+  await submitDialog(page, "nginx.conf", "Rename");
+
+  await expect(page.getByRole("alertdialog")).toContainText("nginx.conf already exists");
+  expect(readFileSync(`${demoHost.siteDirectory}/nginx.conf`, "utf8")).toContain("upstream shop");
+});
+
+test("a link to a directory shows its target and opens", async ({ page }) => {
+  await expect(getRow(page, "current")).toContainText("→ releases/v2");
+
+  await getRow(page, "current").click();
+
+  await expect(getRow(page, "index.html")).toBeVisible();
+});
+
+test("selected files move to a picked directory", async ({ page, demoHost }) => {
+  await selectMenuAction(getRow(page, "robots.txt"), "Select");
+  await page.getByRole("checkbox", { name: "hero.jpg" }).click();
+  await getButton(page, "Move").click();
+  await getButton(page.getByRole("dialog"), "assets").click();
+  await getButton(page, "Move here").click();
+
+  await expect(page.getByText("Moved", { exact: true })).toBeVisible();
+  expect(existsSync(`${demoHost.siteDirectory}/assets/robots.txt`)).toBe(true);
+  expect(existsSync(`${demoHost.siteDirectory}/assets/hero.jpg`)).toBe(true);
+});
+
+test("a permission checkbox changes the mode on the server", async ({ page, demoHost }) => {
+  await selectMenuAction(getRow(page, "server.js"), "Permissions");
+  await page.getByLabel("Octal").fill("640");
+  await page.getByRole("checkbox", { name: "Owner: Execute" }).click();
+  await getButton(page, "Save").click();
+
+  await expect(getRow(page, "server.js")).toContainText("rwxr-----");
+  expect(statSync(`${demoHost.siteDirectory}/server.js`).mode & 0o777).toBe(0o740);
+});
+
+test("deleting a name that is not UTF-8 leaves the name that looks the same", async ({ page, demoHost }) => {
+  const latin1Path = Buffer.from(`${demoHost.siteDirectory}/caf\xe9`, "latin1");
+  writeFileSync(latin1Path, "1");
+  writeFileSync(`${demoHost.siteDirectory}/caf\ufffd`, "22");
+  await selectDirectoryAction(page, "Refresh");
+
+  await selectMenuAction(getRow(page, "caf\ufffd").filter({ hasText: "1 B" }), "Delete");
+  await getButton(page.getByRole("alertdialog"), "Delete").click();
+
+  await expect.poll(() => existsSync(latin1Path)).toBe(false);
+  expect(existsSync(`${demoHost.siteDirectory}/caf\ufffd`)).toBe(true);
+});
+
+test("an image opens in a preview", async ({ page }) => {
+  await getRow(page, "hero.jpg").click();
+
+  await expect(page.getByRole("img", { name: "hero.jpg" })).toHaveJSProperty("naturalWidth", 1200);
+});
+
+test("browsing continues after the server dropped the connection", async ({ page, demoHost, stateDirectory }) => {
+  await demoHost.stop();
+  const restartedHost = await startDemoHost(stateDirectory, { sshPort: demoHost.sshPort });
+
+  await getRow(page, "assets").click();
+
+  await expect(getRow(page, "site.css")).toBeVisible();
+  await restartedHost.stop();
+});
