@@ -1,0 +1,53 @@
+import * as z from "zod/mini";
+import { storedErrorSchema } from "./stored-error";
+
+/** Times are milliseconds since the epoch. */
+export const transferJobSchema = z.object({
+  id: z.uuid(),
+  serverId: z.string(),
+  direction: z.enum(["upload", "download"]),
+  /** The destination's name, for example "logo (1).png" after Keep both. Pass it through `toDisplayText`. */
+  name: z.string(),
+  isDirectory: z.boolean(),
+  remotePath: z.string(),
+  /** For a download, final only when the job is done. */
+  localPath: z.string(),
+  /** For a directory, 0 until it has been scanned. */
+  totalBytes: z.number(),
+  /** As of the last change of `state`. The progress store has the current value of a running job. */
+  doneBytes: z.number(),
+  state: z.enum(["queued", "running", "paused", "failed", "done", "cancelled"]),
+  /** Why the job failed, or why a queued job waits for a retry. */
+  error: z.optional(storedErrorSchema),
+  /** The automatic retries spent since the job last made progress. */
+  attempts: z.int(),
+  createdAt: z.number(),
+  finishedAt: z.optional(z.number()),
+  /** When a queued job's next automatic retry is due. */
+  retryAt: z.optional(z.number()),
+  /** The system paused the job, and `resumeSuspended` continues it. */
+  isSuspended: z.optional(z.boolean()),
+  /** Why a file started again from offset 0. */
+  restartReason: z.optional(z.enum(["source-changed", "resume-refused"])),
+  /** 1 for a file. For a directory, absent until it has been scanned. */
+  fileCount: z.optional(z.int()),
+  doneFileCount: z.int(),
+  /** Files that the user skipped, and entries that cannot be copied, such as sockets and broken links. */
+  skippedFileCount: z.int(),
+  /** A directory job with failed files ends as "failed", and Retry repeats only those. */
+  failedFileCount: z.int(),
+});
+
+export type TransferJob = z.infer<typeof transferJobSchema>;
+export type TransferState = TransferJob["state"];
+export type RestartReason = NonNullable<TransferJob["restartReason"]>;
+
+/** Reports whether the queue will work on `job` without a user action. */
+export function isJobActive({ state }: TransferJob): boolean {
+  return state === "queued" || state === "running";
+}
+
+/** Reports whether `job` can never run again without Retry, and holds no partial data. */
+export function isJobFinished({ state }: TransferJob): boolean {
+  return state === "done" || state === "cancelled";
+}
