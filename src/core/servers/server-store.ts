@@ -8,12 +8,21 @@ import { type Credential, getNextTimestamp, type Server, type ServerSettings, se
 
 const SERVERS_FORMAT: DocumentFormat<Server[]> = { key: "servers", formatVersion: 1, schema: z.array(serverSchema) };
 
+export interface NewServer {
+  /** Defaults to a random id. The id of a deleted server restores that server. */
+  id?: string;
+  settings: ServerSettings;
+  credential: Credential;
+}
+
 /** The state includes tombstones, which are servers with `deleted` set. */
 export interface ServerStore extends PersistedStore<Server[]> {
   /** Throws "server-missing" for an unknown or deleted server. */
   getServer(serverId: string): Server;
   /** Returns the new server's id. */
   addServer(settings: ServerSettings, credential: Credential): Promise<string>;
+  /** Adds all of `newServers` or none, and returns their ids. */
+  addServers(newServers: NewServer[]): Promise<string[]>;
   /** Keeps the stored credential if `credential` is omitted. */
   editServer(serverId: string, changes: Partial<ServerSettings>, credential?: Credential): Promise<void>;
   deleteServer(serverId: string): Promise<void>;
@@ -50,21 +59,32 @@ export async function loadServerStore(storage: KeyValueStorage, credentials: Cre
     });
   }
 
+  async function addServers(newServers: NewServer[]): Promise<string[]> {
+    const additions = newServers.map(({ id = crypto.randomUUID(), ...addition }) => ({ ...addition, id }));
+    await store.update(async (servers) => {
+      const serversById = new Map(servers.map((server) => [server.id, server]));
+      let createdAt = servers.reduce((latest, server) => Math.max(latest, server.createdAt), 0);
+      for (const { id, settings, credential } of additions) {
+        const previousServer = serversById.get(id);
+        if (previousServer && !previousServer.deleted) throw new Error(`A server with id=${id} already exists`);
+        await credentials.setCredential(id, credential);
+        createdAt = getNextTimestamp(createdAt);
+        const updatedAt = getNextTimestamp(previousServer?.updatedAt);
+        serversById.set(id, { ...settings, id, createdAt, updatedAt, lastConnectedAt: undefined, deleted: false });
+      }
+      return [...serversById.values()];
+    });
+    return additions.map(({ id }) => id);
+  }
+
   return {
     ...store,
     getServer,
     editServer,
+    addServers,
     async addServer(settings, credential) {
-      const id = crypto.randomUUID();
-      await store.update(async (servers) => {
-        await credentials.setCredential(id, credential);
-        const createdAt = getNextTimestamp(servers.at(-1)?.createdAt);
-        return [
-          ...servers,
-          { ...settings, id, createdAt, updatedAt: createdAt, lastConnectedAt: undefined, deleted: false },
-        ];
-      });
-      return id;
+      const [serverId] = await addServers([{ settings, credential }]);
+      return serverId;
     },
     async deleteServer(serverId) {
       await editServer(serverId, { deleted: true });
