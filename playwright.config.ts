@@ -13,6 +13,15 @@ function findChromium(): string {
   return executablePath;
 }
 
+export const PREVIEW_SERVER = {
+  command: `node --conditions=dev-browser scripts/expo.js start --web --localhost --no-dev --port ${PREVIEW_PORT}`,
+  port: PREVIEW_PORT,
+  // PREVIEW_PORT=8081 runs the tests against the preview of `npm run dev`.
+  reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
+  // EXPO_UNSTABLE_HEADLESS disables the React Native DevTools download and Bonjour advertising.
+  env: { BROWSER: "none", EXPO_UNSTABLE_HEADLESS: "1" },
+};
+
 export default defineConfig({
   testDir: "e2e",
   globalSetup: "./e2e/support/global-setup.ts",
@@ -31,12 +40,5 @@ export default defineConfig({
     hasTouch: true,
     contextOptions: { reducedMotion: "reduce" },
   },
-  webServer: {
-    command: `node --conditions=dev-browser scripts/expo.js start --web --localhost --no-dev --port ${PREVIEW_PORT}`,
-    port: PREVIEW_PORT,
-    // PREVIEW_PORT=8081 runs the tests against the preview of `npm run dev`.
-    reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
-    // EXPO_UNSTABLE_HEADLESS disables the React Native DevTools download and Bonjour advertising.
-    env: { BROWSER: "none", EXPO_UNSTABLE_HEADLESS: "1" },
-  },
+  webServer: PREVIEW_SERVER,
 });
