@@ -14,7 +14,7 @@ export const ANONYMOUS_USERNAME = "anonymous";
 export const ANONYMOUS_PASSWORD = "anonymous@example.com";
 
 // "web1.example.com", "192.0.2.1" or "fe80::1%en0"
-const HOST = /^([^\s:/@[\]]+|[\da-f]*:[\da-f]*:[\da-f:.]*(%\w+)?)$/i;
+export const HOST_PATTERN = /^([^\s:/@[\]]+|[\da-f]*:[\da-f]*:[\da-f:.]*(%\w+)?)$/i;
 
 /** The messages of `serverFormSchema`. */
 export type ServerFormError =
@@ -28,7 +28,7 @@ export type ServerFormError =
 
 const fieldsSchema = z.object({
   name: z.string().check(z.trim(), z.maxLength(MAX_NAME_LENGTH, "nameTooLong")),
-  host: z.string().check(z.trim(), z.minLength(1, "hostRequired"), z.regex(HOST, "hostInvalid")),
+  host: z.string().check(z.trim(), z.minLength(1, "hostRequired"), z.regex(HOST_PATTERN, "hostInvalid")),
   port: z.string().check(
     z.trim(),
     z.refine((port) => /^[1-9]\d*$/.test(port) && Number(port) <= MAX_PORT, "portInvalid"),
