@@ -4,7 +4,9 @@ import { toBuffer } from "./buffer";
 
 const ESCAPE_BASE = 0xdc00;
 const NON_ASCII = /[\u0080-\uffff]/;
-const ESCAPED_BYTE = /([\udc80-\udcff])/u;
+// The "u" flag would be simpler, but Babel rewrites it to a pattern that also consumes the preceding character.
+const ESCAPED_BYTE = /(?<![\ud800-\udbff])([\udc80-\udcff])/g;
+const CONTROL_CHARACTER = /[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
 // One well-formed multi-byte sequence (Unicode table 3-7), or else one non-ASCII byte.
 const SEQUENCE_OR_INVALID_BYTE =
   /[\xc2-\xdf][\x80-\xbf]|(?:\xe0[\xa0-\xbf]|[\xe1-\xec\xee\xef][\x80-\xbf]|\xed[\x80-\x9f])[\x80-\xbf]|(?:\xf0[\x90-\xbf]|[\xf1-\xf3][\x80-\xbf]|\xf4[\x80-\x8f])[\x80-\xbf]{2}|[\x80-\xff]/g;
@@ -40,5 +42,5 @@ export function encodeLosslessUtf8(text: string): Uint8Array {
 
 /** Replaces escaped bytes, control characters and bidirectional overrides in `text` with U+FFFD. For display only. */
 export function toDisplayText(text: string): string {
-  return text.replace(/[\p{Cs}\p{Cc}\u202a-\u202e\u2066-\u2069]/gu, "\ufffd");
+  return text.replace(ESCAPED_BYTE, "\ufffd").replace(CONTROL_CHARACTER, "\ufffd");
 }
