@@ -1,6 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "../support/render-app";
-import { addServer, createTestDevice } from "../support/test-device";
+import { addServer, addTrustedServer, createTestDevice } from "../support/test-device";
 
 let device;
 beforeEach(async () => {
@@ -22,4 +22,84 @@ test("lists the files once the host key is trusted", async () => {
   fireEvent.press(await screen.findByRole("button", { name: "Trust" }));
 
   expect(await screen.findByRole("button", { name: /^index\.php/ })).toBeOnTheScreen();
+});
+
+test("shows 'Server not reachable' after 15 seconds without an answer", async () => {
+  const serverId = await addTrustedServer(device);
+  device.services.host.isResponsive = false;
+  renderApp(device, `/servers/${serverId}`);
+
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+  expect(screen.getByRole("heading", { name: "Server not reachable" })).toBeOnTheScreen();
+});
+
+test("shows 'Login refused' for a wrong password", async () => {
+  const serverId = await addTrustedServer(device);
+  device.services.host.password = "rotated";
+
+  renderApp(device, `/servers/${serverId}`);
+
+  expect(await screen.findByRole("heading", { name: "Login refused" })).toBeOnTheScreen();
+});
+
+test("warns about a changed host key", async () => {
+  const serverId = await addTrustedServer(device);
+  device.services.host.identity = { keyType: "ssh-ed25519", fingerprintSha256: "b2".repeat(32) };
+
+  renderApp(device, `/servers/${serverId}`);
+
+  expect(await screen.findByRole("heading", { name: "This server's key has changed" })).toBeOnTheScreen();
+});
+
+test("marks a plain FTP server as unencrypted", async () => {
+  await addServer(device, { protocol: "ftp" });
+
+  renderApp(device);
+
+  expect(await screen.findByText("unencrypted")).toBeOnTheScreen();
+});
+
+describe("the server editor", () => {
+  test("shows an error beside each missing field", async () => {
+    renderApp(device, "/server-editor");
+
+    fireEvent.press(await screen.findByRole("button", { name: "Save" }));
+
+    expect(await screen.findByText("Enter the server's address")).toBeOnTheScreen();
+    expect(screen.getByText("Enter your username")).toBeOnTheScreen();
+    expect(screen.getByText("Enter your password")).toBeOnTheScreen();
+  });
+
+  test("asks before discarding typed text", async () => {
+    renderApp(device, "/server-editor");
+    fireEvent.changeText(await screen.findByLabelText("Name"), "Production");
+
+    fireEvent.press(screen.getByRole("button", { name: "Close" }));
+
+    expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+  });
+});
+
+describe("the Browser", () => {
+  test("shows 'Permission denied on <path>' for an unreadable directory", async () => {
+    device.services.host.files.addDirectory("/root").mode = 0;
+    const serverId = await addTrustedServer(device, { initialPath: "/root" });
+
+    renderApp(device, `/servers/${serverId}`);
+
+    expect(await screen.findByRole("heading", { name: "Permission denied on /root" })).toBeOnTheScreen();
+  });
+
+  test("renames a file through the screen reader's action", async () => {
+    device.services.host.files.addFile("/home/deploy/index.php");
+    renderApp(device, `/servers/${await addTrustedServer(device)}`);
+    const row = await screen.findByRole("button", { name: /^index\.php/ });
+
+    fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: "Rename" } });
+    fireEvent.changeText(await screen.findByLabelText("Name"), "home.php");
+    fireEvent.press(screen.getByRole("button", { name: "Rename" }));
+
+    expect(await screen.findByRole("button", { name: /^home\.php/ })).toBeOnTheScreen();
+  });
 });
