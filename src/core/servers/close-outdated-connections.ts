@@ -6,13 +6,19 @@ const CONNECTION_FIELDS = [
   "host",
   "port",
   "username",
-  "authMethod",
   "ftpsMode",
   "passiveMode",
   "jumpServerId",
   "allowsLegacyAlgorithms",
   "deleted",
 ] as const;
+
+function hasEndpointChanged(previousServer: Server, nextServer: Server | undefined): boolean {
+  // An imported server can lack its username, which its first login then stores.
+  return CONNECTION_FIELDS.some(
+    (field) => previousServer[field] !== "" && nextServer?.[field] !== previousServer[field],
+  );
+}
 
 /** Permits a new login to each edited server, and disconnects it if the edit changed how it is reached. */
 export function closeOutdatedConnections(
@@ -24,8 +30,6 @@ export function closeOutdatedConnections(
   for (const previousServer of previousServers) {
     const nextServer = nextServersById.get(previousServer.id);
     if (nextServer?.updatedAt !== previousServer.updatedAt) connections.allowRetry(previousServer.id);
-    if (CONNECTION_FIELDS.some((field) => nextServer?.[field] !== previousServer[field])) {
-      void connections.disconnect(previousServer.id);
-    }
+    if (hasEndpointChanged(previousServer, nextServer)) void connections.disconnect(previousServer.id);
   }
 }

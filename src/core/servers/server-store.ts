@@ -11,6 +11,8 @@ const SERVERS_FORMAT: DocumentFormat<Server[]> = { key: "servers", formatVersion
 export interface NewServer {
   /** Defaults to a random id. The id of a deleted server restores that server. */
   id?: string;
+  /** Defaults to now. A restored server keeps its own, so that it never wins a merge against a newer edit. */
+  updatedAt?: number;
   settings: ServerSettings;
   credential: Credential;
 }
@@ -64,12 +66,12 @@ export async function loadServerStore(storage: KeyValueStorage, credentials: Cre
     await store.update(async (servers) => {
       const serversById = new Map(servers.map((server) => [server.id, server]));
       let createdAt = servers.reduce((latest, server) => Math.max(latest, server.createdAt), 0);
-      for (const { id, settings, credential } of additions) {
+      for (const { id, settings, credential, updatedAt: requestedUpdatedAt = Date.now() } of additions) {
         const previousServer = serversById.get(id);
         if (previousServer && !previousServer.deleted) throw new Error(`A server with id=${id} already exists`);
         await credentials.setCredential(id, credential);
         createdAt = getNextTimestamp(createdAt);
-        const updatedAt = getNextTimestamp(previousServer?.updatedAt);
+        const updatedAt = Math.max(requestedUpdatedAt, (previousServer?.updatedAt ?? 0) + 1);
         serversById.set(id, { ...settings, id, createdAt, updatedAt, lastConnectedAt: undefined, deleted: false });
       }
       return [...serversById.values()];

@@ -69,8 +69,9 @@ export function formatServerAddress(
   server: Pick<Server, "protocol" | "ftpsMode" | "host" | "port" | "username">,
 ): string {
   const { protocol, ftpsMode, host, port, username } = server;
-  if (port === getDefaultPort(protocol, ftpsMode)) return `${username}@${host}`;
-  return `${username}@${host.includes(":") ? `[${host}]` : host}:${port}`;
+  const userPrefix = username && `${username}@`;
+  if (port === getDefaultPort(protocol, ftpsMode)) return `${userPrefix}${host}`;
+  return `${userPrefix}${host.includes(":") ? `[${host}]` : host}:${port}`;
 }
 
 /** Returns a timestamp later than `previousTimestamp`, even if another device's clock produced that one. */
