@@ -33,6 +33,8 @@ export function TextField({
   hint,
   error,
   className,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -41,6 +43,9 @@ export function TextField({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  // Through a portal, `value` arrives one commit after the keystroke, and the native field would revert in between.
+  const [lastEdit, setLastEdit] = useState<{ previousValue?: string; text: string }>();
+  if (lastEdit && lastEdit.previousValue !== value) setLastEdit(undefined);
 
   return (
     <View className={cn("gap-1.5", className)}>
@@ -67,12 +72,18 @@ export function TextField({
             kind === "text" ? "font-sans" : "font-mono",
             inputProps.multiline && "h-32 text-[12px]",
           )}
+          value={lastEdit?.text ?? value}
+          onChangeText={(text) => {
+            setLastEdit({ previousValue: value, text });
+            onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            setLastEdit(undefined);
             onBlur?.(event);
           }}
           {...(kind !== "text" && VERBATIM_INPUT_PROPS)}
