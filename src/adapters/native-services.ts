@@ -21,7 +21,7 @@ export function createNativeServices(): Services {
   const crypto = QuickCrypto as unknown as PlatformCrypto;
   return {
     connectRemote: createConnectRemote({ sockets: createNativeSockets(), crypto }),
-    keys: createKeyService(crypto),
+    keys: createKeyService(crypto, QuickCrypto.argon2Sync),
     cipher: createCipher(sodium),
     storage: AsyncStorage,
     secureStorage,

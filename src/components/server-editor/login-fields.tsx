@@ -8,7 +8,7 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { getLoginMethod, type ServerForm } from "@/core/servers/server-form";
 import { FormTextField } from "./form-controls";
 
-export function LoginFields({ serverId }: { serverId?: string }): ReactNode {
+export function LoginFields(): ReactNode {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<ServerForm>();
   const [protocol, authMethod] = useWatch({ control, name: ["protocol", "authMethod"] });
@@ -30,7 +30,7 @@ export function LoginFields({ serverId }: { serverId?: string }): ReactNode {
         ]}
         onChange={(value) => setValue("authMethod", value, { shouldDirty: true })}
       />
-      {loginMethod === "key" ? <KeyField serverId={serverId} /> : passwordField}
+      {loginMethod === "key" ? <KeyField /> : passwordField}
     </View>
   );
 }

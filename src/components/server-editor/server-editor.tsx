@@ -98,7 +98,7 @@ export function ServerEditor({ title, serverId, initialValues }: ServerEditorPro
     <FormProvider {...form}>
       <FormScreen title={title} navigation="close" footer={footer}>
         <AddressFields />
-        <LoginFields serverId={serverId} />
+        <LoginFields />
         <OptionFields serverId={serverId} />
       </FormScreen>
     </FormProvider>

@@ -19,8 +19,8 @@ export async function findFreePort(): Promise<number> {
   return port;
 }
 
-function isListening(port: number): Promise<boolean> {
-  const socket = net.connect(port, "127.0.0.1");
+function isListening(port: number, host: string): Promise<boolean> {
+  const socket = net.connect(port, host);
   return once(socket, "connect")
     .then(
       () => true,
@@ -35,6 +35,7 @@ export async function startDaemon(
   args: string[],
   port: number,
   env = process.env,
+  host = "127.0.0.1",
 ): Promise<Daemon> {
   const child = spawn(executable, args, { env, stdio: ["ignore", "pipe", "pipe"] });
   let log = "";
@@ -48,7 +49,7 @@ export async function startDaemon(
   });
   const exited = once(child, "exit");
 
-  while (!(await isListening(port))) {
+  while (!(await isListening(port, host))) {
     if (child.exitCode !== null) throw new Error(`${executable} exited with code ${child.exitCode}:\n${log}`);
     await delay(POLL_INTERVAL_MS);
   }
