@@ -82,7 +82,7 @@ export interface RemoteClient {
   /** Follows links. Rejects with "unsupported" if the server cannot set one of `attributes`. */
   setAttributes(path: string, attributes: RemoteAttributes): Promise<void>;
   readFile(path: string, options: ReadFileOptions): Promise<void>;
-  /** Settles only when no write is in flight any more. */
+  /** Rejects with "size-mismatch" unless the file ends at `endOffset`. Settles only when no write is in flight. */
   writeFile(path: string, options: WriteFileOptions): Promise<void>;
   /** Resolves when the server has answered a request. */
   ping(): Promise<void>;

@@ -1,10 +1,12 @@
+import { createMemorySource } from "@/core/files/file-copy";
 import type { RemoteClient, RemoteEntry } from "@/core/remote/remote-client";
-
-export interface ReplaceOptions {
-  signal?: AbortSignal;
-  /** Runs immediately before the target changes. If it rejects, the call rejects with that and the target stays. */
-  beforeCommit?: () => Promise<void>;
-}
+import { hasErrorCode } from "@/core/remote/remote-error";
+import { getBaseName } from "@/core/remote/remote-path";
+import { resolveTarget } from "./remote-lookup";
+import { type JournalDependencies, loadReplacementJournal } from "./replacement-journal";
+import { createInPlaceWriter } from "./write-in-place";
+import type { ReplaceOptions, WriteRequest } from "./write-request";
+import { writeThroughSibling } from "./write-through-sibling";
 
 /** Replaces remote files so that no reader sees half of one, and so that no failure loses the original. */
 export interface FileReplacer {
@@ -20,8 +22,49 @@ export interface FileReplacer {
     options?: ReplaceOptions,
   ): Promise<RemoteEntry>;
   /**
+   * The general form of `replaceFile`, which resolves with null if the file is new. The caller awaits `recoverServer`
+   * first, once for any number of files.
+   */
+  writeFile(request: WriteRequest): Promise<RemoteEntry | null>;
+  /**
    * Deletes the temporary files of interrupted replacements and restores their originals. It runs by itself at each
    * connection; await it before reading a file whose replacement was interrupted. Without such work it sends nothing.
+   * It rejects only with a network error.
    */
   recoverServer(serverId: string, client: RemoteClient): Promise<void>;
+  /** Returns the servers for which `recoverServer` has work. */
+  getServerIdsToRecover(): string[];
+  /** Drops the records and backups of a deleted server. */
+  forgetServer(serverId: string): Promise<void>;
+}
+
+export async function loadFileReplacer(dependencies: JournalDependencies): Promise<FileReplacer> {
+  const journal = await loadReplacementJournal(dependencies);
+  const { recoverServer, getServerIdsToRecover, forgetServer } = journal;
+  const writeInPlace = createInPlaceWriter(journal, dependencies.localFiles);
+
+  async function writeFile(request: WriteRequest): Promise<RemoteEntry | null> {
+    const { client, path, disposition } = request;
+    const target = disposition === "replace" ? await resolveTarget(client, path) : { path, entry: null };
+    try {
+      return await writeThroughSibling(journal, request, target);
+    } catch (error) {
+      // The directory is not writable, or the sibling cannot get the target's owner or mode.
+      if (!target.entry || !hasErrorCode(error, "permission-denied")) throw error;
+      return writeInPlace(request, target.path);
+    }
+  }
+
+  return {
+    recoverServer,
+    getServerIdsToRecover,
+    forgetServer,
+    writeFile,
+    async replaceFile(serverId, client, path, content, options) {
+      await recoverServer(serverId, client);
+      const source = createMemorySource(content);
+      const entry = await writeFile({ ...options, serverId, client, path, source, disposition: "replace" });
+      return entry ? { ...entry, name: getBaseName(path), path } : client.stat(path);
+    },
+  };
 }

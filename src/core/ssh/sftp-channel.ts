@@ -142,6 +142,10 @@ export class SftpChannel {
     return { path, id };
   }
 
+  fstat({ id, path }: SftpHandle): Promise<Stats> {
+    return this.request(path, (callback) => this.sftp.fstat(id, callback));
+  }
+
   fchmod({ id, path }: SftpHandle, mode: number): Promise<void> {
     return this.request(path, (callback) => this.sftp.fchmod(id, mode, callback));
   }

@@ -1,4 +1,5 @@
 import type { OpenMode } from "ssh2";
+import { verifySize } from "@/core/files/file-copy";
 import type { WriteFileOptions } from "@/core/remote/remote-client";
 import { hasErrorCode, ignoreErrorCodes, RemoteError, throwIfAborted } from "@/core/remote/remote-error";
 import { runChunkPipeline } from "./chunk-pipeline";
@@ -66,6 +67,13 @@ async function closeStripes(stripes: Stripe[]): Promise<void> {
   await Promise.all(stripes.splice(0).map(({ channel, handle }) => channel.closeHandle(handle)));
 }
 
+/** FSTAT shares the round trip of CLOSE. Gateways that store a file only when it is closed get a STAT afterwards. */
+async function closeAndVerify(stripes: Stripe[], expectedSize: number): Promise<void> {
+  const { channel, handle } = stripes[0];
+  const [stats] = await Promise.all([channel.fstat(handle).catch(() => null), closeStripes(stripes)]);
+  if (stats?.size !== expectedSize) verifySize(handle.path, (await channel.stat(handle.path)).size, expectedSize);
+}
+
 function writeStriped(
   channels: SftpChannelPool,
   stripes: Stripe[],
@@ -82,7 +90,7 @@ function writeStriped(
     // A stripe that cannot be opened only costs speed.
     const additions = Promise.allSettled(secondaryChannels.map(addStripe));
     await writeChunks(stripes, window, options).finally(() => additions);
-    await closeStripes(stripes);
+    await closeAndVerify(stripes, options.endOffset);
   });
 }
 
@@ -113,7 +121,7 @@ export async function writeSftpFile(
       await writeStriped(channels, stripes, window, options);
     } else {
       await writeChunks(stripes, window, options);
-      await closeStripes(stripes);
+      await closeAndVerify(stripes, options.endOffset);
     }
   } catch (error) {
     await Promise.allSettled([closeStripes(stripes)]);

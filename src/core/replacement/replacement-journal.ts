@@ -1,0 +1,114 @@
+import { ignoreRejection } from "@/core/async/ignore-rejection";
+import type { LocalFiles } from "@/core/files/local-files";
+import type { RemoteClient } from "@/core/remote/remote-client";
+import { hasErrorCode, isNetworkError } from "@/core/remote/remote-error";
+import type { KeyValueStorage } from "@/core/storage/key-value-storage";
+import { loadPagedCollection } from "@/core/storage/paged-collection";
+import { getBackupPaths, restoreBackup } from "./in-place-backup";
+import { REPLACEMENT_RECORD_FORMAT, type ReplacementRecord } from "./replacement-record";
+import { deleteSibling, restoreAsideFile } from "./sibling-recovery";
+
+export interface JournalDependencies {
+  storage: KeyValueStorage;
+  localFiles: LocalFiles;
+  canJobResume(jobId: string): boolean;
+}
+
+/** A write-ahead log of replacements, so that each one can be undone after a lost link or a killed app. */
+export interface ReplacementJournal {
+  getRecord(id: string): ReplacementRecord | undefined;
+  storeRecord(record: ReplacementRecord): Promise<void>;
+  /** Stores `record` for the duration of `operation`, and undoes it if that fails. */
+  withRecord<T>(client: RemoteClient, record: ReplacementRecord, operation: () => Promise<T>): Promise<T>;
+  /** Undoes `record`, even if its job could resume it. */
+  discardRecord(client: RemoteClient, record: ReplacementRecord): Promise<void>;
+  recoverServer(serverId: string, client: RemoteClient): Promise<void>;
+  getServerIdsToRecover(): string[];
+  forgetServer(serverId: string): Promise<void>;
+}
+
+/** Reports whether the bytes written before `error` are worth resuming. */
+function isInterruption(error: unknown): boolean {
+  return hasErrorCode(error, "cancelled", "data-connection-failed", "too-many-connections");
+}
+
+export async function loadReplacementJournal(dependencies: JournalDependencies): Promise<ReplacementJournal> {
+  const { storage, localFiles, canJobResume } = dependencies;
+  const records = await loadPagedCollection(storage, REPLACEMENT_RECORD_FORMAT);
+  const activeRecordIds = new Set<string>();
+  const pendingUndos = new Map<string, Promise<void>>();
+
+  function storeRecord(record: ReplacementRecord): Promise<void> {
+    records.set(record);
+    return records.flush();
+  }
+
+  async function removeRecord(record: ReplacementRecord): Promise<void> {
+    if (record.method === "in-place") await localFiles.delete(getBackupPaths(localFiles, record).directory);
+    records.delete(record.id);
+    // A record that outlives its files is harmless: undoing it finds nothing to do.
+    ignoreRejection(records.flush());
+  }
+
+  function isResumable(record: ReplacementRecord): boolean {
+    if (record.method !== "sibling" || record.hasAsideFile) return false;
+    return record.jobId !== undefined && canJobResume(record.jobId);
+  }
+
+  function getAbandonedRecords(): ReplacementRecord[] {
+    return records.getAll().filter((record) => !activeRecordIds.has(record.id) && !isResumable(record));
+  }
+
+  async function undoRecord(client: RemoteClient, record: ReplacementRecord): Promise<void> {
+    try {
+      if (record.method === "in-place") {
+        await restoreBackup(client, localFiles, record);
+      } else {
+        if (record.hasAsideFile) await restoreAsideFile(client, record);
+        await deleteSibling(client, record);
+      }
+      await removeRecord(record);
+    } catch (error) {
+      // The record stays for the next connection. One file that cannot be undone must not block the server.
+      if (isNetworkError(error)) throw error;
+    }
+  }
+
+  function discardRecord(client: RemoteClient, record: ReplacementRecord): Promise<void> {
+    const undo =
+      pendingUndos.get(record.id) ?? undoRecord(client, record).finally(() => pendingUndos.delete(record.id));
+    pendingUndos.set(record.id, undo);
+    return undo;
+  }
+
+  return {
+    getRecord: records.get,
+    storeRecord,
+    discardRecord,
+    async withRecord(client, record, operation) {
+      activeRecordIds.add(record.id);
+      try {
+        await storeRecord(record);
+        const result = await operation();
+        await removeRecord(record);
+        return result;
+      } catch (error) {
+        const latestRecord = records.get(record.id) ?? record;
+        const keepsRecord = isNetworkError(error) || (isInterruption(error) && isResumable(latestRecord));
+        if (!keepsRecord) await discardRecord(client, latestRecord);
+        throw error;
+      } finally {
+        activeRecordIds.delete(record.id);
+      }
+    },
+    async recoverServer(serverId, client) {
+      const serverRecords = getAbandonedRecords().filter((record) => record.serverId === serverId);
+      await Promise.all(serverRecords.map((record) => discardRecord(client, record)));
+    },
+    getServerIdsToRecover: () => [...new Set(getAbandonedRecords().map((record) => record.serverId))],
+    async forgetServer(serverId) {
+      const serverRecords = getAbandonedRecords().filter((record) => record.serverId === serverId);
+      await Promise.all(serverRecords.map(removeRecord));
+    },
+  };
+}
