@@ -1,0 +1,123 @@
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { ConnectionErrorPanel } from "@/components/connection/connection-error-panel";
+import { Button } from "@/components/ui/button";
+import { KeyboardScreen } from "@/components/ui/keyboard-screen";
+import { canRestorePreviousVersion, hasUnsavedChanges, isEditable } from "@/core/editor/editor-state";
+import { toDisplayText } from "@/core/encoding/lossless-utf8";
+import { getBaseName } from "@/core/remote/remote-path";
+import type { Server } from "@/core/servers/server";
+import { useLeaveGuard } from "@/hooks/use-leave-guard";
+import type { FindQuery } from "@/webviews/editor/messages";
+import { AsyncButton } from "./async-button";
+import { CodeSkeleton } from "./code-skeleton";
+import { CodeView } from "./code-view";
+import { EditorBanners } from "./editor-banners";
+import { EditorHeader } from "./editor-header";
+import { type EditorOverlay, EditorOverlays } from "./editor-overlays";
+import { EMPTY_FIND_QUERY, FindBar } from "./find-bar";
+import { FindKeyBar } from "./find-key-bar";
+import { StatusRow } from "./status-row";
+import { SymbolBar } from "./symbol-bar";
+import { useEditorCommands } from "./use-editor-commands";
+import { useEditorPage } from "./use-editor-page";
+import { useEditorSession } from "./use-editor-session";
+import { usePageOptions } from "./use-page-options";
+import { WindowBar } from "./window-bar";
+
+export function EditorScreen({ server, path }: { server: Server; path: string }): ReactNode {
+  const { t } = useTranslation();
+  const name = toDisplayText(getBaseName(path));
+  const session = useEditorSession({ serverId: server.id, path });
+  const state = useStore(session);
+  const { document, loadError } = state;
+  const canEdit = isEditable(state);
+  const [overlay, setOverlay] = useState<EditorOverlay>();
+  const [findQuery, setFindQuery] = useState<FindQuery | null>(null);
+  const commands = useEditorCommands(session, name, () => setOverlay("sudo"));
+  const pageOptions = usePageOptions(name, !canEdit || state.isReloading);
+
+  const openFind = (): void => setFindQuery((query) => query ?? EMPTY_FIND_QUERY);
+  const openGoToLine = (): void => setOverlay("go-to-line");
+  const { pageRef, status, findResult, sendCommand, runAction, handleEvent } = useEditorPage(session, {
+    save: commands.save,
+    find: openFind,
+    goToLine: openGoToLine,
+  });
+  const findProps = findQuery && { query: findQuery, result: findResult, onChange: setFindQuery, onAction: runAction };
+  useLeaveGuard(hasUnsavedChanges(state), commands.confirmLeave);
+
+  return (
+    <KeyboardScreen>
+      {findProps ? (
+        <FindBar {...findProps} />
+      ) : (
+        <>
+          <EditorHeader server={server} name={name} state={state} onFind={openFind} onSave={commands.save} />
+          <EditorBanners state={state} commands={commands} onEditAnyway={session.ignoreWriteProtection} />
+        </>
+      )}
+      {loadError ? (
+        <ConnectionErrorPanel server={server} error={loadError} onRetry={session.open}>
+          {state.permission === "requires-sudo" && (
+            <AsyncButton
+              variant="secondary"
+              icon={ShieldCheck}
+              label={t("editor.sudo.open")}
+              onPress={commands.enableSudo}
+            />
+          )}
+        </ConnectionErrorPanel>
+      ) : (
+        <View className="flex-1 border-t border-border">
+          <CodeView
+            pageRef={pageRef}
+            path={path}
+            document={document}
+            cursorOffset={status?.cursorOffset ?? 0}
+            options={pageOptions}
+            findQuery={findQuery}
+            onEvent={handleEvent}
+          />
+          {(!status || state.isReloading) && <CodeSkeleton />}
+        </View>
+      )}
+      {canRestorePreviousVersion(state) && !hasUnsavedChanges(state) && !findQuery && (
+        <Button
+          variant="link"
+          icon={RotateCcw}
+          label={t("editor.previousVersion.restore")}
+          onPress={commands.restorePreviousVersion}
+          className="rounded-none bg-card"
+        />
+      )}
+      {status && (
+        <StatusRow
+          status={status}
+          window={document?.window}
+          onGoToLine={openGoToLine}
+          onOpenMenu={() => setOverlay("menu")}
+        />
+      )}
+      {document?.window && <WindowBar window={document.window} onMove={session.moveWindow} />}
+      {findProps && <FindKeyBar {...findProps} canReplace={canEdit} />}
+      {status && canEdit && !findProps && (
+        <SymbolBar canUndo={status.canUndo} canRedo={status.canRedo} sendCommand={sendCommand} />
+      )}
+      <EditorOverlays
+        server={server}
+        session={session}
+        name={name}
+        lineCount={status?.lineCount ?? 1}
+        commands={commands}
+        overlay={overlay}
+        setOverlay={setOverlay}
+        sendCommand={sendCommand}
+      />
+    </KeyboardScreen>
+  );
+}

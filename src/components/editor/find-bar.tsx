@@ -1,0 +1,115 @@
+import type { TFunction } from "i18next";
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { TextInput, type TextInputProps, View } from "react-native";
+import { Button, IconButton } from "@/components/ui/button";
+import { NO_LIGATURES, Text } from "@/components/ui/text";
+import { VERBATIM_INPUT_PROPS } from "@/components/ui/text-field";
+import { useHardwareBack } from "@/hooks/use-hardware-back";
+import { cn } from "@/lib/cn";
+import { useTheme } from "@/theme/theme";
+import type { FindQuery, FindResult, PageAction } from "@/webviews/editor/messages";
+
+export const EMPTY_FIND_QUERY: FindQuery = { search: "", caseSensitive: false, regexp: false };
+
+function describeResult({ isValid, matchCount, hasMoreMatches, matchNumber }: FindResult, t: TFunction): string {
+  if (!isValid) return t("editor.find.invalid");
+  if (matchCount === 0) return t("editor.find.noMatches");
+  const total = hasMoreMatches ? `${matchCount}+` : matchCount;
+  return matchNumber > 0
+    ? t("editor.find.position", { position: matchNumber, total })
+    : t("editor.find.total", { total });
+}
+
+function FindField({ label, children, ...inputProps }: TextInputProps & { label: string }): ReactNode {
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View
+      className={cn(
+        "flex-1 flex-row items-center rounded-[10px] border",
+        isFocused ? "border-primary" : "border-border",
+      )}
+    >
+      <TextInput
+        {...VERBATIM_INPUT_PROPS}
+        {...inputProps}
+        aria-label={label}
+        placeholder={label}
+        submitBehavior="submit"
+        placeholderTextColor={colors["muted-foreground"]}
+        style={NO_LIGATURES}
+        className="min-h-11 min-w-0 flex-1 px-3 font-mono text-[14px] text-foreground web:outline-none"
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+      />
+      {children}
+    </View>
+  );
+}
+
+export interface FindControlsProps {
+  query: FindQuery;
+  result?: FindResult;
+  onChange(query: FindQuery | null): void;
+  onAction(action: PageAction): void;
+}
+
+/** Replaces the header during a search, which leaves the most lines visible above the keyboard. */
+export function FindBar({ query, result, onChange, onAction }: FindControlsProps): ReactNode {
+  const { t } = useTranslation();
+  const closeFind = (): void => onChange(null);
+  useHardwareBack(true, closeFind);
+
+  return (
+    <View className="gap-2 px-5 py-[11px]">
+      <View className="flex-row items-center gap-2">
+        <FindField
+          autoFocus
+          label={t("editor.find.label")}
+          returnKeyType="search"
+          value={query.search}
+          onChangeText={(search) => onChange({ ...query, search })}
+          onSubmitEditing={() => onAction("findNext")}
+        >
+          {query.search && result ? (
+            <Text
+              variant="meta"
+              aria-live="polite"
+              className={cn("pr-3", !result.matchCount && "text-destructive-text")}
+            >
+              {describeResult(result, t)}
+            </Text>
+          ) : null}
+        </FindField>
+        <IconButton icon={X} label={t("editor.find.close")} onPress={closeFind} />
+      </View>
+      {query.replace !== undefined && (
+        <View className="flex-row items-center gap-2">
+          <FindField
+            label={t("editor.find.replaceWith")}
+            value={query.replace}
+            onChangeText={(replace) => onChange({ ...query, replace })}
+            onSubmitEditing={() => onAction("replaceNext")}
+          />
+          <Button
+            variant="secondary"
+            className="max-w-[30%] px-3"
+            label={t("editor.find.replace")}
+            isDisabled={!result?.matchCount}
+            onPress={() => onAction("replaceNext")}
+          />
+          <Button
+            variant="secondary"
+            className="px-3"
+            label={t("editor.find.all")}
+            accessibilityLabel={t("editor.find.replaceAll")}
+            isDisabled={!result?.matchCount}
+            onPress={() => onAction("replaceAll")}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

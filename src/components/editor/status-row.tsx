@@ -1,0 +1,60 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { IconButton } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import type { FileWindow } from "@/core/editor/file-window";
+import { useFormatters } from "@/hooks/use-formatters";
+import type { PageStatus } from "@/webviews/editor/messages";
+
+function WindowRange({ window: { offset, endOffset, fileSize } }: { window: FileWindow }): ReactNode {
+  const { t } = useTranslation();
+  const { formatBytes } = useFormatters();
+  const range = { start: formatBytes(offset), end: formatBytes(endOffset), size: formatBytes(fileSize) };
+  return (
+    <Text variant="mono" numberOfLines={1} className="shrink pl-5 text-muted-foreground">
+      {endOffset - offset < fileSize ? t("editor.status.window", range) : range.size}
+    </Text>
+  );
+}
+
+interface StatusRowProps {
+  status: PageStatus;
+  window?: FileWindow;
+  onGoToLine(): void;
+  onOpenMenu(): void;
+}
+
+export function StatusRow({ status, window, onGoToLine, onOpenMenu }: StatusRowProps): ReactNode {
+  const { t } = useTranslation();
+  const position = { line: status.line, column: status.column };
+  const textFormat = [
+    status.language ?? t("editor.status.plainText"),
+    t(`editor.status.encoding.${status.encoding}`),
+    t(`editor.status.lineEndings.${status.lineEndings}`),
+  ].join(" · ");
+
+  return (
+    <View className="flex-row items-center pr-2.5">
+      {window ? (
+        <WindowRange window={window} />
+      ) : (
+        <Pressable
+          role="button"
+          aria-label={t("editor.status.positionLabel", position)}
+          onPress={() => onGoToLine()}
+          className="min-h-11 justify-center pl-5 pr-2 active:opacity-70"
+        >
+          <Text variant="mono" className="text-muted-foreground">
+            {t("editor.status.position", position)}
+          </Text>
+        </Pressable>
+      )}
+      <Text variant="mono" numberOfLines={1} className="flex-1 text-right text-muted-foreground">
+        {window ? window.isBinary && t("editor.status.hex") : textFormat}
+      </Text>
+      <IconButton variant="link" icon={Ellipsis} label={t("common.more")} onPress={onOpenMenu} />
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { useStores } from "@/hooks/use-stores";
+import { useTheme } from "@/theme/theme";
+import type { PageOptions } from "@/webviews/editor/messages";
+
+/** CodeMirror replaces it with a phrase's value. */
+const PHRASE_PLACEHOLDER = "$";
+
+/** The result changes only when one of its values does. */
+export function usePageOptions(name: string, isReadOnly: boolean): PageOptions {
+  const { t } = useTranslation();
+  const { scheme, colors } = useTheme();
+  const { fontSize, wrapsLines } = useStore(useStores().editorSettings);
+  return useMemo(
+    () => ({
+      scheme,
+      colors,
+      fontSize,
+      wrapsLines,
+      isReadOnly,
+      label: t("editor.contentLabel", { name }),
+      phrases: {
+        "current match": t("editor.find.announcements.currentMatch"),
+        "on line": t("editor.find.announcements.onLine"),
+        "replaced match on line $": t("editor.find.announcements.replacedOne", { line: PHRASE_PLACEHOLDER }),
+        "replaced $ matches": t("editor.find.announcements.replacedAll", { total: PHRASE_PLACEHOLDER }),
+      },
+    }),
+    [t, name, scheme, colors, fontSize, wrapsLines, isReadOnly],
+  );
+}

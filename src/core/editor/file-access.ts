@@ -1,0 +1,56 @@
+import type { ConnectionPool } from "@/core/remote/connection-pool";
+import { readFileContent } from "@/core/remote/file-content";
+import type { RemoteClient } from "@/core/remote/remote-client";
+import { RemoteError } from "@/core/remote/remote-error";
+import type { FileReplacer } from "@/core/replacement/file-replacer";
+
+export interface FileLocation {
+  serverId: string;
+  path: string;
+}
+
+/** One remote file, as the logged-in user or through sudo. Every method follows links. */
+export interface FileAccess {
+  /** Rejects with "unsupported" for anything but a regular file. */
+  getSize(): Promise<number>;
+  /** Returns fewer bytes if the file ends before `endOffset`. */
+  readRange(offset: number, endOffset: number): Promise<Uint8Array>;
+  /** The file keeps its content if `beforeCommit` rejects or the link is lost before `content` has arrived. */
+  replaceContent(content: Uint8Array, beforeCommit: () => Promise<void>): Promise<void>;
+}
+
+export interface FileAccessDependencies {
+  connections: ConnectionPool;
+  replacer: FileReplacer;
+}
+
+export function isSameLocation(first: FileLocation, second: FileLocation): boolean {
+  return first.serverId === second.serverId && first.path === second.path;
+}
+
+export function createUserFileAccess(
+  { connections, replacer }: FileAccessDependencies,
+  { serverId, path }: FileLocation,
+): FileAccess {
+  /** An interrupted save can have left half a file, which must not be read as the file's content. */
+  function runAfterRecovery<T>(operation: (client: RemoteClient) => Promise<T>): Promise<T> {
+    return connections.runIdempotent(serverId, async (client) => {
+      await replacer.recoverServer(serverId, client);
+      return operation(client);
+    });
+  }
+
+  return {
+    async getSize() {
+      const { type, size } = await runAfterRecovery((client) => client.stat(path));
+      if (type !== "file") throw new RemoteError("unsupported", { path, details: `Not a regular file: type=${type}` });
+      return size;
+    },
+    readRange: (offset, endOffset) =>
+      runAfterRecovery((client) => readFileContent(client, path, { offset, endOffset })),
+    async replaceContent(content, beforeCommit) {
+      const client = await connections.getVerifiedClient(serverId);
+      await replacer.replaceFile(serverId, client, path, content, { beforeCommit });
+    },
+  };
+}
