@@ -8,6 +8,7 @@ import ServerIcon from "lucide-react-native/icons/server";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
+import { DraftReminder } from "@/components/editor/draft-reminder";
 import { ActionSheet } from "@/components/ui/action-sheet";
 import { Button, IconButton } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
@@ -26,6 +27,7 @@ function SearchableServerList(): ReactNode {
   return (
     <>
       <SearchField label={t("servers.search")} value={query} onChangeText={setQuery} className="mx-5 mb-2" />
+      <DraftReminder />
       {groups.length > 0 ? (
         <ServerList groups={groups} />
       ) : (
