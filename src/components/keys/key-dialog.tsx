@@ -26,7 +26,7 @@ export function KeyDialog({ initialText, onImport, onClose }: KeyDialogProps): R
 
   return (
     <FormDialog
-      title={t("keys.add")}
+      title={initialText ? t("keys.errors.passphrase-required.title") : t("keys.add")}
       submitLabel={t("keys.submit")}
       onSubmit={run}
       onClose={onClose}
@@ -49,9 +49,10 @@ export function KeyDialog({ initialText, onImport, onClose }: KeyDialogProps): R
         kind="secret"
         autoFocus={initialText !== ""}
         label={t("keys.passphrase")}
-        hint={t("keys.passphraseHint")}
+        hint={isPending && passphrase ? t("keys.unlocking") : t("keys.passphraseHint")}
         value={passphrase}
         onChangeText={setPassphrase}
+        onSubmitEditing={() => run()}
       />
     </FormDialog>
   );

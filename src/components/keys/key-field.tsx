@@ -1,77 +1,68 @@
-import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
-import FileKey from "lucide-react-native/icons/file-key";
+import Eye from "lucide-react-native/icons/eye";
 import KeyRound from "lucide-react-native/icons/key-round";
+import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
-import { useController } from "react-hook-form";
+import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ActionSheet } from "@/components/ui/action-sheet";
-import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
-import { IconTile } from "@/components/ui/icon";
+import { Banner } from "@/components/ui/banner";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { Text } from "@/components/ui/text";
-import { readLocalFile } from "@/core/files/local-file-content";
-import { KeyError } from "@/core/keys/key-error";
-import { formatFingerprint, formatKeyType } from "@/core/servers/fingerprint";
 import type { ServerForm } from "@/core/servers/server-form";
-import { useAsyncValue } from "@/hooks/use-async-value";
 import { useDialogs } from "@/hooks/use-dialogs";
 import { useServices } from "@/hooks/use-services";
-import { KeyDialog } from "./key-dialog";
-
-const MAX_KEY_FILE_BYTES = 64 * 1024;
-
-function KeyCard({ privateKey, onChange }: { privateKey: string; onChange(): void }): ReactNode {
-  const { t } = useTranslation();
-  const { keys } = useServices();
-  const { value: description } = useAsyncValue(privateKey, () => keys.describePrivateKey(privateKey));
-  return (
-    <Card className="flex-row items-center gap-3 py-2.5 pr-0">
-      <IconTile icon={KeyRound} />
-      <View className="flex-1">
-        <Text variant="label">
-          {description ? t("keys.name", { keyType: formatKeyType(description.keyType) }) : t("keys.title")}
-        </Text>
-        {description && (
-          <Text variant="mono" numberOfLines={1} ellipsizeMode="middle" className="text-muted-foreground">
-            {formatFingerprint(description)}
-          </Text>
-        )}
-      </View>
-      <Button variant="link" label={t("keys.change")} onPress={onChange} />
-    </Card>
-  );
-}
+import { InstallKeyDialog } from "./install-key-dialog";
+import { KeyCard } from "./key-card";
+import { PublicKeySheet } from "./public-key-sheet";
+import { useKeySources } from "./use-key-sources";
 
 /** The `privateKey` field of the server form. */
-export function KeyField(_props: { serverId?: string }): ReactNode {
+export function KeyField(): ReactNode {
   const { t } = useTranslation();
-  const { keys, filePicker, localFiles } = useServices();
+  const { keys } = useServices();
   const { showError } = useDialogs();
+  const form = useFormContext<ServerForm>();
   const {
     field: { value: privateKey, onChange },
     fieldState,
   } = useController<ServerForm, "privateKey">({ name: "privateKey" });
+  const keySources = useKeySources(onChange);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [dialogText, setDialogText] = useState<string>();
+  const [shownPublicKey, setShownPublicKey] = useState<string>();
+  const [installValues, setInstallValues] = useState<ServerForm>();
+  const [installedKey, setInstalledKey] = useState<string>();
 
-  async function pickKeyFile(): Promise<void> {
-    const [file] = await filePicker.pickFiles({ allowsMultiple: false });
-    if (!file) return;
-    if (file.size > MAX_KEY_FILE_BYTES) throw new KeyError("unknown-format");
-    const text = new TextDecoder().decode(await readLocalFile(localFiles, file));
-    await keys.importPrivateKey(text, "").then(onChange, (error) => {
-      if (!(error instanceof KeyError && error.code === "passphrase-required")) throw error;
-      setDialogText(text);
-    });
+  function showPublicKey(key: string): void {
+    keys.describePrivateKey(key).then(({ publicKey }) => setShownPublicKey(publicKey), showError);
   }
+
+  async function generateKey(): Promise<void> {
+    const generatedKey = await keys.generatePrivateKey();
+    onChange(generatedKey);
+    showPublicKey(generatedKey);
+  }
+
+  function startInstallation(): void {
+    setShownPublicKey(undefined);
+    void form.handleSubmit((values) => setInstallValues(values))();
+  }
+
+  const menuActions = [
+    ...keySources.actions,
+    { label: t("keys.generate"), icon: Plus, onSelect: () => generateKey().catch(showError) },
+    ...(privateKey ? [{ label: t("keys.public.show"), icon: Eye, onSelect: () => showPublicKey(privateKey) }] : []),
+  ];
 
   return (
     <View>
       {privateKey ? (
-        <KeyCard privateKey={privateKey} onChange={() => setIsMenuOpen(true)} />
+        <KeyCard
+          privateKey={privateKey}
+          onPress={() => showPublicKey(privateKey)}
+          onChange={() => setIsMenuOpen(true)}
+        />
       ) : (
         <ListSection>
           <ListRow icon={KeyRound} label={t("keys.add")} onPress={() => setIsMenuOpen(true)} />
@@ -82,18 +73,29 @@ export function KeyField(_props: { serverId?: string }): ReactNode {
           {t("serverEditor.errors.keyRequired")}
         </Text>
       )}
-      {isMenuOpen && (
-        <ActionSheet
-          title={t("keys.title")}
-          actions={[
-            { label: t("keys.paste"), icon: ClipboardPaste, onSelect: () => setDialogText("") },
-            { label: t("keys.pickFile"), icon: FileKey, onSelect: () => pickKeyFile().catch(showError) },
-          ]}
-          onClose={() => setIsMenuOpen(false)}
+      {installedKey === privateKey && (
+        <Banner
+          tone="success"
+          title={t("keys.install.doneTitle")}
+          message={t("keys.install.doneMessage")}
+          className="mt-2"
         />
       )}
-      {dialogText !== undefined && (
-        <KeyDialog initialText={dialogText} onImport={onChange} onClose={() => setDialogText(undefined)} />
+      {isMenuOpen && <ActionSheet title={t("keys.title")} actions={menuActions} onClose={() => setIsMenuOpen(false)} />}
+      {keySources.dialogs}
+      {shownPublicKey !== undefined && (
+        <PublicKeySheet
+          publicKey={shownPublicKey}
+          onInstall={startInstallation}
+          onClose={() => setShownPublicKey(undefined)}
+        />
+      )}
+      {installValues && (
+        <InstallKeyDialog
+          values={installValues}
+          onInstalled={setInstalledKey}
+          onClose={() => setInstallValues(undefined)}
+        />
       )}
     </View>
   );

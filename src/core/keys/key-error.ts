@@ -1,5 +1,11 @@
 export type KeyErrorCode =
-  "passphrase-required" | "wrong-passphrase" | "public-key" | "unknown-format" | "unsupported-type";
+  | "passphrase-required"
+  | "wrong-passphrase"
+  | "public-key"
+  | "unknown-format"
+  | "unsupported-type"
+  | "kdf-limit-exceeded"
+  | "refused-after-install";
 
 export class KeyError extends Error {
   readonly code: KeyErrorCode;

@@ -1,0 +1,55 @@
+import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
+import FileKey from "lucide-react-native/icons/file-key";
+import ServerIcon from "lucide-react-native/icons/server";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { MenuAction } from "@/components/ui/action-sheet";
+import { readLocalFile } from "@/core/files/local-file-content";
+import { KeyError } from "@/core/keys/key-error";
+import { MAX_KEY_FILE_BYTES } from "@/core/keys/key-limits";
+import { useDialogs } from "@/hooks/use-dialogs";
+import { useServices } from "@/hooks/use-services";
+import { KeyDialog } from "./key-dialog";
+import { SavedKeyDialog } from "./saved-key-dialog";
+
+interface KeySources {
+  actions: MenuAction[];
+  /** The dialogs that `actions` open. The caller renders them. */
+  dialogs: ReactNode;
+}
+
+/** The ways to choose an existing private key. */
+export function useKeySources(onSelect: (privateKey: string) => void): KeySources {
+  const { t } = useTranslation();
+  const { keys, filePicker, localFiles } = useServices();
+  const { showError } = useDialogs();
+  const [dialogText, setDialogText] = useState<string>();
+  const [isSavedKeyListOpen, setIsSavedKeyListOpen] = useState(false);
+
+  async function pickKeyFile(): Promise<void> {
+    const [file] = await filePicker.pickFiles({ allowsMultiple: false });
+    if (!file) return;
+    if (file.size > MAX_KEY_FILE_BYTES) throw new KeyError("unknown-format", `size=${file.size}`);
+    const text = new TextDecoder().decode(await readLocalFile(localFiles, file));
+    await keys.importPrivateKey(text, "").then(onSelect, (error) => {
+      if (!(error instanceof KeyError && error.code === "passphrase-required")) throw error;
+      setDialogText(text);
+    });
+  }
+
+  return {
+    actions: [
+      { label: t("keys.paste"), icon: ClipboardPaste, onSelect: () => setDialogText("") },
+      { label: t("keys.pickFile"), icon: FileKey, onSelect: () => pickKeyFile().catch(showError) },
+      { label: t("keys.saved.title"), icon: ServerIcon, onSelect: () => setIsSavedKeyListOpen(true) },
+    ],
+    dialogs: (
+      <>
+        {dialogText !== undefined && (
+          <KeyDialog initialText={dialogText} onImport={onSelect} onClose={() => setDialogText(undefined)} />
+        )}
+        {isSavedKeyListOpen && <SavedKeyDialog onSelect={onSelect} onClose={() => setIsSavedKeyListOpen(false)} />}
+      </>
+    ),
+  };
+}
