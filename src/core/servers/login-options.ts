@@ -17,6 +17,8 @@ export interface ChallengeRequest {
 }
 
 export interface CredentialAnswer {
+  /** An imported server can lack its username, and its method can be a guess. */
+  login: Pick<ServerSettings, "username" | "authMethod">;
   credential: Credential;
   /** Store the credential once the server has accepted it. */
   shouldSave: boolean;
@@ -27,6 +29,10 @@ export interface LoginPrompts {
   trust: PromptQueue<TrustRequest, boolean>;
   challenge: PromptQueue<ChallengeRequest, string[] | null>;
   credential: PromptQueue<ServerSettings, CredentialAnswer | null>;
+}
+
+export function hasLoginSecret({ authMethod }: ServerSettings, { password, privateKey }: Credential): boolean {
+  return (authMethod === "key" ? privateKey : password) !== undefined;
 }
 
 /** Binds the callbacks of a login to `server` to the known hosts and to the user's prompts. */

@@ -3,7 +3,7 @@ import type { RemoteClient } from "@/core/remote/remote-client";
 import { RemoteError } from "@/core/remote/remote-error";
 import type { CredentialStore } from "./credential-store";
 import type { KnownHostStore } from "./known-hosts";
-import { type CredentialAnswer, createLoginOptions, type LoginPrompts } from "./login-options";
+import { type CredentialAnswer, createLoginOptions, hasLoginSecret, type LoginPrompts } from "./login-options";
 import type { Credential, Server, ServerSettings } from "./server";
 import { findServer, type ServerStore } from "./server-store";
 
@@ -22,9 +22,13 @@ export interface ServerConnector {
   connectWithSettings(settings: ServerSettings, credential: Credential): Promise<RemoteClient>;
 }
 
-/** One host on the route to a server. `serverId` is absent for unsaved settings. */
-interface Hop extends CredentialAnswer {
+/** One host on the route to a server. */
+interface Hop {
   settings: ServerSettings;
+  credential: Credential;
+  /** Present if the user was asked for the credential. */
+  answer?: CredentialAnswer;
+  /** Absent for unsaved settings. */
   serverId?: string;
 }
 
@@ -47,11 +51,10 @@ export function createServerConnector(dependencies: ConnectorDependencies): Serv
   const { connectRemote, servers, credentials, loginPrompts } = dependencies;
 
   async function createHop(settings: ServerSettings, credential: Credential): Promise<Hop> {
-    const secret = settings.authMethod === "key" ? credential.privateKey : credential.password;
-    if (secret !== undefined) return { settings, credential, shouldSave: false };
+    if (settings.username && hasLoginSecret(settings, credential)) return { settings, credential };
     const answer = await loginPrompts.credential.ask(settings);
     if (!answer) throw new RemoteError("cancelled");
-    return { settings, ...answer };
+    return { settings: { ...settings, ...answer.login }, credential: answer.credential, answer };
   }
 
   async function createSavedHop(server: Server): Promise<Hop> {
@@ -64,9 +67,13 @@ export function createServerConnector(dependencies: ConnectorDependencies): Serv
     return { ...createLoginOptions(dependencies, hop.settings, hop.credential), jumpHost };
   }
 
-  async function recordLogin({ serverId, credential, shouldSave }: Hop): Promise<void> {
+  async function recordLogin({ serverId, answer }: Hop): Promise<void> {
     if (!serverId) return;
-    if (shouldSave) await servers.editServer(serverId, {}, credential);
+    if (answer?.shouldSave) {
+      await servers.editServer(serverId, answer.login, answer.credential);
+    } else if (answer && !servers.getServer(serverId).username) {
+      await servers.editServer(serverId, { username: answer.login.username });
+    }
     await servers.recordConnection(serverId);
   }
 

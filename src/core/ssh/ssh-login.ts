@@ -1,7 +1,8 @@
 import type { ConnectConfig } from "ssh2";
 import { createTimeoutError, startTimeout } from "@/core/async/timeout";
-import type { LoginOptions } from "@/core/remote/connect-options";
+import type { LoginChallenge, LoginOptions } from "@/core/remote/connect-options";
 import { hasErrorCode, RemoteError } from "@/core/remote/remote-error";
+import { formatServerAddress } from "@/core/servers/server";
 import { getAlgorithms } from "./algorithms";
 import { createAuthHandler } from "./authentication";
 import { openForwardedStream } from "./forwarded-stream";
@@ -14,6 +15,30 @@ import { createStreamDuplex } from "./stream-duplex";
 // ssh2 would skip "220 ProFTPD Server" or "HTTP/1.1 400 Bad Request" as a banner, and then time out.
 const FOREIGN_GREETING = /^(220[ -]|HTTP\/).*/;
 
+/** Names the jump host in a failure, which would otherwise seem to come from the target. */
+function logInToJumpHost(platform: SshPlatform, options: LoginOptions, timeoutMs: number): Promise<SshConnection> {
+  return logInOverSsh(platform, options, timeoutMs).catch((error) => {
+    if (!(error instanceof RemoteError)) throw error;
+    const details = `Jump host ${formatServerAddress(options.endpoint)}: ${error.details ?? error.code}`;
+    throw new RemoteError(error.code, { details });
+  });
+}
+
+/** Returns options that reply to the first repetition of `challenge` with `answers`, which no server has received. */
+function withUnsentAnswers(options: LoginOptions, challenge: LoginChallenge, answers: string[]): LoginOptions {
+  let isSent = false;
+  return {
+    ...options,
+    async answerChallenge(nextChallenge) {
+      if (isSent || JSON.stringify(nextChallenge) !== JSON.stringify(challenge)) {
+        return options.answerChallenge(nextChallenge);
+      }
+      isSent = true;
+      return answers;
+    },
+  };
+}
+
 /** Connects, verifies the host key and authenticates, through `options.jumpHost` if there is one. */
 export async function logInOverSsh(
   platform: SshPlatform,
@@ -22,14 +47,15 @@ export async function logInOverSsh(
   canReconnect = true,
 ): Promise<SshConnection> {
   const { endpoint, credential } = options;
-  const jumpConnection = options.jumpHost && (await logInOverSsh(platform, options.jumpHost, timeoutMs));
+  const jumpConnection = options.jumpHost && (await logInToJumpHost(platform, options.jumpHost, timeoutMs));
   const connection = createSshConnection();
   const loginTimeout = startTimeout(timeoutMs);
   // ssh2's own keepalive limit ignores file data, so it would end a download that saturates a slow link.
   const watchdog = createInactivityWatchdog(timeoutMs, () => connection.close(createTimeoutError(timeoutMs)));
   let hasReceivedBytes = false;
   let verifiedKeyBlob: Buffer | undefined;
-  let pendingVerification: Promise<void> | undefined;
+  /** Set while a prompt is open. Waits for the user's answer, then returns the options for a second attempt. */
+  let getRetryOptions: (() => Promise<LoginOptions>) | undefined;
 
   loginTimeout.expiration.catch(connection.close);
   jumpConnection?.signal.addEventListener("abort", () => connection.close());
@@ -45,11 +71,20 @@ export async function logInOverSsh(
     if (foreignGreeting) connection.close(new RemoteError("protocol-error", { details: foreignGreeting[0] }));
   }
 
+  async function waitForUser<T>(prompt: Promise<T>, toRetryOptions: (answer: T) => LoginOptions): Promise<T> {
+    getRetryOptions = () => prompt.then(toRetryOptions);
+    const answer = await loginTimeout.suspendDuring(prompt);
+    getRetryOptions = undefined;
+    return answer;
+  }
+
   async function verifyHostKey(publicKeyBlob: Buffer): Promise<void> {
-    pendingVerification = options.verifyIdentity(getKeyIdentity(platform.crypto, publicKeyBlob));
-    await loginTimeout.suspendDuring(pendingVerification);
-    pendingVerification = undefined;
+    await waitForUser(options.verifyIdentity(getKeyIdentity(platform.crypto, publicKeyBlob)), () => options);
     verifiedKeyBlob = publicKeyBlob;
+  }
+
+  function answerChallenge(challenge: LoginChallenge): Promise<string[]> {
+    return waitForUser(options.answerChallenge(challenge), (answers) => withUnsentAnswers(options, challenge, answers));
   }
 
   const config: ConnectConfig = {
@@ -70,7 +105,7 @@ export async function logInOverSsh(
     authHandler: createAuthHandler({
       username: endpoint.username,
       credential,
-      answerChallenge: (challenge) => loginTimeout.suspendDuring(options.answerChallenge(challenge)),
+      answerChallenge,
       onFailure: connection.close,
     }),
   };
@@ -91,11 +126,10 @@ export async function logInOverSsh(
     if (!connection.signal.aborted) watchdog.start();
     return connection;
   } catch (error) {
-    if (!canReconnect || !pendingVerification || !hasErrorCode(error, "connection-lost")) throw error;
+    if (!canReconnect || !getRetryOptions || !hasErrorCode(error, "connection-lost")) throw error;
   } finally {
     loginTimeout.cancel();
   }
-  // The server's LoginGraceTime expired while the user compared the fingerprint. No credential has been sent.
-  await pendingVerification;
-  return logInOverSsh(platform, options, timeoutMs, false);
+  // The connection ended during a prompt: LoginGraceTime expired, or the user left for an authenticator app.
+  return logInOverSsh(platform, await getRetryOptions(), timeoutMs, false);
 }
