@@ -22,12 +22,12 @@ export function FontSizeRow({ fontSize, onChange }: FontSizeRowProps): ReactNode
   return (
     <ListRow
       icon={ALargeSmall}
-      label={t("console.fontSize.label")}
+      label={t("common.fontSize.label")}
       accessory={
         <View className="-my-1.5 flex-row items-center">
           <IconButton
             icon={Minus}
-            label={t("console.fontSize.decrease")}
+            label={t("common.fontSize.decrease")}
             isDisabled={fontSize <= MIN_FONT_SIZE_PT}
             onPress={() => onChange(fontSize - 1)}
           />
@@ -36,7 +36,7 @@ export function FontSizeRow({ fontSize, onChange }: FontSizeRowProps): ReactNode
           </Text>
           <IconButton
             icon={Plus}
-            label={t("console.fontSize.increase")}
+            label={t("common.fontSize.increase")}
             isDisabled={fontSize >= MAX_FONT_SIZE_PT}
             onPress={() => onChange(fontSize + 1)}
           />
