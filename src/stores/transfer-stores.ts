@@ -1,16 +1,9 @@
-import { startAutomaticRecovery } from "@/core/replacement/automatic-recovery";
-import { type FileReplacer, loadFileReplacer } from "@/core/replacement/file-replacer";
-import type { TransferQueue } from "@/core/transfers/transfer-queue";
+import { startTransferEngine, type TransferEngine } from "@/core/transfers/transfer-engine";
 import type { Services } from "@/services/services";
 import type { BaseStores } from "./base-stores";
 
-export interface TransferStores {
-  transfers: TransferQueue;
-  replacer: FileReplacer;
-}
+export type TransferStores = TransferEngine;
 
-export async function loadTransferStores(services: Services, stores: BaseStores): Promise<TransferStores> {
-  const replacer = await loadFileReplacer({ ...services, canJobResume: () => false });
-  startAutomaticRecovery({ ...services, ...stores, replacer });
-  return { replacer } as TransferStores;
+export function loadTransferStores(services: Services, stores: BaseStores): Promise<TransferStores> {
+  return startTransferEngine({ ...services, ...stores });
 }

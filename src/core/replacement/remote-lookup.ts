@@ -14,6 +14,13 @@ export function findEntry(client: RemoteClient, path: string): Promise<RemoteEnt
   return ignoreErrorCodes(client.lstat(path), "not-found");
 }
 
+/** Follows links. Rejects for anything but a regular file, since opening a FIFO would block the SFTP session. */
+export async function statRegularFile(client: RemoteClient, path: string): Promise<RemoteEntry> {
+  const entry = await client.stat(path);
+  if (entry.type !== "file") throw new RemoteError("unsupported", { path, details: `Not a file: type=${entry.type}` });
+  return entry;
+}
+
 /** Returns the first of "logo.png", "logo (1).png", ... in the directory of `path` that does not exist. */
 export async function findAvailablePath(client: RemoteClient, path: string): Promise<string> {
   const directory = getParentPath(path);

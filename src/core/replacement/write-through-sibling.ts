@@ -115,11 +115,11 @@ export async function writeThroughSibling(
     const hasSameTarget = previousRecord.targetPath === target.path;
     const partialFile = hasSameTarget ? await findEntry(client, getSiblingPath(previousRecord, "new")) : null;
     const offset = getResumeOffset(resumption.checkpoint, partialFile?.size, request.source.size);
+    await resumption.onResume(offset);
     if (offset === 0) {
       await journal.discardRecord(client, previousRecord);
     } else {
       try {
-        await resumption.onResume(offset);
         return await writeAndCommit(previousRecord, offset);
       } catch (error) {
         // A server that accepts the offset but ignores it shows only in the size.

@@ -12,6 +12,7 @@ const RECORDS_PER_PAGE = 100;
 export interface PagedCollection<T> {
   get(id: string): T | undefined;
   getAll(): T[];
+  find(isMatch: (record: T) => boolean): T | undefined;
   set(record: T): void;
   delete(id: string): void;
   /** Resolves when all earlier changes are stored. After a failure, the next call stores them. */
@@ -81,6 +82,12 @@ export async function loadPagedCollection<T extends { id: string }>(
   return {
     get: (id) => pagesByRecordId.get(id)?.records.get(id),
     getAll: () => pages.flatMap((page) => [...page.records.values()]),
+    find(isMatch) {
+      for (const page of pages) {
+        for (const record of page.records.values()) if (isMatch(record)) return record;
+      }
+      return undefined;
+    },
     set(record) {
       const page = pagesByRecordId.get(record.id) ?? getOpenPage();
       pagesByRecordId.set(record.id, page);

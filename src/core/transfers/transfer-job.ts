@@ -36,11 +36,21 @@ export const transferJobSchema = z.object({
   skippedFileCount: z.int(),
   /** A directory job with failed files ends as "failed", and Retry repeats only those. */
   failedFileCount: z.int(),
+  /** Shared by the jobs that were queued together, which "apply to all" refers to. */
+  batchId: z.optional(z.string()),
+  /** The user's answer for this upload, or for all of its batch. */
+  conflictChoice: z.optional(z.enum(["replace", "keep-both", "skip"])),
+  /** The job has chosen its destination directory, and created it if necessary. */
+  hasDestination: z.optional(z.boolean()),
 });
 
 export type TransferJob = z.infer<typeof transferJobSchema>;
 export type TransferState = TransferJob["state"];
 export type RestartReason = NonNullable<TransferJob["restartReason"]>;
+export type JobTotals = Pick<
+  TransferJob,
+  "totalBytes" | "doneBytes" | "fileCount" | "doneFileCount" | "skippedFileCount" | "failedFileCount"
+>;
 
 /** Reports whether the queue will work on `job` without a user action. */
 export function isJobActive({ state }: TransferJob): boolean {
@@ -50,4 +60,9 @@ export function isJobActive({ state }: TransferJob): boolean {
 /** Reports whether `job` can never run again without Retry, and holds no partial data. */
 export function isJobFinished({ state }: TransferJob): boolean {
   return state === "done" || state === "cancelled";
+}
+
+/** Reports whether the temporary files of `job` stay on its server. Those of a failed job do not. */
+export function keepsTemporaryFiles(job: TransferJob | undefined): boolean {
+  return job !== undefined && (isJobActive(job) || job.state === "paused");
 }

@@ -44,7 +44,7 @@ export interface ConflictRequest {
 }
 
 /** "replace" merges two directories: files of the same name are replaced, and the server's other files stay. */
-export type ConflictChoice = "replace" | "keep-both" | "skip";
+export type ConflictChoice = NonNullable<TransferJob["conflictChoice"]>;
 
 export interface ConflictAnswer {
   choice: ConflictChoice;

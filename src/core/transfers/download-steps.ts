@@ -1,0 +1,84 @@
+import pLimit from "p-limit";
+import { verifySize } from "@/core/files/file-copy";
+import type { RemoteEntry } from "@/core/remote/remote-client";
+import { ignoreErrorCodes } from "@/core/remote/remote-error";
+import { findAvailableName, getBaseName } from "@/core/remote/remote-path";
+import { downloadBuffered, downloadStreamed } from "./download-file";
+import type { TransferItem } from "./job-manifest";
+import { type ChildItem, getRemotePath, type JobRun, type TransferSteps } from "./job-run";
+import { assignLocalNames, toLocalName } from "./local-names";
+import { MAX_BUFFERED_FILE_BYTES, MAX_STREAMED_FILE_COUNT } from "./resource-limits";
+import { getWorkDirectory } from "./work-directory";
+
+/** Keeps two jobs from choosing the same name. */
+const claimExclusively = pLimit(1);
+
+/** Gives the job a name that the download directory lacks, and has `create` occupy it. */
+function claimDestination(run: JobRun, create: (localPath: string) => Promise<void>): Promise<void> {
+  const { localFiles } = run;
+  const getLocalPath = (name: string): string => localFiles.joinPath(localFiles.downloadDirectory, name);
+  return claimExclusively(async () => {
+    await localFiles.createDirectory(localFiles.downloadDirectory);
+    const name = await findAvailableName(
+      toLocalName(getBaseName(run.job.remotePath)),
+      async (candidate) => (await localFiles.stat(getLocalPath(candidate))) !== null,
+    );
+    await create(getLocalPath(name));
+    run.updateJob({ name, localPath: getLocalPath(name) });
+  });
+}
+
+export function createDownloadSteps(run: JobRun): TransferSteps {
+  const { client, localFiles, manifest } = run;
+  const limitStreams = pLimit(MAX_STREAMED_FILE_COUNT);
+  const limitRequests = pLimit(client.concurrency);
+
+  /** A link to a file is copied as that file. A link to a directory is not followed, since it can lead anywhere. */
+  async function followFileLink(entry: RemoteEntry): Promise<RemoteEntry> {
+    if (entry.type !== "symlink") return entry;
+    const request = limitRequests(() => client.stat(entry.path));
+    const target = await ignoreErrorCodes(request, "not-found", "permission-denied", "operation-failed");
+    return target?.type === "file" ? { ...target, name: entry.name } : entry;
+  }
+
+  async function expandDirectory(directory: TransferItem): Promise<ChildItem[]> {
+    const entries = await Promise.all((await client.list(getRemotePath(run, directory.id))).map(followFileLink));
+    const localNames = await assignLocalNames(entries.map(({ name }) => name));
+    await localFiles.createDirectory(directory.localPath);
+    return entries.map(({ name, type, size, modifiedAt }, index) => ({
+      remoteName: name,
+      localPath: localFiles.joinPath(directory.localPath, localNames[index]),
+      isDirectory: type === "directory",
+      size: type === "file" ? size : 0,
+      modifiedAt,
+      state: type === "file" || type === "directory" ? "pending" : "skipped",
+    }));
+  }
+
+  async function transferFile({ id, localPath, ...file }: TransferItem): Promise<"done"> {
+    const { partialFileId = crypto.randomUUID() } = file;
+    const partialPath = localFiles.joinPath(getWorkDirectory(localFiles, run.job.id), partialFileId);
+    manifest.updateItem(id, { partialFileId });
+    const canBuffer = run.job.isDirectory && file.size <= MAX_BUFFERED_FILE_BYTES;
+    const isDownloaded = canBuffer && (await downloadBuffered(run, id, partialPath));
+    if (!isDownloaded) await limitStreams(() => downloadStreamed(run, id, partialPath));
+
+    const { size, modifiedAt } = manifest.getItem(id);
+    verifySize(getRemotePath(run, id), (await localFiles.stat(partialPath))?.size, size);
+    if (modifiedAt !== undefined) await localFiles.setModifiedAt(partialPath, modifiedAt);
+    if (!run.job.isDirectory) await claimDestination(run, (path) => localFiles.moveFile(partialPath, path));
+    // The app can be killed after it has moved a file and before it has recorded that.
+    else if ((await localFiles.stat(localPath))?.size !== size) await localFiles.moveFile(partialPath, localPath);
+    return "done";
+  }
+
+  return {
+    expandDirectory,
+    transferFile,
+    hasDestinationDirectory: async () => (await localFiles.stat(run.job.localPath)) !== null,
+    async chooseDestinationDirectory() {
+      await claimDestination(run, (path) => localFiles.createDirectory(path));
+      return "done";
+    },
+  };
+}

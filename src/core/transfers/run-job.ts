@@ -1,0 +1,100 @@
+import { rejectOnAbort } from "@/core/async/abort";
+import { ignoreRejection } from "@/core/async/ignore-rejection";
+import type { LocalFiles } from "@/core/files/local-files";
+import type { ConnectionPool } from "@/core/remote/connection-pool";
+import { throwIfAborted } from "@/core/remote/remote-error";
+import type { KeyValueStorage } from "@/core/storage/key-value-storage";
+import { createDownloadSteps } from "./download-steps";
+import { loadJobManifest, ROOT_ITEM_ID } from "./job-manifest";
+import type { JobRun, RunStatus, TransferSteps } from "./job-run";
+import type { JobStore } from "./job-store";
+import { scanDirectories, transferFiles } from "./process-items";
+import { fromStoredError } from "./stored-error";
+import type { TransferJob } from "./transfer-job";
+import { createUploadSteps, type UploadDependencies } from "./upload-steps";
+import { getWorkDirectory } from "./work-directory";
+
+/** A killed app repeats at most this much of its work. */
+const CHECKPOINT_INTERVAL_MS = 1000;
+
+export interface RunDependencies extends UploadDependencies {
+  storage: KeyValueStorage;
+  localFiles: LocalFiles;
+  connections: ConnectionPool;
+  jobs: JobStore;
+}
+
+function resetManifest({ job, manifest, status }: JobRun, state: "pending" | "skipped"): void {
+  const size = job.isDirectory ? 0 : job.totalBytes;
+  // A skipped directory counts as one skipped file.
+  const isDirectory = job.isDirectory && state === "pending";
+  status.resumedFromBytes = 0;
+  manifest.clear();
+  manifest.setItem({ id: ROOT_ITEM_ID, localPath: job.localPath, isDirectory, size, state, contiguousAckedOffset: 0 });
+}
+
+/** Continues with the stored manifest, unless the destination directory has been deleted since. */
+async function prepareManifest(run: JobRun, steps: TransferSteps, jobs: JobStore): Promise<void> {
+  const { job, manifest } = run;
+  for (const { id } of manifest.getItems("failed")) manifest.updateItem(id, { state: "pending", error: undefined });
+  if (job.isDirectory && !(job.hasDestination && (await steps.hasDestinationDirectory()))) {
+    const isSkipped = (await steps.chooseDestinationDirectory()) === "skipped";
+    resetManifest(run, isSkipped ? "skipped" : "pending");
+    await manifest.flush();
+    run.updateJob({ hasDestination: !isSkipped });
+    await jobs.flush();
+  } else if (manifest.getItemCount() === 0) {
+    resetManifest(run, "pending");
+  }
+}
+
+async function executeRun(run: JobRun, dependencies: RunDependencies): Promise<void> {
+  const { job, manifest } = run;
+  const steps = job.direction === "upload" ? createUploadSteps(run, dependencies) : createDownloadSteps(run);
+  await dependencies.replacer.recoverServer(job.serverId, run.client);
+  await prepareManifest(run, steps, dependencies.jobs);
+  await scanDirectories(run, steps);
+  if (job.isDirectory) run.updateJob(manifest.totals);
+  run.status.phase = "transferring";
+  await transferFiles(run, steps);
+  const firstFileError = manifest.getItems("failed")[0]?.error;
+  if (firstFileError) throw fromStoredError(firstFileError);
+}
+
+/** Makes one attempt at `job`, continuing from its stored manifest. Settles only when nothing is in flight any more. */
+export async function runJob(
+  job: TransferJob,
+  status: RunStatus,
+  abortController: AbortController,
+  dependencies: RunDependencies,
+): Promise<void> {
+  const { storage, localFiles, connections, jobs } = dependencies;
+  const { signal } = abortController;
+  await localFiles.createDirectory(getWorkDirectory(localFiles, job.id));
+  const manifest = await loadJobManifest(storage, job.id);
+  status.manifest = manifest;
+  status.resumedFromBytes = manifest.totals.doneBytes;
+  throwIfAborted(signal);
+  const run: JobRun = {
+    job,
+    client: await rejectOnAbort(connections.getClient(job.serverId), signal),
+    localFiles,
+    manifest,
+    status,
+    signal,
+    abort: () => abortController.abort(),
+    updateJob(changes) {
+      run.job = { ...run.job, ...changes };
+      jobs.update(job.id, changes);
+    },
+  };
+
+  // A checkpoint that cannot be stored only makes a later run resume from an earlier offset.
+  const checkpointTimer = setInterval(() => ignoreRejection(manifest.flush()), CHECKPOINT_INTERVAL_MS);
+  try {
+    await executeRun(run, dependencies);
+  } finally {
+    clearInterval(checkpointTimer);
+    await Promise.allSettled([manifest.flush()]);
+  }
+}

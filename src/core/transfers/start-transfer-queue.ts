@@ -1,0 +1,137 @@
+import type { DirectoryCache } from "@/core/browser/directory-cache";
+import { findServer } from "@/core/servers/server-store";
+import { createConflictResolver } from "./conflict-resolver";
+import { createDownloadJobs, createUploadJobs, UNSTARTED_JOB } from "./create-jobs";
+import { createDirectoryInvalidator } from "./directory-invalidator";
+import { loadJobManifest } from "./job-manifest";
+import { createJobScheduler, type SchedulerDependencies } from "./job-scheduler";
+import { isJobActive, isJobFinished, type TransferJob } from "./transfer-job";
+import type { FileFailure, TransferQueue } from "./transfer-queue";
+import { listJobIdsWithWorkData } from "./work-directory";
+
+const MAX_LISTED_FAILURE_COUNT = 100;
+
+export interface QueueDependencies
+  extends Omit<SchedulerDependencies, "conflictResolver" | "onDirectoryChange" | "onIdle"> {
+  directories: Pick<DirectoryCache, "invalidate">;
+}
+
+/** Starts the queue, which continues the stored jobs that the user has not paused. */
+export async function startTransferQueue(dependencies: QueueDependencies): Promise<TransferQueue> {
+  const { jobs, storage, localFiles, connections, servers, deviceStatus } = dependencies;
+  const conflictResolver = createConflictResolver(jobs);
+  const invalidator = createDirectoryInvalidator(dependencies.directories);
+  const scheduler = createJobScheduler({
+    ...dependencies,
+    conflictResolver,
+    onDirectoryChange: invalidator.addDirectory,
+    onIdle: invalidator.flush,
+  });
+
+  function changeJob(jobId: string, applyChange: (job: TransferJob) => void): void {
+    const job = jobs.get(jobId);
+    if (job) applyChange(job);
+    scheduler.commitChanges();
+  }
+
+  function changeAllJobs(applyChange: (job: TransferJob) => void): void {
+    jobs.getAll().forEach(applyChange);
+    scheduler.commitChanges();
+  }
+
+  /** Only an action of the user permits another login after a refused one. */
+  function permitConnection(serverId: string): void {
+    connections.allowRetry(serverId);
+    scheduler.endBackoff(serverId);
+  }
+
+  function requeueJob({ id, serverId }: TransferJob): void {
+    permitConnection(serverId);
+    scheduler.setJobState(id, { state: "queued", attempts: 0, finishedAt: undefined });
+  }
+
+  function retryJob(job: TransferJob): void {
+    if (job.state === "cancelled") jobs.update(job.id, UNSTARTED_JOB);
+    if (job.state === "cancelled" || job.state === "failed" || job.retryAt !== undefined) requeueJob(job);
+  }
+
+  function pauseJob(job: TransferJob, isSuspended?: true): void {
+    if (isJobActive(job)) scheduler.setJobState(job.id, { state: "paused", isSuspended });
+  }
+
+  function cancelJob(job: TransferJob): void {
+    if (isJobFinished(job)) return;
+    scheduler.setJobState(job.id, { state: "cancelled", finishedAt: Date.now() });
+    scheduler.cleanUpJob(job.id);
+  }
+
+  function removeJob(job: TransferJob): void {
+    cancelJob(job);
+    jobs.delete(job.id);
+  }
+
+  /** Stops the job's run or backoff without spending an attempt. */
+  function interruptJob(job: TransferJob): void {
+    if (job.state === "running" || job.retryAt !== undefined) scheduler.setJobState(job.id, { state: "queued" });
+  }
+
+  function resumeSuspendedJob(job: TransferJob): void {
+    if (job.isSuspended) scheduler.setJobState(job.id, { state: "queued" });
+  }
+
+  function cancelJobOfDeletedServer(job: TransferJob): void {
+    if (!isJobFinished(job) && !findServer(servers.getState(), job.serverId)) cancelJob(job);
+  }
+
+  async function addJobs(serverId: string, newJobs: TransferJob[]): Promise<string[]> {
+    newJobs.forEach(jobs.set);
+    try {
+      await jobs.flush();
+      permitConnection(serverId);
+    } catch (error) {
+      newJobs.forEach(removeJob);
+      throw error;
+    } finally {
+      scheduler.commitChanges();
+    }
+    return newJobs.map(({ id }) => id);
+  }
+
+  async function getFileFailures(jobId: string): Promise<FileFailure[]> {
+    const failedItems = (await loadJobManifest(storage, jobId)).getItems("failed").slice(0, MAX_LISTED_FAILURE_COUNT);
+    return failedItems.flatMap(({ id, error }) => (error ? [{ relativePath: id, error }] : []));
+  }
+
+  (await listJobIdsWithWorkData(localFiles)).forEach(scheduler.cleanUpJob);
+  changeAllJobs((job) => {
+    interruptJob(job);
+    resumeSuspendedJob(job);
+    cancelJobOfDeletedServer(job);
+  });
+  servers.subscribe(() => changeAllJobs(cancelJobOfDeletedServer));
+  deviceStatus.subscribe(({ isOnline }, previousStatus) => {
+    if (isOnline !== previousStatus.isOnline) changeAllJobs(interruptJob);
+  });
+
+  return {
+    jobs: jobs.published,
+    progress: scheduler.progress,
+    conflicts: conflictResolver.prompts,
+    enqueueDownloads: async (serverId, sources) => addJobs(serverId, createDownloadJobs(serverId, sources, localFiles)),
+    enqueueUploads: async (serverId, sources, remoteDirectory) =>
+      addJobs(serverId, createUploadJobs(serverId, sources, remoteDirectory)),
+    pauseJob: (jobId) => changeJob(jobId, pauseJob),
+    resumeJob: (jobId) => changeJob(jobId, (job) => job.state === "paused" && requeueJob(job)),
+    retryJob: (jobId) => changeJob(jobId, retryJob),
+    cancelJob: (jobId) => changeJob(jobId, cancelJob),
+    removeJob: (jobId) => changeJob(jobId, removeJob),
+    clearFinishedJobs: () => changeAllJobs((job) => isJobFinished(job) && removeJob(job)),
+    getFileFailures,
+    suspendJobs() {
+      changeAllJobs((job) => pauseJob(job, true));
+      return scheduler.storeCheckpoints();
+    },
+    resumeSuspended: () => changeAllJobs(resumeSuspendedJob),
+    waitUntilIdle: scheduler.waitUntilIdle,
+  };
+}

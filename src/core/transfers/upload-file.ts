@@ -1,0 +1,83 @@
+import type { LimitFunction } from "p-limit";
+import { createMemorySource, type FileSource, withLocalSource } from "@/core/files/file-copy";
+import { readLocalFile } from "@/core/files/local-file-content";
+import { type LocalEntry, LocalFileError, type LocalFiles } from "@/core/files/local-files";
+import { hasErrorCode, RemoteError, throwIfAborted } from "@/core/remote/remote-error";
+import type { FileReplacer } from "@/core/replacement/file-replacer";
+import type { Resumption, WriteRequest } from "@/core/replacement/write-request";
+import { getRemotePath, isSameVersion, type JobRun, restartItem, rewindItem, setSourceVersion } from "./job-run";
+import { limitBufferedAccess, MAX_BUFFERED_FILE_BYTES } from "./resource-limits";
+
+interface UploadOptions extends Pick<WriteRequest, "disposition"> {
+  replacer: FileReplacer;
+  limitStreams: LimitFunction;
+}
+
+export async function getLocalEntry(localFiles: LocalFiles, path: string): Promise<LocalEntry> {
+  const entry = await localFiles.stat(path);
+  if (!entry) throw new LocalFileError("not-found", `path=${path}`);
+  return entry;
+}
+
+function createResumption(run: JobRun, itemId: string): Resumption {
+  return {
+    jobId: run.job.id,
+    checkpoint: run.manifest.getItem(itemId),
+    onCheckpoint(checkpoint) {
+      if (checkpoint.contiguousAckedOffset === 0) rewindItem(run, itemId, 0);
+      run.manifest.updateItem(itemId, checkpoint);
+    },
+    onResume(offset) {
+      rewindItem(run, itemId, offset);
+      // A stored offset above this one would vouch for holes that the next writes can leave.
+      return run.manifest.flush();
+    },
+    onRefused: () => restartItem(run, itemId, "resume-refused"),
+  };
+}
+
+/** Uploads one file. A source that changes during the upload is sent once more, and is never published half changed. */
+export async function uploadFile(run: JobRun, itemId: string, options: UploadOptions): Promise<void> {
+  const { client, localFiles, manifest, signal } = run;
+  const { localPath } = manifest.getItem(itemId);
+  const path = getRemotePath(run, itemId);
+
+  async function hasSourceChanged(): Promise<boolean> {
+    return !isSameVersion(manifest.getItem(itemId), await getLocalEntry(localFiles, localPath));
+  }
+
+  async function writeSource(source: FileSource): Promise<void> {
+    throwIfAborted(signal);
+    await options.replacer.writeFile({
+      serverId: run.job.serverId,
+      client,
+      path,
+      source,
+      disposition: options.disposition,
+      modifiedAt: manifest.getItem(itemId).modifiedAt,
+      resumption: createResumption(run, itemId),
+      signal,
+      async beforeCommit() {
+        if (await hasSourceChanged()) throw new RemoteError("size-mismatch", { path, details: "The source changed" });
+      },
+    });
+  }
+
+  async function uploadCurrentVersion(): Promise<void> {
+    const file = await getLocalEntry(localFiles, localPath);
+    setSourceVersion(run, itemId, file);
+    if (file.size > MAX_BUFFERED_FILE_BYTES) {
+      return options.limitStreams(() => withLocalSource(localFiles, file, writeSource));
+    }
+    const content = await limitBufferedAccess(() => readLocalFile(localFiles, file));
+    // With the expected size, a short read fails the write.
+    return writeSource({ ...createMemorySource(content), size: file.size });
+  }
+
+  try {
+    await uploadCurrentVersion();
+  } catch (error) {
+    if (!hasErrorCode(error, "size-mismatch") || !(await hasSourceChanged())) throw error;
+    await uploadCurrentVersion();
+  }
+}
