@@ -1,3 +1,4 @@
+import { createStore, del, get, set } from "idb-keyval";
 import sodium from "libsodium-wrappers-sumo";
 import { createDeviceStatus } from "@/adapters/device-status";
 import { createCipher } from "@/core/crypto/cipher";
@@ -12,11 +13,12 @@ import { browserLocalFiles } from "./local-files";
 import { createBrowserLockServices } from "./lock-services";
 import { createBrowserTransferServices } from "./transfer-services";
 
-function createBrowserStorage(keyPrefix: string): KeyValueStorage {
+function createBrowserStorage(databaseName: string): KeyValueStorage {
+  const store = createStore(databaseName, "items");
   return {
-    getItem: async (key) => localStorage.getItem(keyPrefix + key),
-    setItem: async (key, value) => localStorage.setItem(keyPrefix + key, value),
-    removeItem: async (key) => localStorage.removeItem(keyPrefix + key),
+    getItem: async (key) => (await get<string>(key, store)) ?? null,
+    setItem: (key, value) => set(key, value, store),
+    removeItem: (key) => del(key, store),
   };
 }
 
@@ -36,8 +38,8 @@ export async function createBrowserServices(config: PreviewConfig): Promise<Serv
   return {
     ...proxiedServices,
     cipher: createCipher(sodium),
-    storage: createBrowserStorage("storage:"),
-    secureStorage: createBrowserStorage("secure:"),
+    storage: createBrowserStorage("storage"),
+    secureStorage: createBrowserStorage("secure-storage"),
     localFiles: browserLocalFiles,
     filePicker: browserFilePicker,
     deviceStatus: createDeviceStatus(),

@@ -32,7 +32,7 @@ function getDeletionKind(entries: BrowserEntry[]): "directory" | "link" | "file"
 export function useDirectoryCommands(serverId: string, path: string): DirectoryCommands {
   const { t } = useTranslation();
   const { localFiles } = useServices();
-  const { connections, directories } = useStores();
+  const { connections, directories, replacer } = useStores();
   const { askConfirmation, showError } = useDialogs();
   const [pendingOperation, setPendingOperation] = useState<LongOperation>();
 
@@ -67,6 +67,7 @@ export function useDirectoryCommands(serverId: string, path: string): DirectoryC
     applyChange,
     confirmAndDelete,
     moveTo: (entries, directory) => startOperation("move", (client) => moveEntries(client, entries, directory)),
-    duplicate: (file) => startOperation("duplicate", (client) => duplicateFile(client, localFiles, file.path)),
+    duplicate: (file) =>
+      startOperation("duplicate", (client) => duplicateFile(client, file.path, { serverId, localFiles, replacer })),
   };
 }

@@ -46,8 +46,9 @@ export function splitExtension(name: string): { stem: string; extension: string 
 export async function findAvailableName(
   name: string,
   isTaken: (candidate: string) => boolean | Promise<boolean>,
+  isDirectory = false,
 ): Promise<string> {
-  const { stem, extension } = splitExtension(name);
+  const { stem, extension } = isDirectory ? { stem: name, extension: "" } : splitExtension(name);
   let candidate = name;
   for (let copyNumber = 1; await isTaken(candidate); copyNumber++) candidate = `${stem} (${copyNumber})${extension}`;
   return candidate;
