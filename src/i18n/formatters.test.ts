@@ -1,10 +1,10 @@
 import { applyLocale, createI18n } from "./create-i18n";
-import { createFormatters } from "./formatters";
+import { getFormatters } from "./formatters";
 
 function createFormattersFor(language, languageTag) {
   const i18n = createI18n();
   applyLocale(i18n, { language, languageTag });
-  return createFormatters(i18n.t, languageTag);
+  return getFormatters(i18n.t, languageTag);
 }
 
 const { formatBytes, formatDuration, formatDateTime, formatRelativeTime } = createFormattersFor("en", "en-GB");

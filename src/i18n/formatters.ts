@@ -33,8 +33,7 @@ function isCurrentYear(timestamp: number): boolean {
   return new Date(timestamp).getFullYear() === new Date().getFullYear();
 }
 
-/** Constructing Intl formatters is slow on Hermes, so create this once for each language. */
-export function createFormatters(t: TFunction, languageTag: string): Formatters {
+function createFormatters(t: TFunction, languageTag: string): Formatters {
   const decimalFormat = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 1 });
   const percentFormat = new Intl.NumberFormat(languageTag, { style: "percent" });
   const timeFormat = new Intl.DateTimeFormat(languageTag, { hour: "numeric", minute: "2-digit" });
@@ -91,4 +90,13 @@ export function createFormatters(t: TFunction, languageTag: string): Formatters 
       return t("common.time.hoursAgo", { hours: Math.floor(elapsedMs / HOUR_MS) });
     },
   };
+}
+
+const formattersByLanguageTag = new Map<string, Formatters>();
+
+/** Constructing Intl formatters is slow on Hermes, so they are cached for each language. */
+export function getFormatters(t: TFunction, languageTag: string): Formatters {
+  const formatters = formattersByLanguageTag.get(languageTag) ?? createFormatters(t, languageTag);
+  formattersByLanguageTag.set(languageTag, formatters);
+  return formatters;
 }

@@ -1,5 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
-import { router, useGlobalSearchParams } from "expo-router";
+import { router, useGlobalSearchParams, useNavigationContainerRef } from "expo-router";
+import { CommonActions } from "expo-router/react-navigation";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -22,6 +23,7 @@ type ListItem = string | Server;
 export function ServerList({ groups }: { groups: ServerGroup[] }): ReactNode {
   const { t } = useTranslation();
   const { serverId: selectedServerId } = useGlobalSearchParams<{ serverId?: string }>();
+  const navigation = useNavigationContainerRef();
   const lockedServerIds = getLockedServerIds(useStore(useStores().servers), useServerQuota().tier);
   const { getSwipeActions, getMenuActions } = useServerActions();
   const [menuServer, setMenuServer] = useState<Server>();
@@ -31,9 +33,12 @@ export function ServerList({ groups }: { groups: ServerGroup[] }): ReactNode {
   function openServer({ id }: Server): void {
     if (lockedServerIds.has(id)) {
       router.push("/plans");
-    } else if (id !== selectedServerId) {
-      if (selectedServerId) router.dismissTo("/");
+    } else if (!selectedServerId) {
       openBrowser(id);
+    } else if (id !== selectedServerId) {
+      // One action replaces the right pane, so that unsaved text there can hold back all of it.
+      const routes = [{ name: "index" }, { name: "servers/[serverId]/index", params: { serverId: id } }];
+      navigation.dispatch(CommonActions.reset({ index: 1, routes }));
     }
   }
 

@@ -38,6 +38,8 @@ interface SwipeRowProps
   actions: SwipeAction[];
   onPress(): void;
   onLongPress(): void;
+  /** A control that slides with the row but is not nested in its button. */
+  accessory?: ReactNode;
   children: ReactNode;
 }
 
@@ -46,6 +48,7 @@ export function SwipeRow({
   actions,
   onPress,
   onLongPress,
+  accessory,
   children,
   ...pressableProps
 }: SwipeRowProps): ReactNode {
@@ -104,6 +107,7 @@ export function SwipeRow({
       >
         {children}
       </Pressable>
+      {accessory}
     </Swipeable>
   );
 }
