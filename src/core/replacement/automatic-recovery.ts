@@ -13,33 +13,31 @@ export interface RecoveryDependencies {
   deviceStatus: ReadonlyStore<DeviceStatus>;
 }
 
-/** A recovery that fails keeps its records, so the next connection repeats it. */
-function startRecovery({ replacer, connections }: RecoveryDependencies, serverId: string): void {
-  ignoreRejection(connections.getClient(serverId).then((client) => replacer.recoverServer(serverId, client)));
-}
-
-/** Connects to each server that has something to undo, unless that would ask the user for a password. */
-export function recoverAllServers(dependencies: RecoveryDependencies): void {
+/** Connects to `serverId` if it has something to undo, unless that would ask the user for a password. */
+export function startRecovery(dependencies: RecoveryDependencies, serverId: string): void {
   const { replacer, connections, servers, deviceStatus } = dependencies;
-  for (const serverId of replacer.getServerIdsToRecover()) {
-    const server = findServer(servers.getState(), serverId);
-    const isConnected = connections.getState()[serverId] === "connected";
-    if (!server) ignoreRejection(replacer.forgetServer(serverId));
-    else if (isConnected || (deviceStatus.getState().isOnline && !server.asksForPassword)) {
-      startRecovery(dependencies, serverId);
-    }
+  if (!replacer.getServerIdsToRecover().includes(serverId)) return;
+  const server = findServer(servers.getState(), serverId);
+  const isConnected = connections.getState()[serverId] === "connected";
+  // A recovery that fails keeps its records, so the next connection repeats it.
+  if (!server) {
+    ignoreRejection(replacer.forgetServer(serverId));
+  } else if (isConnected || (deviceStatus.getState().isOnline && !server.asksForPassword)) {
+    ignoreRejection(connections.getClient(serverId).then((client) => replacer.recoverServer(serverId, client)));
   }
 }
 
 /** Undoes interrupted replacements now, when the network returns and at each new connection. */
 export function startAutomaticRecovery(dependencies: RecoveryDependencies): void {
-  dependencies.connections.subscribe((statuses, previousStatuses) => {
-    for (const [serverId, status] of Object.entries(statuses)) {
-      if (status === "connected" && previousStatuses[serverId] !== status) startRecovery(dependencies, serverId);
-    }
-  });
-  dependencies.deviceStatus.subscribe((status, previousStatus) => {
-    if (status.isOnline && !previousStatus.isOnline) recoverAllServers(dependencies);
-  });
-  recoverAllServers(dependencies);
+  const { replacer, connections, servers, deviceStatus } = dependencies;
+  function recoverServers(isSelected: (serverId: string) => boolean): void {
+    for (const serverId of replacer.getServerIdsToRecover().filter(isSelected)) startRecovery(dependencies, serverId);
+  }
+
+  recoverServers(() => true);
+  connections.subscribe((statuses, previousStatuses) =>
+    recoverServers((serverId) => statuses[serverId] === "connected" && previousStatuses[serverId] !== "connected"),
+  );
+  deviceStatus.subscribe((status, previousStatus) => recoverServers(() => status.isOnline && !previousStatus.isOnline));
+  servers.subscribe((nextServers) => recoverServers((serverId) => !findServer(nextServers, serverId)));
 }

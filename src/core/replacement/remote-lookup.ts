@@ -22,11 +22,11 @@ export async function statRegularFile(client: RemoteClient, path: string): Promi
 }
 
 /** Returns the first of "logo.png", "logo (1).png", ... in the directory of `path` that does not exist. */
-export async function findAvailablePath(client: RemoteClient, path: string): Promise<string> {
+export async function findAvailablePath(client: RemoteClient, path: string, isDirectory = false): Promise<string> {
   const directory = getParentPath(path);
   const isTaken = async (name: string): Promise<boolean> =>
     (await findEntry(client, joinPath(directory, name))) !== null;
-  return joinPath(directory, await findAvailableName(getBaseName(path), isTaken));
+  return joinPath(directory, await findAvailableName(getBaseName(path), isTaken, isDirectory));
 }
 
 /** Follows a link at `path`. Rejects with "already-exists" if something other than a regular file is there. */

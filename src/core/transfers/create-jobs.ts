@@ -22,6 +22,7 @@ export const UNSTARTED_JOB = {
 
 function createBatch(serverId: string, subjects: JobSubject[]): TransferJob[] {
   const batchId = crypto.randomUUID();
+  const createdAt = Date.now();
   return subjects.map(({ size, ...subject }) => ({
     ...subject,
     ...UNSTARTED_JOB,
@@ -30,7 +31,7 @@ function createBatch(serverId: string, subjects: JobSubject[]): TransferJob[] {
     batchId,
     state: "queued",
     attempts: 0,
-    createdAt: Date.now(),
+    createdAt,
     totalBytes: subject.isDirectory ? 0 : size,
     fileCount: subject.isDirectory ? undefined : 1,
   }));

@@ -22,6 +22,7 @@ function claimDestination(run: JobRun, create: (localPath: string) => Promise<vo
     const name = await findAvailableName(
       toLocalName(getBaseName(run.job.remotePath)),
       async (candidate) => (await localFiles.stat(getLocalPath(candidate))) !== null,
+      run.job.isDirectory,
     );
     await create(getLocalPath(name));
     run.updateJob({ name, localPath: getLocalPath(name) });

@@ -1,12 +1,12 @@
 import { ignoreRejection } from "@/core/async/ignore-rejection";
-import { type RecoveryDependencies, recoverAllServers } from "@/core/replacement/automatic-recovery";
+import { type RecoveryDependencies, startRecovery } from "@/core/replacement/automatic-recovery";
 import type { RunStatus } from "./job-run";
 import { createProgressMonitor } from "./progress-monitor";
 import { type RunDependencies, runJob } from "./run-job";
 import { getFailureChanges, getRunTotals, RETRY_DELAYS_MS } from "./run-outcome";
-import { isJobActive, isJobFinished, type TransferJob } from "./transfer-job";
+import { isJobActive, isJobFinished, keepsTemporaryFiles, type TransferJob } from "./transfer-job";
 import type { TransferQueue } from "./transfer-queue";
-import { deleteWorkData } from "./work-directory";
+import { deleteWorkData, listJobIdsWithWorkData } from "./work-directory";
 
 const MAX_RUNNING_JOB_COUNT = 3;
 
@@ -20,19 +20,18 @@ export interface JobScheduler extends Pick<TransferQueue, "progress" | "waitUnti
   /** Starts the jobs that can run, then publishes and stores all changes to the jobs. */
   commitChanges(): void;
   /** Gives the job a state other than "running", and aborts its run or drops its pending retry. */
-  setJobState(jobId: string, changes: Partial<TransferJob> & Pick<TransferJob, "state">): void;
-  /** Deletes what a finished or removed job has left on the device and the server, once its run has ended. */
-  cleanUpJob(jobId: string): void;
+  setJobState(job: TransferJob, changes: Partial<TransferJob> & Pick<TransferJob, "state">): void;
   /** Makes the pending retries for `serverId` due at once. */
   endBackoff(serverId: string): void;
   storeCheckpoints(): Promise<void>;
 }
 
-export function createJobScheduler(dependencies: SchedulerDependencies): JobScheduler {
-  const { jobs, deviceStatus, storage, localFiles, retryDelaysMs = RETRY_DELAYS_MS } = dependencies;
+export async function startJobScheduler(dependencies: SchedulerDependencies): Promise<JobScheduler> {
+  const { jobs, connections, deviceStatus, storage, localFiles, retryDelaysMs = RETRY_DELAYS_MS } = dependencies;
   /** Includes aborted runs whose requests are still in flight. */
   const runs = new Map<string, { status: RunStatus; abortController: AbortController }>();
   const backoffs = new Map<string, { serverId: string; timer: ReturnType<typeof setTimeout> }>();
+  const jobIdsWithWorkData = new Set(await listJobIdsWithWorkData(localFiles));
   const cleaningJobIds = new Set<string>();
   const idleListeners: (() => void)[] = [];
   const monitor = createProgressMonitor(publishAndStore);
@@ -57,23 +56,31 @@ export function createJobScheduler(dependencies: SchedulerDependencies): JobSche
     backoffs.set(id, { serverId, timer });
   }
 
-  function cleanUpJob(jobId: string): void {
+  function deleteUnusedWorkData(jobId: string): void {
     const job = jobs.get(jobId);
-    if ((job && !isJobFinished(job)) || runs.has(jobId) || cleaningJobIds.has(jobId)) return;
+    if ((job && !isJobFinished(job)) || !jobIdsWithWorkData.delete(jobId)) return;
     cleaningJobIds.add(jobId);
     // The next start of the app repeats a cleanup that failed.
     void Promise.allSettled([deleteWorkData(storage, localFiles, jobId)]).then(() => {
       cleaningJobIds.delete(jobId);
-      if (cleaningJobIds.size > 0) return;
       advanceQueue();
-      recoverAllServers(dependencies);
     });
+  }
+
+  /** Deletes what the job no longer needs, on the device and on its server. */
+  function cleanUpJob({ id, serverId }: TransferJob): void {
+    if (runs.has(id) || !jobIdsWithWorkData.has(id)) return;
+    // A job that failed for want of a connection does not try another one.
+    const isDisconnected = jobs.get(id)?.error !== undefined && connections.getState()[serverId] !== "connected";
+    if (!keepsTemporaryFiles(jobs.get(id)) && !isDisconnected) startRecovery(dependencies, serverId);
+    deleteUnusedWorkData(id);
   }
 
   async function superviseRun(job: TransferJob): Promise<void> {
     const status: RunStatus = { phase: "preparing", resumedFromBytes: 0 };
     const abortController = new AbortController();
     const stopWatching = monitor.watchRun(job, status);
+    jobIdsWithWorkData.add(job.id);
     runs.set(job.id, { status, abortController });
     jobs.update(job.id, { state: "running", error: undefined });
     try {
@@ -94,7 +101,7 @@ export function createJobScheduler(dependencies: SchedulerDependencies): JobSche
     // The new state must be stored before the manifest is deleted, or a killed app would repeat the whole job.
     await Promise.allSettled([jobs.flush()]);
     runs.delete(job.id);
-    cleanUpJob(job.id);
+    cleanUpJob(job);
     advanceQueue();
   }
 
@@ -121,23 +128,24 @@ export function createJobScheduler(dependencies: SchedulerDependencies): JobSche
     for (const notifyListener of idleListeners.splice(0)) notifyListener();
   }
 
+  jobIdsWithWorkData.forEach(deleteUnusedWorkData);
   return {
     progress: monitor.progress,
-    cleanUpJob,
     commitChanges() {
       advanceQueue();
       publishAndStore();
     },
-    setJobState(jobId, changes) {
-      const run = runs.get(jobId);
-      clearBackoff(jobId);
-      jobs.update(jobId, {
+    setJobState(job, changes) {
+      const run = runs.get(job.id);
+      clearBackoff(job.id);
+      jobs.update(job.id, {
         ...(run && getRunTotals(run.status)),
         error: undefined,
         isSuspended: undefined,
         ...changes,
       });
       run?.abortController.abort();
+      cleanUpJob(job);
     },
     endBackoff(serverId) {
       for (const [jobId, backoff] of backoffs) if (backoff.serverId === serverId) clearBackoff(jobId);

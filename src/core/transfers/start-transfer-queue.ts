@@ -4,10 +4,9 @@ import { createConflictResolver } from "./conflict-resolver";
 import { createDownloadJobs, createUploadJobs, UNSTARTED_JOB } from "./create-jobs";
 import { createDirectoryInvalidator } from "./directory-invalidator";
 import { loadJobManifest } from "./job-manifest";
-import { createJobScheduler, type SchedulerDependencies } from "./job-scheduler";
+import { type SchedulerDependencies, startJobScheduler } from "./job-scheduler";
 import { isJobActive, isJobFinished, type TransferJob } from "./transfer-job";
 import type { FileFailure, TransferQueue } from "./transfer-queue";
-import { listJobIdsWithWorkData } from "./work-directory";
 
 const MAX_LISTED_FAILURE_COUNT = 100;
 
@@ -21,7 +20,7 @@ export async function startTransferQueue(dependencies: QueueDependencies): Promi
   const { jobs, storage, localFiles, connections, servers, deviceStatus } = dependencies;
   const conflictResolver = createConflictResolver(jobs);
   const invalidator = createDirectoryInvalidator(dependencies.directories);
-  const scheduler = createJobScheduler({
+  const scheduler = await startJobScheduler({
     ...dependencies,
     conflictResolver,
     onDirectoryChange: invalidator.addDirectory,
@@ -45,9 +44,13 @@ export async function startTransferQueue(dependencies: QueueDependencies): Promi
     scheduler.endBackoff(serverId);
   }
 
-  function requeueJob({ id, serverId }: TransferJob): void {
-    permitConnection(serverId);
-    scheduler.setJobState(id, { state: "queued", attempts: 0, finishedAt: undefined });
+  function requeueJob(job: TransferJob): void {
+    permitConnection(job.serverId);
+    scheduler.setJobState(job, { state: "queued", attempts: 0, finishedAt: undefined });
+  }
+
+  function resumeJob(job: TransferJob): void {
+    if (job.state === "paused") requeueJob(job);
   }
 
   function retryJob(job: TransferJob): void {
@@ -56,13 +59,11 @@ export async function startTransferQueue(dependencies: QueueDependencies): Promi
   }
 
   function pauseJob(job: TransferJob, isSuspended?: true): void {
-    if (isJobActive(job)) scheduler.setJobState(job.id, { state: "paused", isSuspended });
+    if (isJobActive(job)) scheduler.setJobState(job, { state: "paused", isSuspended });
   }
 
   function cancelJob(job: TransferJob): void {
-    if (isJobFinished(job)) return;
-    scheduler.setJobState(job.id, { state: "cancelled", finishedAt: Date.now() });
-    scheduler.cleanUpJob(job.id);
+    if (!isJobFinished(job)) scheduler.setJobState(job, { state: "cancelled", finishedAt: Date.now() });
   }
 
   function removeJob(job: TransferJob): void {
@@ -72,11 +73,11 @@ export async function startTransferQueue(dependencies: QueueDependencies): Promi
 
   /** Stops the job's run or backoff without spending an attempt. */
   function interruptJob(job: TransferJob): void {
-    if (job.state === "running" || job.retryAt !== undefined) scheduler.setJobState(job.id, { state: "queued" });
+    if (job.state === "running" || job.retryAt !== undefined) scheduler.setJobState(job, { state: "queued" });
   }
 
   function resumeSuspendedJob(job: TransferJob): void {
-    if (job.isSuspended) scheduler.setJobState(job.id, { state: "queued" });
+    if (job.isSuspended) scheduler.setJobState(job, { state: "queued" });
   }
 
   function cancelJobOfDeletedServer(job: TransferJob): void {
@@ -102,7 +103,6 @@ export async function startTransferQueue(dependencies: QueueDependencies): Promi
     return failedItems.flatMap(({ id, error }) => (error ? [{ relativePath: id, error }] : []));
   }
 
-  (await listJobIdsWithWorkData(localFiles)).forEach(scheduler.cleanUpJob);
   changeAllJobs((job) => {
     interruptJob(job);
     resumeSuspendedJob(job);
@@ -121,10 +121,14 @@ export async function startTransferQueue(dependencies: QueueDependencies): Promi
     enqueueUploads: async (serverId, sources, remoteDirectory) =>
       addJobs(serverId, createUploadJobs(serverId, sources, remoteDirectory)),
     pauseJob: (jobId) => changeJob(jobId, pauseJob),
-    resumeJob: (jobId) => changeJob(jobId, (job) => job.state === "paused" && requeueJob(job)),
+    resumeJob: (jobId) => changeJob(jobId, resumeJob),
     retryJob: (jobId) => changeJob(jobId, retryJob),
     cancelJob: (jobId) => changeJob(jobId, cancelJob),
     removeJob: (jobId) => changeJob(jobId, removeJob),
+    pauseAll: () => changeAllJobs((job) => pauseJob(job)),
+    resumeAll: () => changeAllJobs(resumeJob),
+    retryAll: () => changeAllJobs((job) => job.state === "failed" && retryJob(job)),
+    cancelAll: () => changeAllJobs(cancelJob),
     clearFinishedJobs: () => changeAllJobs((job) => isJobFinished(job) && removeJob(job)),
     getFileFailures,
     suspendJobs() {

@@ -78,6 +78,11 @@ export interface TransferQueue {
   cancelJob(jobId: string): void;
   /** Cancels the job if necessary and drops it from the list. A finished download stays on the device. */
   removeJob(jobId: string): void;
+  pauseAll(): void;
+  resumeAll(): void;
+  /** For the failed jobs. */
+  retryAll(): void;
+  cancelAll(): void;
   /** Drops the done and cancelled jobs. */
   clearFinishedJobs(): void;
   /** Returns the first failures of a directory job; `failedFileCount` can be higher. */

@@ -58,7 +58,7 @@ export function createUploadSteps(run: JobRun, dependencies: UploadDependencies)
       incoming: { isDirectory, size: source.size, modifiedAt: source.modifiedAt },
     });
     if (choice !== "keep-both") return choice === "skip" ? "skipped" : "replace";
-    const availablePath = await findAvailablePath(client, remotePath);
+    const availablePath = await findAvailablePath(client, remotePath, isDirectory);
     run.updateJob({ remotePath: availablePath, name: getBaseName(availablePath) });
     return "create";
   }
