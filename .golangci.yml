@@ -15,9 +15,9 @@ linters:
     - unparam
   settings:
     exhaustive:
-      # Maps marked //exhaustive:enforce must have a key for every member of their enum.
-      check: [switch, map]
-      explicit-exhaustive-map: true
+      # A map or switch marked //exhaustive:enforce must cover every member of its enum.
+      check: [switch, mapliteral]
+      explicit-exhaustive: true
     nolintlint:
       require-explanation: true
       require-specific: true

@@ -72,6 +72,8 @@ func (v *AppStoreVerifier) VerifyReceipt(receipt api.Receipt) (Transaction, erro
 		return Transaction{}, fmt.Errorf("environment is %q, expected one of %q", payload.Environment, v.environments)
 	case payload.Type != "Non-Consumable":
 		return Transaction{}, fmt.Errorf("type is %q, expected Non-Consumable", payload.Type)
+	case payload.OriginalTransactionID == "":
+		return Transaction{}, errors.New("receipt has no original transaction id")
 	case payload.RevocationDateMs != nil:
 		return Transaction{}, errors.New("transaction was refunded or revoked")
 	}
