@@ -23,10 +23,10 @@ export interface TerminalChannel extends CommandChannel {
   resize(size: TerminalSize): Promise<void>;
 }
 
-/** Both methods reject with "shell-unavailable" if the server refuses the request. */
+/** Both methods reject with "too-many-connections" at the server's channel limit, or else with "shell-unavailable". */
 export interface RemoteShell {
   /** Runs `command` in the account's shell, without a PTY. */
   executeCommand(command: string, handlers: ChannelHandlers): Promise<CommandChannel>;
-  /** Starts the account's login shell on a PTY. */
-  openShell(size: TerminalSize, handlers: ChannelHandlers): Promise<TerminalChannel>;
+  /** Starts the account's shell on a PTY: interactively, or to run `command`. Closing the channel sends SIGHUP. */
+  openShell(size: TerminalSize, handlers: ChannelHandlers, command?: string): Promise<TerminalChannel>;
 }

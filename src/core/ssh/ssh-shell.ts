@@ -80,6 +80,16 @@ function wrapChannel(connection: SshConnection, channel: ClientChannel, handlers
   };
 }
 
+function toChannelError({ message, reason }: Error & { reason?: number }): RemoteError {
+  // Only a refused channel has a `reason`. Even an SFTP-only account may open one, so the cause is MaxSessions.
+  return new RemoteError(reason ? "too-many-connections" : "shell-unavailable", { details: message });
+}
+
+/** ssh2 also accepts a Buffer as the command, which keeps the bytes of names that are not UTF-8. */
+function encodeCommand(command: string): string {
+  return toBuffer(encodeLosslessUtf8(command)) as unknown as string;
+}
+
 export function createSshShell(connection: SshConnection): RemoteShell {
   // The channel is wrapped inside the callback, since its exit status can arrive in the same network read.
   function openChannel(
@@ -88,20 +98,19 @@ export function createSshShell(connection: SshConnection): RemoteShell {
   ): Promise<TerminalChannel> {
     return connection.request<TerminalChannel>(
       (callback) => send((error, channel) => callback(error, channel && wrapChannel(connection, channel, handlers))),
-      (error) => new RemoteError("shell-unavailable", { details: error.message }),
+      toChannelError,
     );
   }
 
   return {
-    executeCommand(command, handlers) {
-      // ssh2 also accepts a Buffer here, which keeps the bytes of names that are not UTF-8.
-      const commandBytes = toBuffer(encodeLosslessUtf8(command)) as unknown as string;
-      return openChannel((callback) => connection.client.exec(commandBytes, callback), handlers);
+    executeCommand: (command, handlers) =>
+      openChannel((callback) => connection.client.exec(encodeCommand(command), callback), handlers),
+    openShell({ rows, columns }, handlers, command) {
+      const pty = { term: TERMINAL_TYPE, rows, cols: columns };
+      return openChannel((callback) => {
+        if (command === undefined) connection.client.shell(pty, callback);
+        else connection.client.exec(encodeCommand(command), { pty }, callback);
+      }, handlers);
     },
-    openShell: ({ rows, columns }, handlers) =>
-      openChannel(
-        (callback) => connection.client.shell({ term: TERMINAL_TYPE, rows, cols: columns }, callback),
-        handlers,
-      ),
   };
 }
