@@ -1,0 +1,82 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { ConnectionErrorPanel } from "@/components/connection/connection-error-panel";
+import { Button } from "@/components/ui/button";
+import { StatusLine } from "@/components/ui/status-line";
+import { Text } from "@/components/ui/text";
+import type { TerminalSession } from "@/core/console/terminal-session";
+import { hasErrorCode } from "@/core/remote/remote-error";
+import type { Server } from "@/core/servers/server";
+import { useServices } from "@/hooks/use-services";
+import { useStores } from "@/hooks/use-stores";
+import { describeError } from "@/i18n/describe-error";
+
+interface SessionStatusLineProps {
+  terminal: TerminalSession;
+  connectedLabel: string;
+  detail: string;
+}
+
+export function SessionStatusLine({ terminal, connectedLabel, detail }: SessionStatusLineProps): ReactNode {
+  const { t } = useTranslation();
+  const { status } = useStore(terminal);
+  const { isOnline } = useStore(useServices().deviceStatus);
+  if (!isOnline) return <StatusLine tone="warning" label={t("connection.status.offline")} detail={detail} />;
+  if (status === "connected") return <StatusLine tone="success" label={connectedLabel} detail={detail} />;
+  if (status === "exited" || status === "failed") {
+    return <StatusLine tone="neutral" label={t("connection.status.disconnected")} detail={detail} />;
+  }
+  return <StatusLine tone="info" label={t("connection.status.connecting")} detail={detail} />;
+}
+
+interface SessionBoundaryProps {
+  server: Server;
+  terminal: TerminalSession;
+  onReconnect(): void;
+  /** Shown below `children` until the session ends. */
+  controls?: ReactNode;
+  children: ReactNode;
+}
+
+/** Offers to reconnect an ended session: below its scrollback if it has one, and otherwise in a panel. */
+export function SessionBoundary({
+  server,
+  terminal,
+  onReconnect,
+  controls,
+  children,
+}: SessionBoundaryProps): ReactNode {
+  const { t } = useTranslation();
+  const { connections } = useStores();
+  const { status, error, hasOutput } = useStore(terminal);
+  if (status === "failed" && (!hasOutput || hasErrorCode(error, "shell-unavailable"))) {
+    return <ConnectionErrorPanel server={server} error={error} onRetry={onReconnect} />;
+  }
+
+  function reconnectSession(): void {
+    connections.allowRetry(server.id);
+    onReconnect();
+  }
+
+  return (
+    <>
+      {children}
+      {status === "exited" || status === "failed" ? (
+        <View className="flex-row items-center gap-3 border-t border-border px-5 py-3">
+          <Text
+            variant="label"
+            role="alert"
+            className={status === "failed" ? "flex-1 text-destructive-text" : "flex-1"}
+          >
+            {status === "failed" ? describeError(error, t).title : t("console.ended")}
+          </Text>
+          <Button label={t("console.reconnect")} onPress={reconnectSession} />
+        </View>
+      ) : (
+        controls
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
+import { type ReactNode, useRef } from "react";
+import { Controller, useForm, useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { ShellScreenProps } from "@/components/console/shell-route";
+import { Button } from "@/components/ui/button";
+import { ErrorBanner } from "@/components/ui/error-views";
+import { FormScreen } from "@/components/ui/form-screen";
+import { TextField } from "@/components/ui/text-field";
+import { type StartRequest, type StartRequestError, startRequestSchema } from "@/core/processes/start-request";
+import { useAsyncAction } from "@/hooks/use-async-action";
+import { useDialogs } from "@/hooks/use-dialogs";
+import { useLeaveGuard } from "@/hooks/use-leave-guard";
+import { useStores } from "@/hooks/use-stores";
+import { playHaptic } from "@/lib/feedback";
+import { navigateBack } from "@/lib/navigation";
+
+const FIELD_NAMES = ["scriptPath", "name", "workingDirectory"] as const;
+
+export function StartProcessScreen({ server, directory = "" }: ShellScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const { getProcessMonitor } = useStores();
+  const { askConfirmation } = useDialogs();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { scriptPath: "", name: "", workingDirectory: directory },
+    resolver: standardSchemaResolver(startRequestSchema),
+  });
+  const { isDirty } = useFormState({ control });
+  const isLeaving = useRef(false);
+
+  useLeaveGuard(isDirty, async () => {
+    if (isLeaving.current) return true;
+    isLeaving.current = await askConfirmation({
+      title: t("processes.start.discard.title"),
+      message: t("processes.start.discard.message"),
+      confirmLabel: t("serverEditor.discard.confirm"),
+      isDestructive: true,
+    });
+    return isLeaving.current;
+  });
+
+  const startAction = useAsyncAction(async (request: StartRequest) => {
+    await getProcessMonitor(server.id).startScript(request);
+    playHaptic("success");
+    if (isLeaving.current) return;
+    isLeaving.current = true;
+    navigateBack();
+  });
+
+  return (
+    <FormScreen
+      title={t("processes.start.title")}
+      subtitle={server.name}
+      navigation="close"
+      footer={
+        <Button
+          className="flex-1"
+          label={t("processes.actions.start")}
+          isBusy={startAction.isPending}
+          onPress={handleSubmit((request) => startAction.run(request))}
+        />
+      }
+    >
+      {startAction.error !== undefined && <ErrorBanner error={startAction.error} />}
+      {FIELD_NAMES.map((name) => (
+        <Controller
+          key={name}
+          name={name}
+          control={control}
+          render={({ field: { ref, value, onChange }, fieldState: { error } }) => (
+            <TextField
+              ref={ref}
+              kind="technical"
+              label={t(`processes.start.${name}`)}
+              hint={t(`processes.start.${name}Hint`)}
+              placeholder={name === "scriptPath" ? "server.js" : undefined}
+              error={error && t(`processes.start.errors.${error.message as StartRequestError}`)}
+              value={value}
+              onChangeText={onChange}
+            />
+          )}
+        />
+      ))}
+    </FormScreen>
+  );
+}
