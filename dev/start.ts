@@ -58,7 +58,13 @@ async function runPreview(config: PreviewConfig): Promise<number> {
     ["--conditions=dev-browser", "scripts/expo.js", "start", "--web", "--localhost", "--port", PREVIEW_PORT],
     {
       stdio: "inherit",
-      env: { BROWSER: "none", ...process.env, EXPO_PUBLIC_FOLDER: path.relative(PROJECT_DIRECTORY, PUBLIC_DIRECTORY) },
+      // EXPO_UNSTABLE_HEADLESS disables the React Native DevTools download and Bonjour advertising.
+      env: {
+        BROWSER: "none",
+        EXPO_UNSTABLE_HEADLESS: "1",
+        ...process.env,
+        EXPO_PUBLIC_FOLDER: path.relative(PROJECT_DIRECTORY, PUBLIC_DIRECTORY),
+      },
     },
   );
   for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => expo.kill());
