@@ -7,6 +7,10 @@ export type Tier = (typeof TIERS)[number];
 
 export const SERVER_LIMITS: Record<Tier, number> = { free: 2, personal: 5, pro: Number.POSITIVE_INFINITY };
 
+export function isHigherTier(tier: Tier, otherTier: Tier): boolean {
+  return TIERS.indexOf(tier) > TIERS.indexOf(otherTier);
+}
+
 /** Returns the ids of the servers beyond the limit of `tier`. The oldest servers stay usable. */
 export function getLockedServerIds(servers: Server[], tier: Tier): Set<string> {
   const serversByAge = omitTombstones(servers).sort(

@@ -1,0 +1,125 @@
+import * as z from "zod/mini";
+import { shallow } from "zustand/vanilla/shallow";
+import { ApiError, hasApiErrorCode } from "@/core/api/api-error";
+import type { Account, Backend, SessionApi } from "@/core/api/backend";
+import { ignoreRejection } from "@/core/async/ignore-rejection";
+import type { Language } from "@/core/settings/languages";
+import type { KeyValueStorage } from "@/core/storage/key-value-storage";
+import { loadPersistedStore, type ReadonlyStore } from "@/core/storage/persisted-store";
+import { type DocumentFormat, readDocument, writeDocument } from "@/core/storage/stored-document";
+import { TIERS } from "./tiers";
+
+interface SessionState {
+  /** As last reported by the API. Absent while signed out. */
+  account?: Account;
+  /** Set if the session ended without the user signing out on this device. */
+  expiredEmail?: string;
+}
+
+const SESSION_FORMAT: DocumentFormat<SessionState> = {
+  key: "session",
+  formatVersion: 1,
+  schema: z.looseObject({
+    account: z.optional(
+      z.looseObject({
+        id: z.string(),
+        email: z.string(),
+        tier: z.enum(TIERS),
+        purchasedAt: z.optional(z.string()),
+        syncEnabled: z.boolean(),
+      }),
+    ),
+    expiredEmail: z.optional(z.string()),
+  }),
+};
+
+/** Kept in secure storage. */
+const TOKEN_FORMAT: DocumentFormat<{ userId: string; token: string }> = {
+  key: "session-token",
+  formatVersion: 1,
+  schema: z.object({ userId: z.string(), token: z.string() }),
+};
+
+export interface Session extends ReadonlyStore<SessionState> {
+  requestCode(email: string, language: Language): Promise<void>;
+  signIn(email: string, code: string): Promise<void>;
+  /** Works offline. */
+  signOut(): Promise<void>;
+  signOutOtherDevices(): Promise<void>;
+  deleteAccount(): Promise<void>;
+  /** Runs `operation` with the token, and ends the session if the token is missing, expired or revoked. */
+  authorize<T>(operation: (api: SessionApi, userId: string) => Promise<T>): Promise<T>;
+  /** Does nothing unless `userId` is still signed in. */
+  updateAccount(userId: string, changes: Partial<Account>): Promise<void>;
+}
+
+interface SessionDependencies {
+  /** Null in a build without an API address. */
+  backend: Backend | null;
+  storage: KeyValueStorage;
+  secureStorage: KeyValueStorage;
+}
+
+export async function loadSession({ backend, storage, secureStorage }: SessionDependencies): Promise<Session> {
+  const { update, ...store } = await loadPersistedStore(storage, SESSION_FORMAT, {});
+  // Stops a late 401 for an earlier session from ending the current one.
+  let endedSessionCount = 0;
+
+  function getBackend(): Backend {
+    if (!backend) throw new ApiError("unreachable", "EXPO_PUBLIC_API_URL was not set for this build");
+    return backend;
+  }
+
+  async function endSession(expiredEmail?: string): Promise<void> {
+    endedSessionCount += 1;
+    await update(() => ({ expiredEmail }));
+    await secureStorage.removeItem(TOKEN_FORMAT.key);
+  }
+
+  async function authorize<T>(operation: (api: SessionApi, userId: string) => Promise<T>): Promise<T> {
+    const { account } = store.getState();
+    if (!account) throw new ApiError("unauthorized", "No account is signed in");
+    const initialEndedSessionCount = endedSessionCount;
+    try {
+      const storedToken = await readDocument(secureStorage, TOKEN_FORMAT);
+      // An Android restore brings back the account without its token.
+      if (storedToken?.userId !== account.id) throw new ApiError("unauthorized", "Secure storage has no token");
+      return await operation(getBackend().createSessionApi(storedToken.token), account.id);
+    } catch (error) {
+      const isCurrentSession = endedSessionCount === initialEndedSessionCount;
+      if (hasApiErrorCode(error, "unauthorized") && isCurrentSession) await endSession(account.email);
+      throw error;
+    }
+  }
+
+  // On iOS, the token of an earlier installation is still in the keychain.
+  if (!store.getState().account) ignoreRejection(secureStorage.removeItem(TOKEN_FORMAT.key));
+
+  return {
+    ...store,
+    authorize,
+    requestCode: async (email, language) => getBackend().requestCode(email, language),
+    async signIn(email, code) {
+      const { token, account } = await getBackend().verifyCode(email, code);
+      await writeDocument(secureStorage, TOKEN_FORMAT, { userId: account.id, token });
+      await update(() => ({ account }));
+    },
+    async signOut() {
+      const [api] = await Promise.allSettled([authorize(async (sessionApi) => sessionApi)]);
+      await endSession();
+      // If the request fails, the token stays valid until it expires, but no copy of it remains.
+      if (api.status === "fulfilled") ignoreRejection(api.value.revokeSession());
+    },
+    signOutOtherDevices: () => authorize((api) => api.revokeOtherSessions()),
+    async deleteAccount() {
+      await authorize((api) => api.deleteAccount());
+      await endSession();
+    },
+    updateAccount: (userId, changes) =>
+      update((state) => {
+        if (state.account?.id !== userId) return state;
+        const account = { ...state.account, ...changes };
+        return shallow(account, state.account) ? state : { ...state, account };
+      }),
+  };
+}
