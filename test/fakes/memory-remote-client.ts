@@ -89,6 +89,7 @@ export function createMemoryRemoteClient(files: MemoryFileSystem, onClose?: () =
         node.content = Buffer.concat([node.content.subarray(0, start), chunk, node.content.subarray(end)]);
         onAcknowledged?.(end);
       }
+      if (node.content.length !== endOffset) throw new RemoteError("size-mismatch", { path });
     },
     ping: () => runRequest(() => undefined),
     async close() {

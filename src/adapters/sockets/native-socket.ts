@@ -1,19 +1,26 @@
 import pDefer, { type DeferredPromise } from "p-defer";
 import { fromByteArray, toByteArray } from "react-native-quick-base64";
-import { RemoteError } from "@/core/remote/remote-error";
-import type { Socket } from "@/core/remote/socket";
-import type { TcpBridge, TcpEvent } from "./tcp-module";
+import { RemoteError, type RemoteErrorCode } from "@/core/remote/remote-error";
+import { type Socket, type TlsOptions, UntrustedCertificateError } from "@/core/remote/socket";
+import type { SocketAddresses, TcpBridge, TcpEvent } from "./tcp-module";
+
+// "CERT_UNTRUSTED:" and 64 hexadecimal digits
+const UNTRUSTED_CERTIFICATE = /CERT_UNTRUSTED:([\da-f]{64})/;
 
 export class NativeSocket implements Socket {
   localAddress = "";
   remoteAddress = "";
   private readonly bridge: TcpBridge;
   private readonly id: number;
+  /** Not a secret. Ids restart when JavaScript reloads, whereas the native session cache stays. */
+  private readonly sessionKey = Math.random().toString(36);
   private readonly pendingWrites = new Map<number, DeferredPromise<void>>();
   private pendingConnect?: DeferredPromise<void>;
   private pendingRead?: DeferredPromise<Uint8Array | null>;
   private nextMessageId = 0;
   private hasEnded = false;
+  /** What a failure means in the current phase. */
+  private failureCode: RemoteErrorCode = "unreachable";
   private failure?: RemoteError;
 
   constructor(bridge: TcpBridge, id: number) {
@@ -28,9 +35,30 @@ export class NativeSocket implements Socket {
     return this.pendingConnect.promise;
   }
 
+  handleConnected({ localAddress, remoteAddress }: SocketAddresses): void {
+    this.localAddress = localAddress;
+    this.remoteAddress = remoteAddress;
+    this.failureCode = "connection-lost";
+    this.bridge.module.setNoDelay(this.id, true);
+    this.pendingConnect?.resolve();
+  }
+
+  async startTls({ hostname, pinnedSha256 = "", sessionOwner }: TlsOptions): Promise<void> {
+    if (this.failure) throw this.failure;
+    const owner = sessionOwner instanceof NativeSocket ? sessionOwner : this;
+    this.failureCode = "tls-failed";
+    this.pendingConnect = pDefer();
+    this.bridge.module.startTLS(this.id, {
+      servername: hostname,
+      pinnedSha256,
+      sessionOwnerId: owner.id,
+      sessionKey: owner.sessionKey,
+    });
+    return this.pendingConnect.promise;
+  }
+
   async read(): Promise<Uint8Array | null> {
     if (this.hasEnded) return null;
-    // Android throws a native exception for a read or a write on a destroyed socket.
     if (this.failure) throw this.failure;
     this.pendingRead = pDefer();
     this.bridge.module.resume(this.id);
@@ -39,6 +67,8 @@ export class NativeSocket implements Socket {
 
   async write(bytes: Uint8Array): Promise<void> {
     if (this.failure) throw this.failure;
+    // iOS never completes an empty write.
+    if (bytes.length === 0) return;
     const messageId = this.nextMessageId++;
     const pendingWrite = pDefer<void>();
     this.pendingWrites.set(messageId, pendingWrite);
@@ -46,15 +76,22 @@ export class NativeSocket implements Socket {
     return pendingWrite.promise;
   }
 
-  destroy(): void {
-    this.failSocket("The socket was destroyed");
+  end(): void {
+    this.closeSocket("end", "The socket was ended");
   }
 
-  private failSocket(details: string | undefined): void {
+  destroy(): void {
+    this.closeSocket("destroy", "The socket was destroyed");
+  }
+
+  private closeSocket(method: "end" | "destroy", details: string | undefined): void {
     if (this.failure) return;
-    this.failure = new RemoteError(this.pendingConnect ? "unreachable" : "connection-lost", { details });
+    const untrustedSha256 = UNTRUSTED_CERTIFICATE.exec(details ?? "")?.[1];
+    this.failure = untrustedSha256
+      ? new UntrustedCertificateError(untrustedSha256)
+      : new RemoteError(this.failureCode, { details });
     this.bridge.listeners.delete(this.id);
-    this.bridge.module.destroy(this.id);
+    this.bridge.module[method](this.id);
     for (const pending of [this.pendingConnect, this.pendingRead, ...this.pendingWrites.values()])
       pending?.reject(this.failure);
   }
@@ -67,22 +104,18 @@ export class NativeSocket implements Socket {
   private handleEvent(event: TcpEvent): void {
     switch (event.type) {
       case "connect":
-        this.localAddress = event.connection.localAddress;
-        this.remoteAddress = event.connection.remoteAddress;
-        this.bridge.module.setNoDelay(this.id, true);
-        this.pendingConnect?.resolve();
-        this.pendingConnect = undefined;
+        this.handleConnected(event.connection);
         break;
       case "data":
         this.pendingRead?.resolve(toByteArray(event.data));
         break;
       case "written":
-        if (event.err) this.failSocket(event.err);
+        if (event.err) this.closeSocket("destroy", event.err);
         this.pendingWrites.get(event.msgId)?.resolve();
         this.pendingWrites.delete(event.msgId);
         break;
       case "error":
-        this.failSocket(event.error ?? undefined);
+        this.closeSocket("destroy", event.error ?? undefined);
         break;
       case "end":
         this.endStream();
@@ -90,7 +123,7 @@ export class NativeSocket implements Socket {
       case "close":
         // iOS reports the end of the stream only as "close".
         this.endStream();
-        this.failSocket("The server closed the connection");
+        this.closeSocket("destroy", "The server closed the connection");
         break;
     }
   }

@@ -1,4 +1,5 @@
 import type { SocketFactory } from "@/core/remote/socket";
+import { openNativeListener } from "./native-listener";
 import { NativeSocket } from "./native-socket";
 import { createTcpBridge } from "./tcp-module";
 
@@ -12,5 +13,7 @@ export function createNativeSockets(): SocketFactory {
       await socket.connect(host, port);
       return socket;
     },
+    listen: (localAddress, remoteAddress, signal) =>
+      openNativeListener(bridge, nextId++, { localAddress, remoteAddress }, signal),
   };
 }

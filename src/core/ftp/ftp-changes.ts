@@ -1,0 +1,110 @@
+import type { RemoteAttributes } from "@/core/remote/remote-client";
+import { hasErrorCode, RemoteError, type RemoteErrorCode } from "@/core/remote/remote-error";
+import { diagnoseAccess, diagnoseCreation, findEntryType, withDiagnosis } from "./ftp-diagnosis";
+import { listFtpDirectory, listWithoutFacts } from "./ftp-list";
+import { type FtpSession, sendSequence } from "./ftp-session";
+import { formatTimeValue } from "./ftp-time";
+import { requirePositive } from "./reply-error";
+
+async function sendChange(session: FtpSession, path: string, ...commands: string[]): Promise<void> {
+  requirePositive(await sendSequence(session, commands), path);
+  session.pendingListings.clear();
+}
+
+/** Throws if the server would create, and so possibly overwrite, another name than that of `path`. */
+export function validateNewPath(session: FtpSession, path: string): void {
+  if (session.quirks.rewritesNames && path.endsWith(" ")) {
+    throw new RemoteError("invalid-name", { path, details: "The server does not accept a name that ends in a space" });
+  }
+}
+
+export async function createFtpDirectory(session: FtpSession, path: string): Promise<void> {
+  validateNewPath(session, path);
+  await withDiagnosis(sendChange(session, path, `MKD ${path}`), async () =>
+    (await findEntryType(session, path)) ? "already-exists" : diagnoseCreation(session, path),
+  );
+}
+
+export async function renameOverwriting(
+  session: FtpSession,
+  sourcePath: string,
+  destinationPath: string,
+): Promise<void> {
+  validateNewPath(session, destinationPath);
+  await withDiagnosis(sendChange(session, sourcePath, `RNFR ${sourcePath}`, `RNTO ${destinationPath}`), async () => {
+    if (!(await findEntryType(session, sourcePath))) return "not-found";
+    // Servers on Windows do not rename over an existing file.
+    return (await findEntryType(session, destinationPath)) ? "unsupported" : diagnoseCreation(session, destinationPath);
+  });
+}
+
+/** RNTO overwrites on most servers, and FTP has no exclusive form of it. */
+export async function renameExclusively(
+  session: FtpSession,
+  sourcePath: string,
+  destinationPath: string,
+): Promise<void> {
+  if (await findEntryType(session, destinationPath)) throw new RemoteError("already-exists", { path: destinationPath });
+  await renameOverwriting(session, sourcePath, destinationPath);
+}
+
+export function deleteFtpFile(session: FtpSession, path: string): Promise<void> {
+  return withDiagnosis(sendChange(session, path, `DELE ${path}`), async () => {
+    const type = await findEntryType(session, path);
+    if (!type) return "not-found";
+    return type === "directory" ? "operation-failed" : "permission-denied";
+  });
+}
+
+/** ProFTPD omits broken links from MLSD. Returns them if they are all that a seemingly empty directory holds. */
+async function findUnlistedLinks(session: FtpSession, path: string): Promise<string[]> {
+  if (session.unsupportedCommands.has("MLSD") || (await listFtpDirectory(session, path)).length > 0) return [];
+  const entries = await listWithoutFacts(session, path);
+  return entries.every((entry) => entry.type === "symlink") ? entries.map((entry) => entry.path) : [];
+}
+
+async function diagnoseDirectoryDeletion(session: FtpSession, path: string): Promise<RemoteErrorCode> {
+  const type = await findEntryType(session, path);
+  if (!type) return "not-found";
+  const isEmptyDirectory = type === "directory" && (await listWithoutFacts(session, path)).length === 0;
+  return isEmptyDirectory ? "permission-denied" : "operation-failed";
+}
+
+export async function deleteFtpDirectory(session: FtpSession, path: string): Promise<void> {
+  const removeDirectory = (): Promise<void> =>
+    withDiagnosis(sendChange(session, path, `RMD ${path}`), () => diagnoseDirectoryDeletion(session, path));
+  try {
+    await removeDirectory();
+  } catch (error) {
+    const isNotEmpty = hasErrorCode(error, "operation-failed") && (await findEntryType(session, path)) === "directory";
+    const linkPaths = isNotEmpty ? await findUnlistedLinks(session, path) : [];
+    if (linkPaths.length === 0) throw error;
+    for (const linkPath of linkPaths) await deleteFtpFile(session, linkPath);
+    await removeDirectory();
+  }
+}
+
+export function setFtpMode(session: FtpSession, path: string, mode: number): Promise<void> {
+  const octalMode = mode.toString(8).padStart(3, "0");
+  const needsMff = session.quirks.tokenizesSiteCommands && /[\s"]/.test(path);
+  return sendChange(
+    session,
+    path,
+    needsMff ? `MFF UNIX.mode=${octalMode}; ${path}` : `SITE CHMOD ${octalMode} ${path}`,
+  );
+}
+
+function setModificationTime(session: FtpSession, path: string, modifiedAt: number): Promise<void> {
+  // vsftpd and IIS set the time with a two-argument MDTM. Other servers read both arguments as a missing file's name.
+  const verb = session.unsupportedCommands.has("MFMT") ? "MDTM" : "MFMT";
+  return withDiagnosis(sendChange(session, path, `${verb} ${formatTimeValue(modifiedAt)} ${path}`), async () =>
+    verb === "MDTM" ? "unsupported" : diagnoseAccess(session, path),
+  );
+}
+
+export async function setFtpAttributes(session: FtpSession, path: string, attributes: RemoteAttributes): Promise<void> {
+  const { mode, modifiedAt, ownership } = attributes;
+  if (ownership) throw new RemoteError("unsupported", { path, details: "FTP cannot change the owner of a file" });
+  if (mode !== undefined) await withDiagnosis(setFtpMode(session, path, mode), () => diagnoseAccess(session, path));
+  if (modifiedAt !== undefined) await setModificationTime(session, path, modifiedAt);
+}
