@@ -11,6 +11,8 @@ const BINARY_NAME = "demo-host";
 
 interface DemoPorts {
   sshPort: number;
+  /** Serves plain FTP and explicit FTPS. The remote path "/" is `homeDirectory`. */
+  ftpPort: number;
 }
 
 export interface DemoHost extends DemoPorts {
@@ -33,7 +35,7 @@ export async function startDemoHost(stateDirectory: string, ports: Partial<DemoP
   createSampleHome(homeDirectory);
   const child = spawn(
     getBinaryPath(BINARY_NAME),
-    [`-state-directory=${stateDirectory}`, `-ssh-port=${ports.sshPort ?? 0}`],
+    [`-state-directory=${stateDirectory}`, `-ssh-port=${ports.sshPort ?? 0}`, `-ftp-port=${ports.ftpPort ?? 0}`],
     { stdio: ["pipe", "pipe", "inherit"] },
   );
   const exited = once(child, "exit");
@@ -65,4 +67,25 @@ export function getSftpSeedServer({ username, privateKey, sshPort }: DemoHost): 
     },
     credential: { privateKey },
   };
+}
+
+export function getFtpSeedServer({ username, password, ftpPort }: DemoHost): SeedServer {
+  return {
+    settings: {
+      ...DEFAULT_SERVER_SETTINGS,
+      name: "Old site",
+      group: "Bakery",
+      protocol: "ftp",
+      host: "127.0.0.1",
+      port: ftpPort,
+      username,
+      initialPath: "bakery",
+    },
+    credential: { password },
+  };
+}
+
+export function getFtpsSeedServer(demoHost: DemoHost): SeedServer {
+  const { settings, credential } = getFtpSeedServer(demoHost);
+  return { settings: { ...settings, name: "Shared hosting", protocol: "ftps", ftpsMode: "explicit" }, credential };
 }

@@ -17,6 +17,7 @@ import (
 type announcement struct {
 	login
 	SSHPort int `json:"sshPort"`
+	FTPPort int `json:"ftpPort"`
 }
 
 func main() {
@@ -28,6 +29,7 @@ func main() {
 func run() error {
 	stateDirectory := flag.String("state-directory", "", "holds the generated secrets and the served directory, home")
 	sshPort := flag.Int("ssh-port", 0, "SSH port; 0 selects a free one")
+	ftpPort := flag.Int("ftp-port", 0, "FTP and explicit FTPS port; 0 selects a free one")
 	flag.Parse()
 
 	demoLogin, err := loadLogin(*stateDirectory)
@@ -45,7 +47,18 @@ func run() error {
 	}
 	go func() { log.Fatal(sshServer.Serve(sshListener)) }()
 
-	if err := json.NewEncoder(os.Stdout).Encode(announcement{login: demoLogin, SSHPort: getPort(sshListener)}); err != nil {
+	ftpListener, err := listenOnLoopback(*ftpPort)
+	if err != nil {
+		return err
+	}
+	ftpServer, err := newFTPServer(*stateDirectory, homeDirectory, demoLogin, ftpListener)
+	if err != nil {
+		return err
+	}
+	go func() { log.Fatal(ftpServer.ListenAndServe()) }()
+
+	message := announcement{login: demoLogin, SSHPort: getPort(sshListener), FTPPort: getPort(ftpListener)}
+	if err := json.NewEncoder(os.Stdout).Encode(message); err != nil {
 		return fmt.Errorf("print login: %w", err)
 	}
 	_, err = io.Copy(io.Discard, os.Stdin)
