@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
+import { BackupScreen } from "@/components/backup/backup-screen";
 
 export default function BackupRoute(): ReactNode {
-  return null;
+  return <BackupScreen />;
 }

@@ -33,65 +33,63 @@ export function CredentialPrompt({
     respond({ login: { username: username.trim(), authMethod }, credential, shouldSave });
   }
 
+  if (keySources.dialog) return keySources.dialog;
   return (
-    <>
-      <FormDialog
-        title={t("login.title", { name: server.name })}
-        message={formatServerAddress(server)}
-        submitLabel={t("login.submit")}
-        onSubmit={submitAnswer}
-        onClose={() => respond(null)}
-        isSubmitDisabled={!isComplete}
-      >
-        {!server.username && (
-          <TextField
-            kind="technical"
-            autoFocus
-            label={t("serverEditor.username")}
-            value={username}
-            onChangeText={setUsername}
-          />
-        )}
-        {server.protocol === "sftp" && !server.asksForPassword && (
-          <SegmentedControl<ServerSettings["authMethod"]>
-            label={t("serverEditor.authMethod")}
-            value={authMethod}
-            options={[
-              { value: "password", label: t("serverEditor.password") },
-              { value: "key", label: t("serverEditor.key") },
-            ]}
-            onChange={setAuthMethod}
-          />
-        )}
-        {!usesKey && (
-          <TextField
-            kind="secret"
-            autoFocus={server.username !== ""}
-            autoComplete="current-password"
-            label={t("serverEditor.password")}
-            value={password}
-            onChangeText={setPassword}
-            onSubmitEditing={submitAnswer}
-          />
-        )}
-        {usesKey && privateKey !== "" && <KeyCard privateKey={privateKey} onChange={() => setPrivateKey("")} />}
-        {usesKey && !privateKey && (
-          <ListSection>
-            {keySources.actions.map(({ label, icon, onSelect }) => (
-              <ListRow key={label} label={label} icon={icon} onPress={onSelect} />
-            ))}
-          </ListSection>
-        )}
-        {!server.asksForPassword && (
-          <Checkbox
-            label={usesKey ? t("login.saveKey") : t("login.savePassword")}
-            isChecked={shouldSave}
-            onChange={setShouldSave}
-            className="-my-2"
-          />
-        )}
-      </FormDialog>
-      {keySources.dialogs}
-    </>
+    <FormDialog
+      title={t("login.title", { name: server.name })}
+      message={formatServerAddress(server)}
+      submitLabel={t("login.submit")}
+      onSubmit={submitAnswer}
+      onClose={() => respond(null)}
+      isSubmitDisabled={!isComplete}
+    >
+      {!server.username && (
+        <TextField
+          kind="technical"
+          autoFocus
+          label={t("serverEditor.username")}
+          value={username}
+          onChangeText={setUsername}
+        />
+      )}
+      {server.protocol === "sftp" && !server.asksForPassword && (
+        <SegmentedControl<ServerSettings["authMethod"]>
+          label={t("serverEditor.authMethod")}
+          value={authMethod}
+          options={[
+            { value: "password", label: t("serverEditor.password") },
+            { value: "key", label: t("serverEditor.key") },
+          ]}
+          onChange={setAuthMethod}
+        />
+      )}
+      {!usesKey && (
+        <TextField
+          kind="secret"
+          autoFocus={server.username !== ""}
+          autoComplete="current-password"
+          label={t("serverEditor.password")}
+          value={password}
+          onChangeText={setPassword}
+          onSubmitEditing={submitAnswer}
+        />
+      )}
+      {usesKey && privateKey !== "" && <KeyCard privateKey={privateKey} onChange={() => setPrivateKey("")} />}
+      {usesKey && !privateKey && (
+        <ListSection>
+          {keySources.actions.map(({ label, icon, onSelect }) => (
+            <ListRow key={label} label={label} icon={icon} onPress={onSelect} />
+          ))}
+        </ListSection>
+      )}
+      {!server.asksForPassword && (
+        <Checkbox
+          label={usesKey ? t("login.saveKey") : t("login.savePassword")}
+          isChecked={shouldSave}
+          onChange={setShouldSave}
+          className="-my-2"
+        />
+      )}
+    </FormDialog>
   );
 }

@@ -82,7 +82,7 @@ export function KeyField(): ReactNode {
         />
       )}
       {isMenuOpen && <ActionSheet title={t("keys.title")} actions={menuActions} onClose={() => setIsMenuOpen(false)} />}
-      {keySources.dialogs}
+      {keySources.dialog}
       {shownPublicKey !== undefined && (
         <PublicKeySheet
           publicKey={shownPublicKey}

@@ -14,8 +14,8 @@ import { SavedKeyDialog } from "./saved-key-dialog";
 
 interface KeySources {
   actions: MenuAction[];
-  /** The dialogs that `actions` open. The caller renders them. */
-  dialogs: ReactNode;
+  /** The dialog that an action has opened, or null. The caller renders it. */
+  dialog: ReactNode;
 }
 
 /** The ways to choose an existing private key. */
@@ -37,19 +37,18 @@ export function useKeySources(onSelect: (privateKey: string) => void): KeySource
     });
   }
 
+  function renderDialog(): ReactNode {
+    if (isSavedKeyListOpen) return <SavedKeyDialog onSelect={onSelect} onClose={() => setIsSavedKeyListOpen(false)} />;
+    if (dialogText === undefined) return null;
+    return <KeyDialog initialText={dialogText} onImport={onSelect} onClose={() => setDialogText(undefined)} />;
+  }
+
   return {
     actions: [
       { label: t("keys.paste"), icon: ClipboardPaste, onSelect: () => setDialogText("") },
       { label: t("keys.pickFile"), icon: FileKey, onSelect: () => pickKeyFile().catch(showError) },
       { label: t("keys.saved.title"), icon: ServerIcon, onSelect: () => setIsSavedKeyListOpen(true) },
     ],
-    dialogs: (
-      <>
-        {dialogText !== undefined && (
-          <KeyDialog initialText={dialogText} onImport={onSelect} onClose={() => setDialogText(undefined)} />
-        )}
-        {isSavedKeyListOpen && <SavedKeyDialog onSelect={onSelect} onClose={() => setIsSavedKeyListOpen(false)} />}
-      </>
-    ),
+    dialog: renderDialog(),
   };
 }

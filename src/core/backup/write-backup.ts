@@ -1,0 +1,47 @@
+import type { Cipher } from "@/core/crypto/cipher";
+import { writeLocalFile } from "@/core/files/local-file-content";
+import type { LocalFiles } from "@/core/files/local-files";
+import { ImportError } from "@/core/import/import-error";
+import { MAX_IMPORT_FILE_BYTES } from "@/core/import/read-import-files";
+import type { CredentialStore } from "@/core/servers/credential-store";
+import type { KnownHostStore } from "@/core/servers/known-hosts";
+import { omitTombstones, type ServerStore } from "@/core/servers/server-store";
+import { PAYLOAD_FORMAT_VERSION, type VaultPayload } from "@/core/sync/vault-payload";
+import { encryptBackup } from "./backup-file";
+
+interface BackupStores {
+  servers: ServerStore;
+  credentials: CredentialStore;
+  knownHosts: KnownHostStore;
+}
+
+/** Lists the oldest servers first, so that the same ones are within the plan's limit after a restore. */
+async function collectPayload({ servers, credentials, knownHosts }: BackupStores): Promise<VaultPayload> {
+  const serversByAge = omitTombstones(servers.getState()).sort((first, second) => first.createdAt - second.createdAt);
+  const records = serversByAge.map(async (server) => ({
+    server,
+    credential: (await credentials.getCredential(server.id)) ?? undefined,
+  }));
+  return {
+    formatVersion: PAYLOAD_FORMAT_VERSION,
+    servers: await Promise.all(records),
+    knownHosts: knownHosts.getState(),
+  };
+}
+
+/** Writes the servers, their credentials and the known hosts to an encrypted file in the cache. Returns its path. */
+export async function writeBackup(
+  { cipher, localFiles }: { cipher: Cipher; localFiles: LocalFiles },
+  stores: BackupStores,
+  password: string,
+): Promise<string> {
+  const json = encryptBackup(cipher, await collectPayload(stores), password);
+  if (json.length > MAX_IMPORT_FILE_BYTES) throw new ImportError("backup-too-large");
+  const directory = localFiles.joinPath(localFiles.cacheDirectory, "backup");
+  const path = localFiles.joinPath(directory, `siteskiff-backup-${new Date().toISOString().slice(0, 10)}.json`);
+  // On Android the receiving app can read the file after the share sheet has closed, so only the next backup removes it.
+  await localFiles.delete(directory);
+  await localFiles.createDirectory(directory);
+  await writeLocalFile(localFiles, path, Buffer.from(json));
+  return path;
+}
