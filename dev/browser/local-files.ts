@@ -52,6 +52,8 @@ export const browserLocalFiles: LocalFiles = {
     const destinationDirectory = await getDirectoryHandle(getParentPath(destinationPath));
     await (await getFileHandle(sourcePath)).move(destinationDirectory, getBaseName(destinationPath));
   },
+  // This file system has no call that sets a modification time.
+  setModifiedAt: () => Promise.resolve(),
   async openReader(path) {
     if (!(await browserLocalFiles.stat(path))) throw new LocalFileError("not-found", path);
     const file = await (await getFileHandle(path)).getFile();

@@ -20,7 +20,7 @@ async function readEntry(entryPath: string): Promise<LocalEntry> {
     name: path.basename(entryPath),
     isDirectory: stats.isDirectory(),
     size: stats.size,
-    modifiedAt: Math.floor(stats.mtimeMs),
+    modifiedAt: Math.round(stats.mtimeMs),
   };
 }
 
@@ -48,6 +48,8 @@ export function createNodeLocalFiles(rootDirectory: string): LocalFiles {
       if (await findEntry(destinationPath)) throw new LocalFileError("already-exists", destinationPath);
       await fs.rename(sourcePath, destinationPath).catch(throwLocalFileError);
     },
+    setModifiedAt: (filePath, modifiedAt) =>
+      fs.utimes(filePath, new Date(), new Date(modifiedAt)).catch(throwLocalFileError),
     async openReader(filePath) {
       const handle = await fs.open(filePath, "r").catch(throwLocalFileError);
       return {

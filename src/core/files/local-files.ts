@@ -40,6 +40,8 @@ export interface LocalFiles {
   delete(path: string): Promise<void>;
   /** Rejects with "already-exists" if `destinationPath` exists. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
+  /** `path` must be a file in one of the three directories. `modifiedAt` is in milliseconds since the epoch. */
+  setModifiedAt(path: string, modifiedAt: number): Promise<void>;
   openReader(path: string): Promise<LocalFileReader>;
   /** An `offset` of 0 creates or empties the file. Any other overwrites from there and does not truncate. */
   openWriter(path: string, offset: number): Promise<LocalFileWriter>;
