@@ -1,0 +1,160 @@
+import { execFileSync } from "node:child_process";
+import { cpSync, existsSync, readFileSync, symlinkSync } from "node:fs";
+import path from "node:path";
+import { XML } from "expo/config-plugins";
+import { parse as parsePlist } from "plist";
+import { dependencies } from "../package.json";
+import { createTemporaryDirectory, removeDirectory } from "./support/temporary-directory";
+
+const PROJECT_FILES = ["app.json", "package.json", "assets", "modules", "plugins", "src/locales"];
+
+const projectDirectory = createTemporaryDirectory();
+let manifest;
+let infoPlist;
+
+function readGeneratedFile(relativePath) {
+  return readFileSync(path.join(projectDirectory, relativePath), "utf8");
+}
+
+async function parseManifest(xml) {
+  return (await XML.parseXMLAsync(xml)).manifest;
+}
+
+function runNodeScript(scriptPath, ...args) {
+  const options = { cwd: projectDirectory, env: { ...process.env, CI: "1" }, stdio: "pipe", encoding: "utf8" };
+  return execFileSync(process.execPath, [path.resolve(scriptPath), ...args], options);
+}
+
+/** Gradle merges the libraries' manifests into the app's, which can remove their permissions. */
+async function getMergedPermissions() {
+  const libraryManifests = [...Object.keys(dependencies).map((name) => `node_modules/${name}`), "modules/native-files"]
+    .map((directory) => `${directory}/android/src/main/AndroidManifest.xml`)
+    .filter((manifestPath) => existsSync(manifestPath))
+    .map((manifestPath) => parseManifest(readFileSync(manifestPath, "utf8")));
+  const permissions = [manifest, ...(await Promise.all(libraryManifests))]
+    .flatMap((root) => root["uses-permission"] ?? [])
+    .map(({ $ }) => ({ name: $["android:name"], isRemoved: $["tools:node"] === "remove" }));
+  const removedNames = permissions.filter(({ isRemoved }) => isRemoved).map(({ name }) => name);
+  const names = permissions.map(({ name }) => name).filter((name) => !removedNames.includes(name));
+  return [...new Set(names)].map((name) => name.replace("android.permission.", "")).sort();
+}
+
+beforeAll(async () => {
+  for (const name of PROJECT_FILES) cpSync(name, path.join(projectDirectory, name), { recursive: true });
+  symlinkSync(path.resolve("node_modules"), path.join(projectDirectory, "node_modules"));
+  runNodeScript("scripts/expo.js", "prebuild", "--no-install");
+  manifest = await parseManifest(readGeneratedFile("android/app/src/main/AndroidManifest.xml"));
+  infoPlist = parsePlist(readGeneratedFile("ios/Siteskiff/Info.plist"));
+});
+
+afterAll(() => removeDirectory(projectDirectory));
+
+test.each(["apple", "android"])("autolinking finds the local module for %s", (platform) => {
+  const scriptPath = "node_modules/expo/bin/autolinking";
+
+  expect(runNodeScript(scriptPath, "resolve", "--platform", platform, "--json")).toContain("NativeFilesModule");
+});
+
+describe("Android", () => {
+  test("has the application id", () => {
+    expect(readGeneratedFile("android/app/build.gradle")).toContain("applicationId 'com.siteskiff.app'");
+  });
+
+  test("requests only the permissions in use", async () => {
+    expect(await getMergedPermissions()).toEqual([
+      "ACCESS_NETWORK_STATE",
+      // expo-screen-capture registers a callback at startup that throws without it.
+      "DETECT_SCREEN_CAPTURE",
+      "FOREGROUND_SERVICE",
+      "FOREGROUND_SERVICE_DATA_SYNC",
+      "INTERNET",
+      "POST_NOTIFICATIONS",
+      // WorkManager schedules the background task again after a reboot.
+      "RECEIVE_BOOT_COMPLETED",
+      "USE_BIOMETRIC",
+      "USE_FINGERPRINT",
+      "VIBRATE",
+      "WAKE_LOCK",
+    ]);
+  });
+
+  test("declares the foreground service as dataSync", () => {
+    expect(manifest.application[0].service[0].$).toEqual({
+      "android:name": "app.notifee.core.ForegroundService",
+      "android:exported": "false",
+      "android:foregroundServiceType": "dataSync",
+    });
+  });
+
+  test("resizes the activity without recreating it", () => {
+    const attributes = manifest.application[0].activity[0].$;
+
+    expect(attributes["android:resizeableActivity"]).toBe("true");
+    expect(attributes["android:configChanges"].split("|")).toEqual(
+      expect.arrayContaining(["orientation", "screenSize", "screenLayout", "smallestScreenSize"]),
+    );
+  });
+
+  test("stays out of backups, which would restore servers without their credentials", () => {
+    expect(manifest.application[0].$["android:allowBackup"]).toBe("false");
+  });
+
+  test("raises the size limit of AsyncStorage", () => {
+    expect(readGeneratedFile("android/gradle.properties")).toContain("AsyncStorage_db_size_in_MB=256");
+  });
+
+  test.each([
+    "mipmap-anydpi-v26/ic_launcher.xml",
+    "mipmap-xxxhdpi/ic_launcher_monochrome.webp",
+    "drawable-xxxhdpi/notification_icon.png",
+    "drawable-xxxhdpi/splashscreen_logo.png",
+    "drawable-night-xxxhdpi/splashscreen_logo.png",
+  ])("has the resource %s", (resourcePath) => {
+    expect(readGeneratedFile(`android/app/src/main/res/${resourcePath}`)).not.toBe("");
+  });
+});
+
+describe("iOS", () => {
+  test("has the bundle identifier", () => {
+    expect(readGeneratedFile("ios/Siteskiff.xcodeproj/project.pbxproj")).toMatch(
+      /PRODUCT_BUNDLE_IDENTIFIER = "?com\.siteskiff\.app/,
+    );
+  });
+
+  test("explains each permission in use, and declares no other", () => {
+    const usageTexts = Object.entries(infoPlist).filter(([key]) => key.endsWith("UsageDescription"));
+
+    expect(Object.fromEntries(usageTexts)).toEqual({
+      NSFaceIDUsageDescription: expect.stringContaining("App lock"),
+      NSLocalNetworkUsageDescription: expect.stringContaining("the servers you add"),
+      NSPhotoLibraryAddUsageDescription: expect.stringContaining("share sheet"),
+      NSPhotoLibraryUsageDescription: expect.stringContaining("uploads"),
+    });
+  });
+
+  test("shows its downloads in the Files app", () => {
+    expect(infoPlist).toMatchObject({ UIFileSharingEnabled: true, LSSupportsOpeningDocumentsInPlace: true });
+  });
+
+  test("may run the background task", () => {
+    expect(infoPlist.UIBackgroundModes).toContain("processing");
+    expect(infoPlist.BGTaskSchedulerPermittedIdentifiers).toEqual(["com.expo.modules.backgroundtask.processing"]);
+  });
+
+  test("allows multitasking on iPad", () => {
+    expect(infoPlist.UIRequiresFullScreen).toBe(false);
+    expect(infoPlist["UISupportedInterfaceOrientations~ipad"]).toHaveLength(4);
+  });
+
+  test("has light, dark and tinted icons", () => {
+    const { images } = JSON.parse(readGeneratedFile("ios/Siteskiff/Images.xcassets/AppIcon.appiconset/Contents.json"));
+
+    expect(images.map((image) => image.appearances?.[0].value ?? "light")).toEqual(["light", "dark", "tinted"]);
+  });
+
+  test("shows the logo on its splash screen", () => {
+    expect(readGeneratedFile(`ios/Siteskiff/${infoPlist.UILaunchStoryboardName}.storyboard`)).toContain(
+      "SplashScreenLogo",
+    );
+  });
+});
