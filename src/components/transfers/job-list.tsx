@@ -1,0 +1,37 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { SectionTitle } from "@/components/ui/list-section";
+import { useStores } from "@/hooks/use-stores";
+import { SCREEN_GUTTER_PT } from "@/theme/tokens";
+import { JobRow } from "./job-row";
+import type { JobListItem } from "./job-sections";
+import { JobSheet } from "./job-sheet";
+import { TransferBanner } from "./transfer-banner";
+
+export function JobList({ items }: { items: JobListItem[] }): ReactNode {
+  const { t } = useTranslation();
+  const [menuJobId, setMenuJobId] = useState<string>();
+  const menuJob = useStore(useStores().transfers.jobs, (jobs) => jobs.find((job) => job.id === menuJobId));
+
+  function renderItem({ item }: { item: JobListItem }): ReactElement {
+    if (typeof item !== "string") return <JobRow job={item} onOpenMenu={setMenuJobId} />;
+    return <SectionTitle title={item === "today" ? t("common.time.today") : t("transfers.earlier")} className="py-2" />;
+  }
+
+  return (
+    <>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => (typeof item === "string" ? item : item.id)}
+        getItemType={(item) => typeof item}
+        ListHeaderComponent={TransferBanner}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER_PT, paddingBottom: SCREEN_GUTTER_PT }}
+      />
+      {menuJob && <JobSheet job={menuJob} onClose={() => setMenuJobId(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import ArrowDown from "lucide-react-native/icons/arrow-down";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import Check from "lucide-react-native/icons/check";
+import Clock from "lucide-react-native/icons/clock";
+import FolderDown from "lucide-react-native/icons/folder-down";
+import FolderUp from "lucide-react-native/icons/folder-up";
+import SkipForward from "lucide-react-native/icons/skip-forward";
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { Badge } from "@/components/ui/badge";
+import { IconButton } from "@/components/ui/button";
+import { type IconComponent, IconTile } from "@/components/ui/icon";
+import { SwipeRow } from "@/components/ui/swipe-row";
+import { Text } from "@/components/ui/text";
+import { getDoneFraction } from "@/core/background/transfer-totals";
+import { toDisplayText } from "@/core/encoding/lossless-utf8";
+import { isJobFinished, type TransferJob } from "@/core/transfers/transfer-job";
+import { useFormatters } from "@/hooks/use-formatters";
+import { useServices } from "@/hooks/use-services";
+import { useStores } from "@/hooks/use-stores";
+import { cn } from "@/lib/cn";
+import { TONES, type Tone } from "@/theme/tones";
+import { JobProgress } from "./job-progress";
+import { getJobStatus, isFinishedDownload, type JobStatus } from "./job-status";
+import { useDownloadCommands } from "./use-download-commands";
+import { useJobActions } from "./use-job-actions";
+import { useJobDescription } from "./use-job-description";
+
+const FILE_ICONS = { upload: ArrowUp, download: ArrowDown };
+const DIRECTORY_ICONS = { upload: FolderUp, download: FolderDown };
+
+/** For rows without a progress bar. A banner already says that the device is offline. */
+const STATUS_BADGES: Partial<Record<JobStatus, { status: JobStatus; icon: IconComponent; tone?: Tone }>> = {
+  queued: { status: "queued", icon: Clock },
+  offline: { status: "queued", icon: Clock },
+  done: { status: "done", icon: Check, tone: "success" },
+  skipped: { status: "skipped", icon: SkipForward },
+  cancelled: { status: "cancelled", icon: X },
+};
+
+function hasProgressBar(job: TransferJob, status: JobStatus): boolean {
+  if (isJobFinished(job)) return false;
+  return job.doneBytes > 0 || job.state === "running" || status === "paused" || status === "retrying";
+}
+
+/** Subscribes to the job's progress itself, so that an update renders no other row. */
+export function JobRow({ job, onOpenMenu }: { job: TransferJob; onOpenMenu(jobId: string): void }): ReactNode {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const progress = useStore(useStores().transfers.progress, (progressByJobId) => progressByJobId[job.id]);
+  const isOnline = useStore(useServices().deviceStatus, (deviceStatus) => deviceStatus.isOnline);
+  const { summary, notice } = useJobDescription(job, progress);
+  const { getPrimaryAction, getSwipeActions } = useJobActions();
+  const { shareDownload } = useDownloadCommands();
+  const name = toDisplayText(job.name);
+  const status = getJobStatus(job, progress, isOnline);
+  const showsProgress = hasProgressBar(job, status);
+  const badge = showsProgress ? undefined : STATUS_BADGES[status];
+  const primaryAction = getPrimaryAction(job);
+  const labelParts = [
+    name,
+    t(`transfers.direction.${job.direction}`),
+    t(`transfers.status.${status}`),
+    showsProgress && formatPercent(getDoneFraction(progress?.doneBytes ?? job.doneBytes, job.totalBytes)),
+    summary,
+    notice?.text,
+  ];
+
+  const primaryButton = primaryAction && (
+    <IconButton
+      icon={primaryAction.icon}
+      label={t("transfers.actionOnJob", { action: primaryAction.label, name })}
+      onPress={primaryAction.onSelect}
+      className="absolute right-3.5 top-3"
+    />
+  );
+
+  return (
+    <View className="mb-2 overflow-hidden rounded-xl border border-border">
+      <SwipeRow
+        itemKey={job.id}
+        aria-label={labelParts.filter(Boolean).join(", ")}
+        actions={getSwipeActions(job)}
+        accessory={primaryButton}
+        onPress={() => (isFinishedDownload(job) && !job.isDirectory ? shareDownload(job) : onOpenMenu(job.id))}
+        onLongPress={() => onOpenMenu(job.id)}
+        className="bg-card px-3.5 py-3 active:bg-muted"
+      >
+        <View className={cn("min-h-11 flex-row items-center gap-3", primaryAction && "pr-[52px]")}>
+          <IconTile icon={(job.isDirectory ? DIRECTORY_ICONS : FILE_ICONS)[job.direction]} />
+          <View className="flex-1 gap-0.5">
+            <Text variant="label" numberOfLines={1} ellipsizeMode="middle" className="text-left">
+              {name}
+            </Text>
+            <Text variant="meta" numberOfLines={2} className="text-left">
+              {summary}
+            </Text>
+            {notice && (
+              <Text variant="meta" numberOfLines={2} className={cn("text-left", TONES[notice.tone].textClass)}>
+                {notice.text}
+              </Text>
+            )}
+          </View>
+          {badge && <Badge icon={badge.icon} tone={badge.tone} label={t(`transfers.status.${badge.status}`)} />}
+        </View>
+        {showsProgress && <JobProgress job={job} progress={progress} status={status} />}
+      </SwipeRow>
+    </View>
+  );
+}
