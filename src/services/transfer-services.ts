@@ -1,1 +1,9 @@
-export type TransferServices = Record<never, never>;
+import type { BackgroundPlatform } from "@/core/background/background-platform";
+import type { FileSharing } from "@/core/files/file-sharing";
+
+export interface TransferServices {
+  background: BackgroundPlatform;
+  fileSharing: FileSharing;
+  /** Opens this app's page in the system's settings. */
+  openAppSettings(): Promise<void>;
+}

@@ -1,0 +1,35 @@
+import { isJobActive, type TransferJob } from "@/core/transfers/transfer-job";
+import { type BackgroundContext, isForeground } from "./background-context";
+
+export interface TransferResult {
+  doneCount: number;
+  failedCount: number;
+  suspendedCount: number;
+}
+
+function getActiveJobIds(jobs: readonly TransferJob[]): string[] {
+  return jobs.filter(isJobActive).map((job) => job.id);
+}
+
+/** Calls `listener` when the queue becomes idle in the background, with the jobs that were active since it last was. */
+export function addResultListener(context: BackgroundContext, listener: (result: TransferResult) => void): void {
+  const activeJobIds = new Set(getActiveJobIds(context.transfers.jobs.getState()));
+  let hasReportedSuspension = false;
+
+  context.transfers.jobs.subscribe((jobs) => {
+    if (isForeground(context)) hasReportedSuspension = false;
+    for (const jobId of getActiveJobIds(jobs)) activeJobIds.add(jobId);
+    if (jobs.some(isJobActive)) return;
+
+    const endedJobs = jobs.filter((job) => activeJobIds.has(job.id));
+    activeJobIds.clear();
+    const doneCount = endedJobs.filter((job) => job.state === "done").length;
+    const failedCount = endedJobs.filter((job) => job.state === "failed").length;
+    const suspendedCount = endedJobs.filter((job) => job.isSuspended).length;
+    // Each run of the background task suspends a long job again, which is no news.
+    const hasNews = doneCount + failedCount > 0 || (suspendedCount > 0 && !hasReportedSuspension);
+    if (!hasNews || isForeground(context)) return;
+    hasReportedSuspension = suspendedCount > 0;
+    listener({ doneCount, failedCount, suspendedCount });
+  });
+}
