@@ -1,5 +1,15 @@
 import type { LockServices } from "@/services/lock-services";
+import { showStandInDialog } from "./stand-in-dialog";
 
 export function createBrowserLockServices(): LockServices {
-  return {};
+  return {
+    deviceSecurity: {
+      async authenticate(promptMessage) {
+        const answer = await showStandInDialog("Device authentication", [promptMessage], ["Reject", "Authenticate"]);
+        return answer === "Authenticate" ? "authenticated" : "rejected";
+      },
+      isCoveredBySystemUi: () => false,
+      setAppSwitcherProtection: () => Promise.resolve(),
+    },
+  };
 }

@@ -1,1 +1,5 @@
-export type LockServices = Record<never, never>;
+import type { DeviceSecurity } from "@/core/lock/device-security";
+
+export interface LockServices {
+  deviceSecurity: DeviceSecurity;
+}

@@ -1,8 +1,11 @@
+import { type AppLock, loadAppLock } from "@/core/lock/app-lock";
 import type { Services } from "@/services/services";
 import type { BaseStores } from "./base-stores";
 
-export type LockStores = Record<never, never>;
+export interface LockStores {
+  appLock: AppLock;
+}
 
-export async function loadLockStores(_services: Services, _stores: BaseStores): Promise<LockStores> {
-  return {};
+export async function loadLockStores(services: Services, _stores: BaseStores): Promise<LockStores> {
+  return { appLock: await loadAppLock(services) };
 }
