@@ -2,6 +2,8 @@ import * as AlertDialog from "@rn-primitives/alert-dialog";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useStore } from "zustand";
+import { useStores } from "@/hooks/use-stores";
 import { Text } from "./text";
 
 interface DialogProps {
@@ -14,6 +16,10 @@ interface DialogProps {
 
 /** A modal dialog that is open while it is mounted and stays above the keyboard. */
 export function Dialog({ title, message, onClose, children }: DialogProps): ReactNode {
+  const isLocked = useStore(useStores().appLock, (lock) => lock.isLocked);
+  // A dialog would take the focus and the keyboard from the lock screen. Its owner keeps the typed values.
+  if (isLocked) return null;
+
   return (
     <AlertDialog.Root open onOpenChange={onClose} className="absolute">
       <AlertDialog.Portal>
