@@ -66,7 +66,8 @@ class NodeSocket implements Socket {
   }
 
   end(): void {
-    this.stream.end();
+    // Node drops the TLS close_notify if the handshake's last write has not completed, which takes one loop iteration.
+    setImmediate(() => this.stream.end());
   }
 
   destroy(): void {

@@ -68,9 +68,10 @@ async function startTransfer(
     throw connection.closeReason;
   }
   if (!isNegative(earlyReply)) return { finalReply };
-  // Some servers would apply the unused offset to the next transfer.
-  if (request.offset) await connection.send("REST 0");
-  throw createRefusalError(earlyReply, request);
+  const refusal = createRefusalError(earlyReply, request);
+  // Some servers would apply an unused offset to the next transfer, and a failed handshake voids the TLS session.
+  if (request.offset || hasErrorCode(refusal, "tls-failed", "data-connection-failed")) connection.close();
+  throw refusal;
 }
 
 function createCompletionError(reply: FtpReply, path: string): RemoteError {
@@ -93,7 +94,7 @@ function waitForFailureReply(
 }
 
 /**
- * An interrupted transfer costs its control connection. Servers answer ABOR with one reply or two, and after the data
+ * A failed transfer costs its control connection. Servers answer ABOR with one reply or two, and after the data
  * connection is closed instead, vsftpd with TLS disconnects and Pure-FTPd with TLS does not answer RETR.
  */
 async function completeTransfer(
@@ -120,8 +121,9 @@ async function completeTransfer(
     signal?.removeEventListener("abort", interruptTransfer);
   }
   const reply = await connection.waitOrClose(finalReply, timeoutMs);
-  if (isNegative(reply)) throw createCompletionError(reply, path);
-  return reply;
+  if (!isNegative(reply)) return reply;
+  connection.close();
+  throw createCompletionError(reply, path);
 }
 
 /** Runs a command that uses a data connection. Resolves when the data has ended and the server has confirmed it. */
