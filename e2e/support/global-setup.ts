@@ -1,3 +1,4 @@
+import { buildApiServer } from "@dev/api-server";
 import { buildDemoHost } from "@dev/demo-host/demo-host";
 import { type FullConfig, request } from "@playwright/test";
 
@@ -13,5 +14,6 @@ async function buildPreviewBundle(baseURL: string | undefined): Promise<void> {
 
 export default async function setUpTests(config: FullConfig): Promise<void> {
   buildDemoHost();
+  buildApiServer();
   await buildPreviewBundle(config.projects[0].use.baseURL);
 }

@@ -1,0 +1,108 @@
+import { getStringAsync } from "expo-clipboard";
+import type { OTPInputRef } from "input-otp-native";
+import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
+import MailCheck from "lucide-react-native/icons/mail-check";
+import { type ReactNode, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { ErrorBanner } from "@/components/ui/error-views";
+import { FormScreen } from "@/components/ui/form-screen";
+import { Text } from "@/components/ui/text";
+import { CODE_LENGTH, extractCode, RESEND_DELAY_MS } from "@/core/account/sign-in-form";
+import { hasApiErrorCode } from "@/core/api/api-error";
+import { useAsyncAction } from "@/hooks/use-async-action";
+import { useDialogs } from "@/hooks/use-dialogs";
+import { useStores } from "@/hooks/use-stores";
+import { playHaptic, showToast } from "@/lib/feedback";
+import { CodeInput } from "./code-input";
+import { StepIntro } from "./step-intro";
+import { useCountdown } from "./use-countdown";
+
+interface CodeStepProps {
+  email: string;
+  onResend(): Promise<void>;
+  onBack(): void;
+  onSignedIn(): void;
+}
+
+function isCodeRefused(error: unknown): boolean {
+  return hasApiErrorCode(error, "codeIncorrect", "codeExpired");
+}
+
+export function CodeStep({ email, onResend, onBack, onSignedIn }: CodeStepProps): ReactNode {
+  const { t } = useTranslation();
+  const { session } = useStores();
+  const { showError } = useDialogs();
+  const input = useRef<OTPInputRef>(null);
+  const [code, setCode] = useState("");
+  const [hasPasteFailed, setHasPasteFailed] = useState(false);
+  const { remainingSeconds, restart: restartCountdown } = useCountdown(RESEND_DELAY_MS);
+
+  function clearCode(): void {
+    input.current?.clear();
+    setCode("");
+  }
+
+  const signIn = useAsyncAction((completeCode: string) =>
+    session.signIn(email, completeCode).then(onSignedIn, (error) => {
+      playHaptic("error");
+      if (isCodeRefused(error)) clearCode();
+      throw error;
+    }),
+  );
+
+  function handleResent(): void {
+    restartCountdown();
+    clearCode();
+    signIn.clearError();
+    showToast(t("account.signIn.resent"));
+  }
+  const resend = useAsyncAction(() => onResend().then(handleResent, showError));
+
+  function handleChange(nextCode: string): void {
+    setCode(nextCode);
+    setHasPasteFailed(false);
+    signIn.clearError();
+  }
+
+  const paste = useAsyncAction(async () => {
+    const pastedCode = extractCode(await getStringAsync());
+    if (pastedCode) input.current?.setValue(pastedCode);
+    else setHasPasteFailed(true);
+  });
+
+  const footer = (
+    <Button
+      className="flex-1"
+      label={t("account.signIn.title")}
+      isDisabled={code.length < CODE_LENGTH}
+      isBusy={signIn.isPending}
+      onPress={() => signIn.run(code)}
+    />
+  );
+
+  return (
+    <FormScreen title={t("account.signIn.title")} navigation="back" onNavigate={onBack} footer={footer}>
+      <StepIntro
+        icon={MailCheck}
+        heading={t("account.signIn.codeHeading")}
+        message={t("account.signIn.codeMessage", { email })}
+      />
+      <CodeInput ref={input} isInvalid={isCodeRefused(signIn.error)} onChange={handleChange} onComplete={signIn.run} />
+      {signIn.error ? <ErrorBanner error={signIn.error} /> : null}
+      {hasPasteFailed && <Banner tone="info" title={t("account.signIn.noCodeCopied")} />}
+      <View className="items-center gap-1">
+        <Button variant="secondary" icon={ClipboardPaste} label={t("account.signIn.paste")} onPress={paste.run} />
+        {remainingSeconds > 0 ? (
+          <Text className="py-3 text-center text-muted-foreground">
+            {t("account.signIn.resendCountdown", { seconds: remainingSeconds })}
+          </Text>
+        ) : (
+          <Button variant="link" label={t("account.signIn.resend")} isBusy={resend.isPending} onPress={resend.run} />
+        )}
+      </View>
+    </FormScreen>
+  );
+}

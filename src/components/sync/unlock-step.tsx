@@ -1,0 +1,88 @@
+import { router } from "expo-router";
+import KeyRound from "lucide-react-native/icons/key-round";
+import Lock from "lucide-react-native/icons/lock";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { StepIntro } from "@/components/account/step-intro";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { FormScreen } from "@/components/ui/form-screen";
+import { TextField } from "@/components/ui/text-field";
+import { useAsyncAction } from "@/hooks/use-async-action";
+import { useStores } from "@/hooks/use-stores";
+import { describeError } from "@/i18n/describe-error";
+import { waitForPaint } from "@/lib/wait-for-paint";
+import { useMergeConfirmation } from "./use-merge-confirmation";
+
+interface UnlockStepProps {
+  secretKind: "password" | "recoveryKey";
+  title: string;
+  heading: string;
+  message: string;
+  submitLabel: string;
+  onUnlocked(): void;
+}
+
+/** Opens the vault with the sync password or the Recovery Key. */
+export function UnlockStep({ secretKind, title, submitLabel, onUnlocked, ...introProps }: UnlockStepProps): ReactNode {
+  const { t } = useTranslation();
+  const { vault, sync } = useStores();
+  const confirmMerge = useMergeConfirmation();
+  const [secret, setSecret] = useState("");
+  const usesPassword = secretKind === "password";
+
+  const unlock = useAsyncAction(async () => {
+    Keyboard.dismiss();
+    if (!secret || !(await confirmMerge())) return;
+    await waitForPaint();
+    await vault.unlockVault(usesPassword ? { password: secret } : { recoveryKey: secret });
+    await sync.requestSync();
+    onUnlocked();
+  });
+
+  function handleChangeText(text: string): void {
+    setSecret(text);
+    unlock.clearError();
+  }
+
+  const inputProps = { autoFocus: true, value: secret, onChangeText: handleChangeText, onSubmitEditing: unlock.run };
+  const footer = (
+    <Button
+      className="flex-1"
+      label={submitLabel}
+      isDisabled={!secret}
+      isBusy={unlock.isPending}
+      onPress={unlock.run}
+    />
+  );
+
+  return (
+    <FormScreen title={title} navigation="close" footer={footer}>
+      <StepIntro icon={usesPassword ? Lock : KeyRound} {...introProps} />
+      {usesPassword ? (
+        <TextField {...inputProps} kind="secret" autoComplete="current-password" label={t("sync.password.label")} />
+      ) : (
+        <TextField
+          {...inputProps}
+          kind="technical"
+          autoCapitalize="characters"
+          label={t("sync.recover.label")}
+          hint={t("sync.recover.hint")}
+        />
+      )}
+      {unlock.error ? (
+        <Banner
+          tone="destructive"
+          title={t("sync.errors.unlock-failed.title")}
+          message={describeError(unlock.error, t).hint}
+        />
+      ) : null}
+      <Button
+        variant="link"
+        label={usesPassword ? t("sync.recover.title") : t("sync.recover.lostBoth")}
+        onPress={() => router.replace(usesPassword ? "/sync/recover" : "/sync/reset")}
+      />
+    </FormScreen>
+  );
+}
