@@ -33,8 +33,8 @@ export interface LoginOptions {
 export interface ConnectOptions extends LoginOptions {
   /** Limits connecting, and the server's silence afterwards. Defaults to NETWORK_TIMEOUT_MS. */
   timeoutMs?: number;
-  /** Called once when a client that was returned can no longer be used. */
-  onClose?: () => void;
+  /** Called once when a client that was returned can no longer be used. FTP logs in again by itself, which can be refused. */
+  onClose?: (reason?: unknown) => void;
 }
 
 export type ConnectRemote = (options: ConnectOptions) => Promise<RemoteClient>;

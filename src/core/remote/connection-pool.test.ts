@@ -80,3 +80,12 @@ test("discards a connection that completes after disconnect", async () => {
 
   await expect(connecting).rejects.toMatchObject({ code: "connection-lost" });
 });
+
+test("does not reconnect after a connection closed because a later login was refused", async () => {
+  await pool.getClient("a");
+  const [, onClose] = openClient.mock.calls[0];
+
+  onClose(new RemoteError("login-refused"));
+
+  await expect(pool.getClient("a")).rejects.toMatchObject({ code: "login-refused" });
+});

@@ -35,15 +35,16 @@ interface PoolEntry {
   client?: RemoteClient;
 }
 
-export type OpenClient = (serverId: string, onClose: () => void) => Promise<RemoteClient>;
+export type OpenClient = (serverId: string, onClose: (reason?: unknown) => void) => Promise<RemoteClient>;
 
 export function createConnectionPool(openClient: OpenClient): ConnectionPool {
   const { setState, ...statuses } = createStore<Partial<Record<string, ConnectionStatus>>>(() => ({}));
   const entries = new Map<string, PoolEntry>();
   const blockingErrors = new Map<string, unknown>();
 
-  function removeEntry(serverId: string, entry: PoolEntry): void {
+  function removeEntry(serverId: string, entry: PoolEntry, reason?: unknown): void {
     if (entries.get(serverId) !== entry) return;
+    if (hasErrorCode(reason, ...BLOCKING_ERROR_CODES)) blockingErrors.set(serverId, reason);
     entries.delete(serverId);
     setState({ [serverId]: "disconnected" });
   }
@@ -59,14 +60,15 @@ export function createConnectionPool(openClient: OpenClient): ConnectionPool {
       return client;
     }
     function handleFailed(error: unknown): never {
-      const isCurrent = entries.get(serverId) === entry;
-      if (isCurrent && hasErrorCode(error, ...BLOCKING_ERROR_CODES)) blockingErrors.set(serverId, error);
-      removeEntry(serverId, entry);
+      removeEntry(serverId, entry, error);
       throw error;
     }
 
     const entry: PoolEntry = {
-      connecting: openClient(serverId, () => removeEntry(serverId, entry)).then(handleConnected, handleFailed),
+      connecting: openClient(serverId, (reason) => removeEntry(serverId, entry, reason)).then(
+        handleConnected,
+        handleFailed,
+      ),
     };
     entries.set(serverId, entry);
     setState({ [serverId]: "connecting" });
