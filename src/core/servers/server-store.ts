@@ -66,14 +66,14 @@ export async function loadServerStore(storage: KeyValueStorage, credentials: Cre
     await store.update(async (servers) => {
       const serversById = new Map(servers.map((server) => [server.id, server]));
       let createdAt = servers.reduce((latest, server) => Math.max(latest, server.createdAt), 0);
-      for (const { id, settings, credential, updatedAt: requestedUpdatedAt = Date.now() } of additions) {
+      for (const { id, settings, updatedAt: requestedUpdatedAt = Date.now() } of additions) {
         const previousServer = serversById.get(id);
         if (previousServer && !previousServer.deleted) throw new Error(`A server with id=${id} already exists`);
-        await credentials.setCredential(id, credential);
         createdAt = getNextTimestamp(createdAt);
         const updatedAt = Math.max(requestedUpdatedAt, (previousServer?.updatedAt ?? 0) + 1);
         serversById.set(id, { ...settings, id, createdAt, updatedAt, lastConnectedAt: undefined, deleted: false });
       }
+      await Promise.all(additions.map(({ id, credential }) => credentials.setCredential(id, credential)));
       return [...serversById.values()];
     });
     return additions.map(({ id }) => id);
