@@ -3,6 +3,7 @@ package main
 import (
 	"fmt"
 	"log"
+	"os"
 	"path/filepath"
 
 	"github.com/gliderlabs/ssh"
@@ -29,10 +30,24 @@ func newSSHServer(stateDirectory, homeDirectory string, demoLogin login) (*ssh.S
 			return demoLogin.matchesPassword(ctx.User(), password)
 		},
 		PublicKeyHandler: func(ctx ssh.Context, key ssh.PublicKey) bool {
-			return ctx.User() == demoLogin.Username && ssh.KeysEqual(key, userKey.PublicKey())
+			isKnownKey := ssh.KeysEqual(key, userKey.PublicKey()) || isAuthorizedKey(homeDirectory, key)
+			return ctx.User() == demoLogin.Username && isKnownKey
 		},
 	}
 	return server, server.SetOption(ssh.HostKeyPEM(hostKey))
+}
+
+// isAuthorizedKey reports whether .ssh/authorized_keys in homeDirectory lists key.
+func isAuthorizedKey(homeDirectory string, key ssh.PublicKey) bool {
+	remainingLines, err := os.ReadFile(filepath.Join(homeDirectory, ".ssh", "authorized_keys"))
+	for err == nil {
+		var authorizedKey ssh.PublicKey
+		authorizedKey, _, _, remainingLines, err = ssh.ParseAuthorizedKey(remainingLines)
+		if err == nil && ssh.KeysEqual(key, authorizedKey) {
+			return true
+		}
+	}
+	return false
 }
 
 func serveSFTP(session ssh.Session, homeDirectory string) {
