@@ -203,7 +203,7 @@ test("a directory uploads and downloads as one job each", async ({ page, stateDi
   await selectMenuAction(getRow(page, "dist"), "Download");
   await showTransfers(page);
 
-  await expect(getJobRow(page, "dist")).toHaveText([/2 files · 21 B.*Done/, /2 files · 21 B.*Done/]);
+  await expect(getJobRow(page, "dist")).toHaveText([/Done.*2 files · 21 B/, /2 files · 21 B.*Done/]);
   await getButton(page, "Open in Files: dist").click();
   await expect(page.getByRole("dialog", { name: "Files app" })).toContainText("pages/[id].js (10 bytes)");
 });

@@ -8,6 +8,7 @@ import { defineTransferTask } from "./background/background-task";
 jest.mock("./files/native-files-module", () => require("@test/fakes/native-files-module"));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("expo-background-task");
+jest.mock("expo-intent-launcher", () => ({}));
 
 const CONTENT = { channelName: "Transfers", title: "2 transfers", body: "4 MB/10 MB" };
 

@@ -21,6 +21,12 @@ const STATUS_TONES: Partial<Record<JobStatus, Tone>> = {
   failed: "destructive",
 };
 
+/** "304 MB" beside "482 MB" becomes "304". */
+function omitSharedUnit(size: string, otherSize: string): string {
+  const unitPattern = /\D+$/;
+  return size.match(unitPattern)?.[0] === otherSize.match(unitPattern)?.[0] ? size.replace(unitPattern, "") : size;
+}
+
 interface JobProgressProps {
   job: TransferJob;
   progress: TransferProgress | undefined;
@@ -34,7 +40,8 @@ export function JobProgress({ job, progress, status }: JobProgressProps): ReactN
   const doneBytes = progress?.doneBytes ?? job.doneBytes;
   const fraction = getDoneFraction(doneBytes, job.totalBytes);
   const bytesPerSecond = progress && status === "transferring" ? progress.bytesPerSecond : 0;
-  const byteCounts = t("transfers.bytesOfTotal", { done: formatBytes(doneBytes), total: formatBytes(job.totalBytes) });
+  const total = formatBytes(job.totalBytes);
+  const byteCounts = t("transfers.bytesOfTotal", { done: omitSharedUnit(formatBytes(doneBytes), total), total });
 
   function describeRate(): string {
     const remainingMs = (Math.max(0, job.totalBytes - doneBytes) / bytesPerSecond) * 1000;
@@ -49,8 +56,8 @@ export function JobProgress({ job, progress, status }: JobProgressProps): ReactN
         fraction={fraction}
         markerFraction={getDoneFraction(progress?.resumedFromBytes ?? 0, job.totalBytes)}
       />
-      <View className="flex-row items-center justify-between gap-2">
-        <Text variant="mono" numberOfLines={1} className="flex-1 text-left text-muted-foreground">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="mono" className="text-muted-foreground">
           {job.totalBytes > 0 ? `${formatPercent(fraction)} · ${byteCounts}` : ""}
         </Text>
         {bytesPerSecond > 0 ? (

@@ -24,7 +24,7 @@ import { useStores } from "@/hooks/use-stores";
 import { cn } from "@/lib/cn";
 import { TONES, type Tone } from "@/theme/tones";
 import { JobProgress } from "./job-progress";
-import { getJobStatus, isFinishedDownload, type JobStatus } from "./job-status";
+import { getJobStatus, hasJobStarted, isFinishedDownload, type JobStatus } from "./job-status";
 import { useDownloadCommands } from "./use-download-commands";
 import { useJobActions } from "./use-job-actions";
 import { useJobDescription } from "./use-job-description";
@@ -32,7 +32,7 @@ import { useJobDescription } from "./use-job-description";
 const FILE_ICONS = { upload: ArrowUp, download: ArrowDown };
 const DIRECTORY_ICONS = { upload: FolderUp, download: FolderDown };
 
-/** For rows without a progress bar. A banner already says that the device is offline. */
+/** For rows without a button. A banner already says that the device is offline. */
 const STATUS_BADGES: Partial<Record<JobStatus, { status: JobStatus; icon: IconComponent; tone?: Tone }>> = {
   queued: { status: "queued", icon: Clock },
   offline: { status: "queued", icon: Clock },
@@ -40,11 +40,6 @@ const STATUS_BADGES: Partial<Record<JobStatus, { status: JobStatus; icon: IconCo
   skipped: { status: "skipped", icon: SkipForward },
   cancelled: { status: "cancelled", icon: X },
 };
-
-function hasProgressBar(job: TransferJob, status: JobStatus): boolean {
-  if (isJobFinished(job)) return false;
-  return job.doneBytes > 0 || job.state === "running" || status === "paused" || status === "retrying";
-}
 
 /** Subscribes to the job's progress itself, so that an update renders no other row. */
 export function JobRow({ job, onOpenMenu }: { job: TransferJob; onOpenMenu(jobId: string): void }): ReactNode {
@@ -57,9 +52,9 @@ export function JobRow({ job, onOpenMenu }: { job: TransferJob; onOpenMenu(jobId
   const { shareDownload } = useDownloadCommands();
   const name = toDisplayText(job.name);
   const status = getJobStatus(job, progress, isOnline);
-  const showsProgress = hasProgressBar(job, status);
-  const badge = showsProgress ? undefined : STATUS_BADGES[status];
+  const showsProgress = !isJobFinished(job) && (hasJobStarted(job) || status === "paused");
   const primaryAction = getPrimaryAction(job);
+  const badge = primaryAction ? undefined : STATUS_BADGES[status];
   const labelParts = [
     name,
     t(`transfers.direction.${job.direction}`),
@@ -96,17 +91,23 @@ export function JobRow({ job, onOpenMenu }: { job: TransferJob; onOpenMenu(jobId
               {name}
             </Text>
             <Text variant="meta" numberOfLines={2} className="text-left">
+              {isFinishedDownload(job) && (
+                <Text
+                  variant="meta"
+                  className="font-medium text-success-text"
+                >{`${t("transfers.status.done")} · `}</Text>
+              )}
               {summary}
             </Text>
-            {notice && (
-              <Text variant="meta" numberOfLines={2} className={cn("text-left", TONES[notice.tone].textClass)}>
-                {notice.text}
-              </Text>
-            )}
           </View>
           {badge && <Badge icon={badge.icon} tone={badge.tone} label={t(`transfers.status.${badge.status}`)} />}
         </View>
         {showsProgress && <JobProgress job={job} progress={progress} status={status} />}
+        {notice && (
+          <Text variant="meta" numberOfLines={4} className={cn("pt-1.5 text-left", TONES[notice.tone].textClass)}>
+            {notice.text}
+          </Text>
+        )}
       </SwipeRow>
     </View>
   );

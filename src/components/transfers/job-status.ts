@@ -9,6 +9,10 @@ export function wasJobSkipped(job: TransferJob): boolean {
   return job.state === "done" && job.direction === "upload" && job.doneFileCount === 0 && job.skippedFileCount > 0;
 }
 
+export function hasJobStarted(job: TransferJob): boolean {
+  return job.state === "running" || job.doneBytes > 0 || job.retryAt !== undefined;
+}
+
 export function isFinishedDownload(job: TransferJob): boolean {
   return job.state === "done" && job.direction === "download";
 }

@@ -28,8 +28,7 @@ export function useDownloadCommands(): DownloadCommands {
     if (!(await localFiles.stat(localPath))) throw new LocalFileError("not-found", localPath);
   }
 
-  function confirmDeletion(title: string): Promise<boolean> {
-    const message = t("transfers.confirmDelete.message");
+  function confirmDeletion(title: string, message: string): Promise<boolean> {
     return askConfirmation({ title, message, confirmLabel: t("common.delete"), isDestructive: true });
   }
 
@@ -52,13 +51,15 @@ export function useDownloadCommands(): DownloadCommands {
   }
 
   async function deleteDownload(job: TransferJob): Promise<void> {
-    if (!(await confirmDeletion(t("transfers.confirmDelete.title", { name: toDisplayText(job.name) })))) return;
+    const title = t("transfers.confirmDelete.title", { name: toDisplayText(job.name) });
+    if (!(await confirmDeletion(title, t("transfers.confirmDelete.message")))) return;
     await localFiles.delete(job.localPath);
     transfers.removeJob(job.id);
   }
 
   async function deleteAllDownloads(): Promise<void> {
-    if (!(await confirmDeletion(t("transfers.confirmDelete.allTitle")))) return;
+    if (!(await confirmDeletion(t("transfers.confirmDelete.allTitle"), t("transfers.confirmDelete.allMessage"))))
+      return;
     await localFiles.createDirectory(localFiles.downloadDirectory);
     for (const { path } of await localFiles.list(localFiles.downloadDirectory)) {
       const jobs = transfers.jobs.getState().filter((job) => job.localPath === path && job.state !== "cancelled");

@@ -12,7 +12,7 @@ import type { SwipeAction } from "@/components/ui/swipe-row";
 import { isJobActive, isJobFinished, type TransferJob } from "@/core/transfers/transfer-job";
 import { useDialogs } from "@/hooks/use-dialogs";
 import { useStores } from "@/hooks/use-stores";
-import { isFinishedDownload } from "./job-status";
+import { hasJobStarted, isFinishedDownload } from "./job-status";
 import { useDownloadCommands } from "./use-download-commands";
 
 const ACTION_ICONS = {
@@ -64,13 +64,13 @@ export function useJobActions(): JobActions {
   }
 
   async function cancelJobs(jobs: TransferJob[], cancel: () => void): Promise<void> {
-    const discardsProgress = jobs.some((job) => job.state === "running" || job.doneBytes > 0);
+    const discardsProgress = jobs.some(hasJobStarted);
     if (discardsProgress && !(await confirmCancellation(jobs.length))) return;
     cancel();
   }
 
   function getPrimaryAction(job: TransferJob): MenuAction | undefined {
-    if (job.state === "running") return createAction("pause", () => transfers.pauseJob(job.id));
+    if (isJobActive(job) && hasJobStarted(job)) return createAction("pause", () => transfers.pauseJob(job.id));
     if (job.state === "paused") return createAction("resume", () => transfers.resumeJob(job.id));
     if (job.state === "failed") return createAction("retry", () => transfers.retryJob(job.id));
     return isFinishedDownload(job) ? createAction("openInFiles", () => downloads.openInFiles(job)) : undefined;
@@ -92,7 +92,7 @@ export function useJobActions(): JobActions {
       isDownloaded && !job.isDirectory && createAction("share", () => downloads.shareDownload(job)),
       getPrimaryAction(job),
       canRetry && createAction("retry", () => transfers.retryJob(job.id)),
-      job.state === "queued" && createAction("pause", () => transfers.pauseJob(job.id)),
+      job.state === "queued" && !hasJobStarted(job) && createAction("pause", () => transfers.pauseJob(job.id)),
       getDismissAction(job),
       isDownloaded && createAction("deleteDownload", () => downloads.deleteDownload(job)),
     ].filter((action) => typeof action === "object");
