@@ -1,4 +1,4 @@
-import { ignoreRejection } from "@/core/async/ignore-rejection";
+import { RETRY_DELAYS_MS } from "@/core/async/retry-delays";
 import type { DeviceStatus } from "@/core/device/device-status";
 import type { ConnectionPool } from "@/core/remote/connection-pool";
 import type { Server } from "@/core/servers/server";
@@ -13,28 +13,49 @@ export interface RecoveryDependencies {
   deviceStatus: ReadonlyStore<DeviceStatus>;
 }
 
-/** Connects to `serverId` if it has something to undo, unless that would ask the user for a password. */
-export function startRecovery(dependencies: RecoveryDependencies, serverId: string): void {
+/**
+ * Connects to `serverId` if it has something to undo, unless that would ask the user for a password. Never rejects: a
+ * recovery that fails keeps its records, so the next connection repeats it.
+ */
+export async function attemptRecovery(dependencies: RecoveryDependencies, serverId: string): Promise<void> {
   const { replacer, connections, servers, deviceStatus } = dependencies;
   if (!replacer.getServerIdsToRecover().includes(serverId)) return;
   const server = findServer(servers.getState(), serverId);
   const isConnected = connections.getState()[serverId] === "connected";
-  // A recovery that fails keeps its records, so the next connection repeats it.
   if (!server) {
-    ignoreRejection(replacer.forgetServer(serverId));
+    await Promise.allSettled([replacer.forgetServer(serverId)]);
   } else if (isConnected || (deviceStatus.getState().isOnline && !server.asksForPassword)) {
-    ignoreRejection(connections.getClient(serverId).then((client) => replacer.recoverServer(serverId, client)));
+    const recovery = connections.getClient(serverId).then((client) => replacer.recoverServer(serverId, client));
+    await Promise.allSettled([recovery]);
   }
 }
 
-/** Undoes interrupted replacements now, when the network returns and at each new connection. */
+/**
+ * Undoes interrupted replacements now, when the network returns, at each new connection, and for a few seconds after
+ * an interruption, since a site can be serving a half-written file.
+ */
 export function startAutomaticRecovery(dependencies: RecoveryDependencies): void {
   const { replacer, connections, servers, deviceStatus } = dependencies;
+  const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
+
   function recoverServers(isSelected: (serverId: string) => boolean): void {
-    for (const serverId of replacer.getServerIdsToRecover().filter(isSelected)) startRecovery(dependencies, serverId);
+    const serverIds = replacer.getServerIdsToRecover().filter(isSelected);
+    for (const serverId of serverIds) void attemptRecovery(dependencies, serverId);
+  }
+
+  function scheduleRetries(serverId: string, [delayMs, ...laterDelaysMs]: number[]): void {
+    clearTimeout(retryTimers.get(serverId));
+    const hasWork = deviceStatus.getState().isOnline && replacer.getServerIdsToRecover().includes(serverId);
+    if (delayMs === undefined || !hasWork) return;
+    async function retryRecovery(): Promise<void> {
+      await attemptRecovery(dependencies, serverId);
+      scheduleRetries(serverId, laterDelaysMs);
+    }
+    retryTimers.set(serverId, setTimeout(retryRecovery, delayMs));
   }
 
   recoverServers(() => true);
+  replacer.onInterruption((serverId) => scheduleRetries(serverId, RETRY_DELAYS_MS));
   connections.subscribe((statuses, previousStatuses) =>
     recoverServers((serverId) => statuses[serverId] === "connected" && previousStatuses[serverId] !== "connected"),
   );

@@ -209,6 +209,17 @@ describe("in a directory that is not writable", () => {
     expect(original.modifiedAt).toBe(1000);
   });
 
+  test("reconnects by itself to restore the original", async () => {
+    jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+    await cutReplacement();
+
+    jest.advanceTimersByTime(2000);
+    jest.useRealTimers();
+    await waitUntil(() => fixture.storage.items.size === 0);
+
+    expectOnlyTarget(OLD_TEXT);
+  });
+
   test("repeats a restoration that was itself interrupted", async () => {
     await cutReplacement();
     remote.createOverrides = (client, failRequest) => ({

@@ -34,6 +34,8 @@ export interface FileReplacer {
   recoverServer(serverId: string, client: RemoteClient): Promise<void>;
   /** Returns the servers for which `recoverServer` has work. */
   getServerIdsToRecover(): string[];
+  /** Calls `listener` whenever a network error interrupts a write. */
+  onInterruption(listener: (serverId: string) => void): void;
   /** Drops the records and backups of a deleted server. */
   forgetServer(serverId: string): Promise<void>;
 }
@@ -42,8 +44,9 @@ export async function loadFileReplacer(dependencies: JournalDependencies): Promi
   const journal = await loadReplacementJournal(dependencies);
   const { recoverServer, getServerIdsToRecover, forgetServer } = journal;
   const writeInPlace = createInPlaceWriter(journal, dependencies.localFiles);
+  const interruptionListeners: ((serverId: string) => void)[] = [];
 
-  async function writeFile(request: WriteRequest): Promise<RemoteEntry | null> {
+  async function writeTarget(request: WriteRequest): Promise<RemoteEntry | null> {
     const { client, path, disposition } = request;
     const target = disposition === "replace" ? await resolveTarget(client, path) : { path, entry: null };
     try {
@@ -55,7 +58,17 @@ export async function loadFileReplacer(dependencies: JournalDependencies): Promi
     }
   }
 
+  async function writeFile(request: WriteRequest): Promise<RemoteEntry | null> {
+    try {
+      return await writeTarget(request);
+    } catch (error) {
+      if (isNetworkError(error)) for (const listener of interruptionListeners) listener(request.serverId);
+      throw error;
+    }
+  }
+
   return {
+    onInterruption: (listener) => void interruptionListeners.push(listener),
     recoverServer,
     getServerIdsToRecover,
     forgetServer,

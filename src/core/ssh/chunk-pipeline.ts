@@ -34,7 +34,8 @@ export async function runChunkPipeline<T>(pipeline: ChunkPipeline<T>): Promise<v
   }
 
   async function requestChunk(offset: number, length: number): Promise<T> {
-    const admission = previousAdmission.then(throwIfStopped).then(() => window.acquire(length));
+    // The files of one job share a signal, so a directory gets the same share of the link as a single file.
+    const admission = previousAdmission.then(throwIfStopped).then(() => window.acquire(length, signal));
     previousAdmission = admission;
     const releaseWindow = await admission;
     try {

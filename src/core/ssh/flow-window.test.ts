@@ -45,3 +45,18 @@ test("shrinks to 512 KiB on a slow link", async () => {
 
   expect(getInFlightBytes()).toBe(MIB / 2);
 });
+
+test("a group with many waiters does not starve another", async () => {
+  const window = createFlowWindow();
+  const releaseWholeWindow = await window.acquire(2 * MIB);
+  const [directory, file] = [{ name: "directory" }, { name: "file" }];
+  const admittedNames = [];
+  const admissions = [directory, directory, directory, file].map((group) =>
+    window.acquire(CHUNK_BYTES, group).then(() => admittedNames.push(group.name)),
+  );
+
+  releaseWholeWindow();
+  await Promise.all(admissions);
+
+  expect(admittedNames).toEqual(["directory", "file", "directory", "directory"]);
+});

@@ -10,12 +10,20 @@ const TARGET_LATENCY_MS = 1_000;
  * not queue behind megabytes of a transfer.
  */
 export interface FlowWindow {
-  /** Resolves, in call order, when `byteCount` fits in the window. Call the result when the request has completed. */
-  acquire(byteCount: number): Promise<() => void>;
+  /**
+   * Resolves when `byteCount` fits in the window. Call the result when the request has completed. Groups take turns,
+   * and the calls of one group resolve in order.
+   */
+  acquire(byteCount: number, group?: object): Promise<() => void>;
+}
+
+interface Waiter {
+  byteCount: number;
+  resolve: (release: () => void) => void;
 }
 
 export function createFlowWindow(): FlowWindow {
-  const waiters: { byteCount: number; resolve: (release: () => void) => void }[] = [];
+  const waitersByGroup = new Map<object | undefined, Waiter[]>();
   let windowBytes = INITIAL_WINDOW_BYTES;
   let inFlightBytes = 0;
 
@@ -27,9 +35,11 @@ export function createFlowWindow(): FlowWindow {
   }
 
   function admitWaiters(): void {
-    while (inFlightBytes < windowBytes) {
-      const waiter = waiters.shift();
-      if (!waiter) return;
+    while (inFlightBytes < windowBytes && waitersByGroup.size > 0) {
+      const [[group, [waiter, ...laterWaiters]]] = waitersByGroup;
+      // Setting the group again moves it to the end of the Map.
+      waitersByGroup.delete(group);
+      if (laterWaiters.length > 0) waitersByGroup.set(group, laterWaiters);
       const startedAt = Date.now();
       inFlightBytes += waiter.byteCount;
       waiter.resolve(() => releaseBytes(waiter.byteCount, Date.now() - startedAt));
@@ -37,9 +47,9 @@ export function createFlowWindow(): FlowWindow {
   }
 
   return {
-    acquire: (byteCount) =>
+    acquire: (byteCount, group) =>
       new Promise((resolve) => {
-        waiters.push({ byteCount, resolve });
+        waitersByGroup.set(group, [...(waitersByGroup.get(group) ?? []), { byteCount, resolve }]);
         admitWaiters();
       }),
   };

@@ -14,7 +14,7 @@ export interface RunStatus extends Pick<TransferProgress, "phase" | "resumedFrom
 
 /** One attempt at a job, on one connection. */
 export interface JobRun {
-  /** Includes the changes made through `updateJob`. */
+  /** As it was before this run, plus the changes made through `updateJob`. */
   job: TransferJob;
   client: RemoteClient;
   localFiles: LocalFiles;

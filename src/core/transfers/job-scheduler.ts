@@ -1,9 +1,10 @@
 import { ignoreRejection } from "@/core/async/ignore-rejection";
-import { type RecoveryDependencies, startRecovery } from "@/core/replacement/automatic-recovery";
+import { RETRY_DELAYS_MS } from "@/core/async/retry-delays";
+import { attemptRecovery, type RecoveryDependencies } from "@/core/replacement/automatic-recovery";
 import type { RunStatus } from "./job-run";
 import { createProgressMonitor } from "./progress-monitor";
 import { type RunDependencies, runJob } from "./run-job";
-import { getFailureChanges, getRunTotals, RETRY_DELAYS_MS } from "./run-outcome";
+import { getFailureChanges, getRunTotals } from "./run-outcome";
 import { isJobActive, isJobFinished, keepsTemporaryFiles, type TransferJob } from "./transfer-job";
 import type { TransferQueue } from "./transfer-queue";
 import { deleteWorkData, listJobIdsWithWorkData } from "./work-directory";
@@ -72,7 +73,7 @@ export async function startJobScheduler(dependencies: SchedulerDependencies): Pr
     if (runs.has(id) || !jobIdsWithWorkData.has(id)) return;
     // A job that failed for want of a connection does not try another one.
     const isDisconnected = jobs.get(id)?.error !== undefined && connections.getState()[serverId] !== "connected";
-    if (!keepsTemporaryFiles(jobs.get(id)) && !isDisconnected) startRecovery(dependencies, serverId);
+    if (!keepsTemporaryFiles(jobs.get(id)) && !isDisconnected) void attemptRecovery(dependencies, serverId);
     deleteUnusedWorkData(id);
   }
 

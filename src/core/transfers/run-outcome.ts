@@ -3,15 +3,13 @@ import type { RunStatus } from "./job-run";
 import { toStoredError } from "./stored-error";
 import type { JobTotals, TransferJob } from "./transfer-job";
 
-export const RETRY_DELAYS_MS = [2000, 4000, 8000];
-
 /** Returns nothing for a run that has not reached its files, since the totals of an unfinished scan would mislead. */
 export function getRunTotals({ manifest, phase }: RunStatus): Partial<JobTotals> {
   return phase === "transferring" ? { ...manifest?.totals } : {};
 }
 
 /** A refused login is not among these: repeating it gets the user banned. */
-function isTransient(error: unknown): boolean {
+function isLinkFailure(error: unknown): boolean {
   return isNetworkError(error) || hasErrorCode(error, "data-connection-failed", "too-many-connections");
 }
 
@@ -25,8 +23,10 @@ export function getFailureChanges(
   hasProgressed: boolean,
   retryDelaysMs: readonly number[],
 ): Partial<TransferJob> {
-  const attempts = hasProgressed ? 0 : job.attempts;
-  if (!isTransient(error) || attempts >= retryDelaysMs.length) {
+  const attempts = hasProgressed && isLinkFailure(error) ? 0 : job.attempts;
+  // Over FTP, a data connection that a router closes early shows only in the size.
+  const isTransient = isLinkFailure(error) || hasErrorCode(error, "size-mismatch");
+  if (!isTransient || attempts >= retryDelaysMs.length) {
     return { state: "failed", error: toStoredError(error), attempts, finishedAt: Date.now() };
   }
   const retryAt = Date.now() + retryDelaysMs[attempts];

@@ -1,4 +1,5 @@
 import type { LimitFunction } from "p-limit";
+import { RETRY_DELAYS_MS } from "@/core/async/retry-delays";
 import { createMemorySource, type FileSource, withLocalSource } from "@/core/files/file-copy";
 import { readLocalFile } from "@/core/files/local-file-content";
 import { type LocalEntry, LocalFileError, type LocalFiles } from "@/core/files/local-files";
@@ -7,6 +8,7 @@ import type { FileReplacer } from "@/core/replacement/file-replacer";
 import type { Resumption, WriteRequest } from "@/core/replacement/write-request";
 import { getRemotePath, isSameVersion, type JobRun, restartItem, rewindItem, setSourceVersion } from "./job-run";
 import { limitBufferedAccess, MAX_BUFFERED_FILE_BYTES } from "./resource-limits";
+import type { TransferJob } from "./transfer-job";
 
 interface UploadOptions extends Pick<WriteRequest, "disposition"> {
   replacer: FileReplacer;
@@ -17,6 +19,14 @@ export async function getLocalEntry(localFiles: LocalFiles, path: string): Promi
   const entry = await localFiles.stat(path);
   if (!entry) throw new LocalFileError("not-found", `path=${path}`);
   return entry;
+}
+
+/**
+ * After a stalled link, vsftpd keeps the partial file locked for minutes and leaves each STOR of it unanswered. The last
+ * retry therefore starts a new file.
+ */
+function isPartialFileLocked({ attempts, error }: TransferJob): boolean {
+  return attempts >= RETRY_DELAYS_MS.length && error?.code === "data-connection-failed";
 }
 
 function createResumption(run: JobRun, itemId: string): Resumption {
@@ -74,6 +84,7 @@ export async function uploadFile(run: JobRun, itemId: string, options: UploadOpt
     return writeSource({ ...createMemorySource(content), size: file.size });
   }
 
+  if (isPartialFileLocked(run.job)) restartItem(run, itemId, "resume-refused");
   try {
     await uploadCurrentVersion();
   } catch (error) {

@@ -103,10 +103,10 @@ describe("a file", () => {
     expect(hasContent("logo.png", newContent)).toBe(true);
   });
 
-  test("restarts when the server refuses to resume", async () => {
+  test.each(["resume-refused", "data-connection-failed"])("restarts when each resume fails with %s", async (code) => {
     remote.createOverrides = (client) => ({
       writeFile: (path, options) =>
-        options.offset > 0 ? Promise.reject(new RemoteError("resume-refused")) : client.writeFile(path, options),
+        options.offset > 0 ? Promise.reject(new RemoteError(code)) : client.writeFile(path, options),
     });
     remote.interruptAt(OFFSET, "cut");
 
