@@ -1,6 +1,7 @@
 // Runs the JavaScript of the notification and background libraries, with its validation, on mocks of their native halves.
 import { nativeFilesModule } from "@test/fakes/native-files-module";
 import { addExpirationListener, BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { defineTask } from "expo-task-manager";
 import { AppRegistry, DeviceEventEmitter, NativeModules, Platform } from "react-native";
 import { defineTransferTask } from "./background/background-task";
@@ -8,6 +9,7 @@ import { defineTransferTask } from "./background/background-task";
 jest.mock("./files/native-files-module", () => require("@test/fakes/native-files-module"));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("expo-background-task");
+jest.mock("expo-keep-awake");
 jest.mock("expo-intent-launcher", () => ({}));
 
 const CONTENT = { channelName: "Transfers", title: "2 transfers", body: "4 MB/10 MB" };
@@ -51,6 +53,13 @@ test.each([
   nativeNotifications.requestPermission.mockResolvedValue({ authorizationStatus });
 
   expect(await background.notifier.requestPermission()).toBe(isGranted);
+});
+
+test("releases the screen with the tag that kept it awake", async () => {
+  await background.setKeepAwake(true);
+  await background.setKeepAwake(false);
+
+  expect(deactivateKeepAwake).toHaveBeenCalledWith(activateKeepAwakeAsync.mock.lastCall[0]);
 });
 
 test("schedules the task that it defined", async () => {
