@@ -16,6 +16,10 @@ export function formatKeyType(keyType: string): string {
 
 /** Formats a key as `ssh-keygen -l` does, and a certificate as `openssl x509 -fingerprint` does. */
 export function formatFingerprint({ keyType, fingerprintSha256 }: HostIdentity): string {
-  if (keyType === CERTIFICATE_KEY_TYPE) return fingerprintSha256.toUpperCase().replace(/(..)(?!$)/g, "$1:");
+  if (keyType === CERTIFICATE_KEY_TYPE) {
+    const hexBytes = fingerprintSha256.toUpperCase().replace(/(..)(?!$)/g, "$1:");
+    // Eleven bytes fit on the narrowest phone, so no line ends inside a byte.
+    return hexBytes.replace(/(.{32}):/g, "$1\n");
+  }
   return `SHA256:${Buffer.from(fingerprintSha256, "hex").toString("base64").replace(/=+$/, "")}`;
 }
