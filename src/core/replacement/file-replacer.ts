@@ -1,6 +1,6 @@
 import { createMemorySource } from "@/core/files/file-copy";
 import type { RemoteClient, RemoteEntry } from "@/core/remote/remote-client";
-import { hasErrorCode } from "@/core/remote/remote-error";
+import { hasErrorCode, isNetworkError } from "@/core/remote/remote-error";
 import { getBaseName } from "@/core/remote/remote-path";
 import { resolveTarget } from "./remote-lookup";
 import { type JournalDependencies, loadReplacementJournal } from "./replacement-journal";
