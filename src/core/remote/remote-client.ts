@@ -17,6 +17,8 @@ export interface RemoteEntry {
   /** A decimal id over SFTP; an id or a name over FTP. */
   owner?: string;
   group?: string;
+  /** Whether the account can write this file, where the server says so (the "perm" fact of FTP). */
+  isWritable?: boolean;
 }
 
 export type RemoteAttributes = Partial<Pick<RemoteEntry, "mode" | "modifiedAt">> & {
@@ -57,6 +59,8 @@ export interface RemoteClient {
   readonly concurrency: number;
   /** Present on SSH connections. */
   readonly shell?: RemoteShell;
+  /** Set if a link to a directory can be reported as a directory. */
+  readonly canMistakeLinks?: boolean;
 
   getHomeDirectory(): Promise<string>;
   /** Does not follow links among the entries. Omits names that `isValidEntryName` rejects. */
