@@ -13,7 +13,7 @@ import { PREVIEW_CONFIG_FILE_NAME, type PreviewConfig } from "./preview-config";
 async function seedServers(services: Services, config: PreviewConfig): Promise<void> {
   const { servers } = await getStores(services);
   if (servers.getState().length > 0) return;
-  for (const { settings, credential } of config.seedServers) await servers.addServer(settings, credential);
+  await servers.addServers(config.seedServers);
 }
 
 async function prepareServices(): Promise<Services> {
