@@ -3,7 +3,7 @@ import type { ClientChannel } from "ssh2";
 import { ignoreRejection } from "@/core/async/ignore-rejection";
 import { toBuffer } from "@/core/encoding/buffer";
 import { encodeLosslessUtf8 } from "@/core/encoding/lossless-utf8";
-import { RemoteError } from "@/core/remote/remote-error";
+import { ignoreErrorCodes, RemoteError } from "@/core/remote/remote-error";
 import type { ChannelHandlers, RemoteShell, TerminalChannel } from "@/core/remote/remote-shell";
 import type { RequestCallback, SshConnection } from "./ssh-connection";
 
@@ -91,15 +91,18 @@ function encodeCommand(command: string): string {
 }
 
 export function createSshShell(connection: SshConnection): RemoteShell {
-  // The channel is wrapped inside the callback, since its exit status can arrive in the same network read.
-  function openChannel(
+  async function openChannel(
     send: (callback: RequestCallback<ClientChannel>) => void,
     handlers: ChannelHandlers,
   ): Promise<TerminalChannel> {
-    return connection.request<TerminalChannel>(
-      (callback) => send((error, channel) => callback(error, channel && wrapChannel(connection, channel, handlers))),
-      toChannelError,
-    );
+    // The channel is wrapped inside the callback, since its exit status can arrive in the same network read.
+    const requestChannel = (): Promise<TerminalChannel> =>
+      connection.request(
+        (callback) => send((error, channel) => callback(error, channel && wrapChannel(connection, channel, handlers))),
+        toChannelError,
+      );
+    // OpenSSH still counts a closed channel against MaxSessions if the next request arrives in the same read.
+    return (await ignoreErrorCodes(requestChannel(), "too-many-connections")) ?? requestChannel();
   }
 
   return {
