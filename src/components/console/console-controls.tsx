@@ -40,7 +40,7 @@ export function ConsoleControls({
   const isConnected = useStore(terminal, ({ status }) => status === "connected");
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const caret = useCaret(text, inputLine.replaceText);
+  const caret = useCaret(inputLine);
 
   function handleControl(): void {
     inputLine.toggleControl();
@@ -80,7 +80,6 @@ export function ConsoleControls({
             {...caret.inputProps}
             ref={inputRef}
             value={text}
-            onChangeText={inputLine.typeText}
             aria-label={isMasked ? t("console.input.password") : t("console.input.command")}
             placeholder={isMasked ? t("console.input.passwordPlaceholder") : t("console.input.command")}
             placeholderTextColor={colors["muted-foreground"]}

@@ -1,28 +1,39 @@
 import { useState } from "react";
 import type { TextInputProps } from "react-native";
+import { useStore } from "zustand";
+import type { InputLine } from "@/core/console/input-line";
 
 interface Caret {
-  inputProps: Pick<TextInputProps, "selection" | "onSelectionChange">;
+  inputProps: Pick<TextInputProps, "selection" | "onSelectionChange" | "onChangeText">;
   moveCaret(direction: "left" | "right"): void;
   /** Replaces the selection. */
   insertText(insertedText: string): void;
 }
 
-/** Lets keys outside the keyboard edit a TextInput whose value is `text`. */
-export function useCaret(text: string, onChangeText: (text: string) => void): Caret {
+/** Lets the key bar edit the TextInput of `inputLine`. */
+export function useCaret(inputLine: InputLine): Caret {
+  const text = useStore(inputLine, (state) => state.text);
   // A permanently controlled selection would make the caret jump during fast typing on Android.
-  const [selection, setSelection] = useState({ start: text.length, end: text.length, isControlled: false });
-  const textBefore = text.slice(0, selection.start);
-  const textAfter = text.slice(selection.end);
+  const [selection, setSelection] = useState({ text: "", start: 0, end: 0, isControlled: false });
+  // An input without the focus reports no selection for text that a suggestion or a completion has set.
+  const isCurrent = selection.text === text;
+  const textBefore = isCurrent ? text.slice(0, selection.start) : text;
+  const textAfter = isCurrent ? text.slice(selection.end) : "";
 
   function setCaretIndex(index: number): void {
-    setSelection({ start: index, end: index, isControlled: true });
+    setSelection({ text: inputLine.getState().text, start: index, end: index, isControlled: true });
   }
 
   return {
     inputProps: {
-      selection: selection.isControlled ? { start: textBefore.length, end: textBefore.length } : undefined,
-      onSelectionChange: ({ nativeEvent }) => setSelection({ ...nativeEvent.selection, isControlled: false }),
+      selection: isCurrent && selection.isControlled ? { start: selection.start, end: selection.end } : undefined,
+      onSelectionChange: ({ nativeEvent }) =>
+        setSelection({ ...nativeEvent.selection, text: inputLine.getState().text, isControlled: false }),
+      onChangeText(typedText) {
+        inputLine.typeText(typedText);
+        // iOS reports the selection before the text.
+        setSelection((current) => ({ ...current, text: typedText, isControlled: false }));
+      },
     },
     moveCaret(direction) {
       // Stepping by code point keeps a surrogate pair whole.
@@ -30,7 +41,7 @@ export function useCaret(text: string, onChangeText: (text: string) => void): Ca
       else setCaretIndex(text.length - Array.from(textAfter).slice(1).join("").length);
     },
     insertText(insertedText) {
-      onChangeText(textBefore + insertedText + textAfter);
+      inputLine.replaceText(textBefore + insertedText + textAfter);
       setCaretIndex(textBefore.length + insertedText.length);
     },
   };

@@ -30,6 +30,23 @@ function removeWhitespace(text: string): string {
   return text.replace(/\s/g, "");
 }
 
+/** Returns the text of `line` if `screenText` consists of a prompt, that text and perhaps a right prompt. */
+function findEcho({ prompt, rightPrompt, typedText }: TrackedLine, screenText: string): string | undefined {
+  if (typedText === null) {
+    if (prompt === "" || !screenText.startsWith(prompt)) return undefined;
+    const text = screenText.slice(prompt.length).trimEnd();
+    return text.endsWith(`  ${rightPrompt}`) ? text.slice(0, -rightPrompt.length) : text;
+  }
+  const [compactScreen, compactPrompt, compactEcho] = [screenText, prompt, typedText].map(removeWhitespace);
+  if (rightPrompt === "" && !compactScreen.endsWith(compactEcho)) return undefined;
+  if (compactPrompt !== "" && compactScreen.startsWith(compactPrompt)) {
+    return compactScreen.startsWith(compactEcho, compactPrompt.length) ? typedText : undefined;
+  }
+  // The prompt differs if the line was typed ahead, or if the shell redraws its prompt on Enter.
+  const echoIndex = compactScreen.lastIndexOf(compactEcho);
+  return echoIndex > 0 && isShellPrompt(compactScreen.slice(0, echoIndex)) ? typedText : undefined;
+}
+
 export function createCommandTracker(terminal: Terminal, onCommand: (command: string) => void): CommandTracker {
   let currentLine: TrackedLine | undefined;
   /** Entered lines whose echo has not appeared yet. */
@@ -62,20 +79,6 @@ export function createCommandTracker(terminal: Terminal, onCommand: (command: st
       if (character === BACKSPACE) line.typedText = Array.from(line.typedText).slice(0, -1).join("");
       else line.typedText = character < " " ? null : line.typedText + character;
     }
-  }
-
-  /** Returns the text of `line` if `screenText` shows it behind a prompt. */
-  function findEcho({ prompt, rightPrompt, typedText }: TrackedLine, screenText: string): string | undefined {
-    if (typedText === null) {
-      if (prompt === "" || !screenText.startsWith(prompt)) return undefined;
-      const text = screenText.slice(prompt.length).trimEnd();
-      return text.endsWith(`  ${rightPrompt}`) ? text.slice(0, -rightPrompt.length) : text;
-    }
-    const compactText = removeWhitespace(screenText);
-    const echoIndex = compactText.lastIndexOf(removeWhitespace(typedText));
-    const prefix = compactText.slice(0, Math.max(echoIndex, 0));
-    const followsPrompt = prefix !== "" && (prefix === removeWhitespace(prompt) || isShellPrompt(prefix));
-    return followsPrompt ? typedText : undefined;
   }
 
   terminal.onLineFeed(() => {
