@@ -28,9 +28,9 @@ func (r *replica) createForwardedClient(forwardedFor string) client {
 	return r.createClient().withHeader("X-Forwarded-For", forwardedFor)
 }
 
-func (c client) exhaustEmailLimit(email string) {
+func (c client) exhaustEmailLimit() {
 	for range 5 {
-		c.receiveCode(email)
+		c.receiveCode(userEmail)
 	}
 }
 
@@ -41,7 +41,7 @@ func (c client) exhaustAddressLimit() {
 func TestEmailIsLimitedToFiveCodesAnHourFromAnyAddress(t *testing.T) {
 	server := startServer(t, trustedProxiesSetting)
 
-	server.createForwardedClient("203.0.113.1").exhaustEmailLimit(userEmail)
+	server.createForwardedClient("203.0.113.1").exhaustEmailLimit()
 
 	assertRateLimited(t, time.Hour, server.createForwardedClient("203.0.113.2").requestCode("USER@example.test"))
 }
@@ -50,7 +50,7 @@ func TestEmailIsLimitedToTwentyCodesADay(t *testing.T) {
 	server := startServer(t)
 
 	for range 4 {
-		server.createClient().exhaustEmailLimit(userEmail)
+		server.createClient().exhaustEmailLimit()
 		server.advanceClock(time.Hour)
 	}
 
@@ -60,14 +60,14 @@ func TestEmailIsLimitedToTwentyCodesADay(t *testing.T) {
 func TestEmailLimitDoesNotAffectOtherEmails(t *testing.T) {
 	anonymous := startServer(t).createClient()
 
-	anonymous.exhaustEmailLimit(userEmail)
+	anonymous.exhaustEmailLimit()
 
 	assert.Equal(t, http.StatusNoContent, anonymous.requestCode(otherEmail).status)
 }
 
 func TestRefusedRequestDoesNotExtendTheWindow(t *testing.T) {
 	server := startServer(t)
-	server.createClient().exhaustEmailLimit(userEmail)
+	server.createClient().exhaustEmailLimit()
 	server.advanceClock(30 * time.Minute)
 	assertRateLimited(t, 30*time.Minute, server.createClient().requestCode(userEmail))
 
@@ -79,7 +79,7 @@ func TestRefusedRequestDoesNotExtendTheWindow(t *testing.T) {
 func TestResendDoesNotResetTheAttemptLimitOfAnEmail(t *testing.T) {
 	anonymous := startServer(t).createClient()
 	for range 3 {
-		anonymous.submitIncorrectCodes(userEmail, anonymous.receiveCode(userEmail), 5)
+		anonymous.submitIncorrectCodes(anonymous.receiveCode(userEmail), 5)
 	}
 
 	code := anonymous.receiveCode(userEmail)
@@ -101,7 +101,7 @@ func TestAddressIsLimitedToOneHundredAttemptsAnHour(t *testing.T) {
 func TestReplicasShareLimits(t *testing.T) {
 	server := startServer(t)
 
-	server.createClient().exhaustEmailLimit(userEmail)
+	server.createClient().exhaustEmailLimit()
 
 	assertRateLimited(t, time.Hour, server.startReplica().createClient().requestCode(userEmail))
 }

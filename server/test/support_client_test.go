@@ -85,6 +85,7 @@ func assertDeclaredResponse(t *testing.T, responses *openapi3.Responses, actual 
 	declared := cmp.Or(responses.Status(actual.status), responses.Default())
 	require.NotNil(t, declared, "status %d is not declared", actual.status)
 	if content := declared.Value.Content.Get("application/json"); content != nil {
+		assert.Equal(t, "application/json", actual.header.Get("Content-Type"))
 		var body any
 		require.NoError(t, json.Unmarshal(actual.body, &body))
 		assert.NoError(t, content.Schema.Value.VisitJSON(body))

@@ -4,11 +4,11 @@ package database
 import (
 	"context"
 	"database/sql"
-	"errors"
 	"fmt"
 	"time"
 
-	_ "github.com/jackc/pgx/v5/stdlib" // Registers the "pgx" driver.
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
@@ -19,24 +19,31 @@ import (
 )
 
 const (
-	maxConnectionCount    = 10
-	maxConnectionIdleTime = 5 * time.Minute
+	maxConnectionCount = 10
 
 	migrationLockRetrySeconds = 1
 	migrationLockRetryCount   = 300
 )
 
-// Open connects to databaseURL and applies pending migrations. The caller closes the returned pool.
-func Open(ctx context.Context, databaseURL string) (*gorm.DB, *sql.DB, error) {
-	pool, err := sql.Open("pgx", databaseURL)
+// Open connects to databaseURL and applies pending migrations.
+func Open(ctx context.Context, databaseURL string) (db *gorm.DB, closeDatabase func(), err error) {
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
-		return nil, nil, fmt.Errorf("open database: %w", err)
+		return nil, nil, fmt.Errorf("DATABASE_URL: %w", err)
 	}
-	pool.SetMaxOpenConns(maxConnectionCount)
-	pool.SetMaxIdleConns(maxConnectionCount)
-	pool.SetConnMaxIdleTime(maxConnectionIdleTime)
+	poolConfig.MaxConns = maxConnectionCount
+	// pgxpool serves waiting queries in order. database/sql's own pool picks one at random, which raises tail latency.
+	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
+	if err != nil {
+		return nil, nil, fmt.Errorf("create connection pool: %w", err)
+	}
+	sqlDB := stdlib.OpenDBFromPool(pool)
+	closeDatabase = func() {
+		_ = sqlDB.Close()
+		pool.Close()
+	}
 
-	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+	db, err = gorm.Open(postgres.New(postgres.Config{Conn: sqlDB}), &gorm.Config{
 		// GORM's log includes statement parameters, such as email addresses and ciphertext.
 		Logger:                 logger.Discard,
 		SkipDefaultTransaction: true,
@@ -44,21 +51,23 @@ func Open(ctx context.Context, databaseURL string) (*gorm.DB, *sql.DB, error) {
 		NowFunc: func() time.Time { return time.Now().Truncate(time.Microsecond) },
 	})
 	if err != nil {
-		return nil, nil, errors.Join(fmt.Errorf("connect to database: %w", err), pool.Close())
+		closeDatabase()
+		return nil, nil, fmt.Errorf("connect to database: %w", err)
 	}
-	if err := applyMigrations(ctx, pool); err != nil {
-		return nil, nil, errors.Join(fmt.Errorf("migrate database: %w", err), pool.Close())
+	if err := applyMigrations(ctx, sqlDB); err != nil {
+		closeDatabase()
+		return nil, nil, fmt.Errorf("migrate database: %w", err)
 	}
-	return db, pool, nil
+	return db, closeDatabase, nil
 }
 
 // applyMigrations holds an advisory lock, so that replicas can start concurrently.
-func applyMigrations(ctx context.Context, pool *sql.DB) error {
+func applyMigrations(ctx context.Context, sqlDB *sql.DB) error {
 	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(migrationLockRetrySeconds, migrationLockRetryCount))
 	if err != nil {
 		return err
 	}
-	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files, goose.WithSessionLocker(locker))
+	provider, err := goose.NewProvider(goose.DialectPostgres, sqlDB, migrations.Files, goose.WithSessionLocker(locker))
 	if err != nil {
 		return err
 	}

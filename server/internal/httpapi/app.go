@@ -3,13 +3,13 @@ package httpapi
 
 import (
 	"context"
-	"database/sql"
 	"log/slog"
 	"net/netip"
 	"time"
 
 	"github.com/gofiber/fiber/v2"
 	recovermiddleware "github.com/gofiber/fiber/v2/middleware/recover"
+	"gorm.io/gorm"
 
 	"siteskiff/server/api"
 	"siteskiff/server/internal/account"
@@ -37,7 +37,7 @@ type Dependencies struct {
 	Vaults    *vault.Service
 	Verifiers receipt.Verifiers
 	Hub       *events.Hub
-	Pool      *sql.DB
+	DB        *gorm.DB
 	Logger    *slog.Logger
 	// TrustedProxies are the peers whose X-Forwarded-For header is used.
 	TrustedProxies []netip.Prefix

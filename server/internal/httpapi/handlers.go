@@ -1,6 +1,8 @@
 package httpapi
 
 import (
+	"encoding/json"
+
 	"github.com/gofiber/fiber/v2"
 
 	"siteskiff/server/api"
@@ -73,7 +75,8 @@ func (h *handlers) GetVault(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	return c.JSON(vault)
+	// Encoding into the pooled response buffer saves the copy of the ciphertext that c.JSON allocates.
+	return json.NewEncoder(c.Type("json")).Encode(vault)
 }
 
 func (h *handlers) PutVault(c *fiber.Ctx) error {
@@ -104,7 +107,7 @@ func (h *handlers) VerifyPurchase(c *fiber.Ctx) error {
 }
 
 func (h *handlers) CheckHealth(c *fiber.Ctx) error {
-	if err := h.Pool.PingContext(c.UserContext()); err != nil {
+	if err := h.DB.WithContext(c.UserContext()).Exec("SELECT 1").Error; err != nil {
 		h.Logger.Error("database ping failed", "error", err)
 		return apierror.New(api.ErrorCodeDatabaseUnavailable, "database is not reachable")
 	}

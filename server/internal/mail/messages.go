@@ -2,7 +2,7 @@ package mail
 
 import "siteskiff/server/api"
 
-// messageFormat takes the code as argument 1. body takes the code's lifetime in minutes as argument 2.
+// messageFormat holds fmt formats. Both take the code, and body also takes its lifetime in minutes.
 type messageFormat struct {
 	subject string
 	body    string

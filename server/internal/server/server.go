@@ -43,11 +43,11 @@ type Options struct {
 // Run migrates the database, calls onReady with the bound address, and serves until ctx is done. It then completes
 // the requests in progress and closes the sockets before it returns.
 func Run(ctx context.Context, options Options, onReady func(address net.Addr)) (err error) {
-	db, pool, err := database.Open(ctx, options.DatabaseURL)
+	db, closeDatabase, err := database.Open(ctx, options.DatabaseURL)
 	if err != nil {
 		return err
 	}
-	defer func() { err = errors.Join(err, pool.Close()) }()
+	defer closeDatabase()
 
 	hub := events.NewHub()
 	accounts := account.NewService(db)
@@ -58,7 +58,7 @@ func Run(ctx context.Context, options Options, onReady func(address net.Addr)) (
 		Vaults:         vault.NewService(db, accounts),
 		Verifiers:      options.Verifiers,
 		Hub:            hub,
-		Pool:           pool,
+		DB:             db,
 		Logger:         options.Logger,
 		TrustedProxies: options.TrustedProxies,
 	}, options.Middlewares...)
