@@ -4,6 +4,8 @@ import type { Language, Locale } from "@/core/settings/languages";
 // `require` inside a function defers evaluation, so start-up loads only the language in use.
 const CATALOG_LOADERS: Partial<Record<Language, () => object>> = {
   en: () => require("@/locales/en").default,
+  fr: () => require("@/locales/fr.json"),
+  ja: () => require("@/locales/ja.json"),
 };
 
 export function applyLocale(instance: i18n, { language, languageTag }: Locale): void {
