@@ -39,7 +39,7 @@ export function EditorScreen({ server, path }: { server: Server; path: string })
   const [overlay, setOverlay] = useState<EditorOverlay>();
   const [findQuery, setFindQuery] = useState<FindQuery | null>(null);
   const commands = useEditorCommands(session, name, () => setOverlay("sudo"));
-  const pageOptions = usePageOptions(name, !canEdit || state.isReloading);
+  const pageOptions = usePageOptions(name, state);
 
   const openFind = (): void => setFindQuery((query) => query ?? EMPTY_FIND_QUERY);
   const openGoToLine = (): void => setOverlay("go-to-line");

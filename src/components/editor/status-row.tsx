@@ -11,7 +11,7 @@ import type { PageStatus } from "@/webviews/editor/messages";
 function WindowRange({ window: { offset, endOffset, fileSize } }: { window: FileWindow }): ReactNode {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
-  const range = { start: formatBytes(offset), end: formatBytes(endOffset), size: formatBytes(fileSize) };
+  const range = { position: formatBytes(endOffset), size: formatBytes(fileSize) };
   return (
     <Text variant="mono" numberOfLines={1} className="shrink pl-5 text-muted-foreground">
       {endOffset - offset < fileSize ? t("editor.status.window", range) : range.size}

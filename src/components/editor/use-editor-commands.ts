@@ -69,6 +69,11 @@ export function useEditorCommands(session: EditorSession, name: string, askSudoP
   }
 
   async function confirmLeave(): Promise<boolean> {
+    await session.waitUntilIdle();
+    if (!hasUnsavedChanges(session.getState())) return true;
+    // The save that has just ended shows its own prompt.
+    if (session.getState().conflict) return false;
+
     const choice = await askChoice({
       title: t("editor.leave.title"),
       message: t("editor.leave.message", { name }),

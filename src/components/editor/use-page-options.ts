@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
+import { type EditorState, isEditable } from "@/core/editor/editor-state";
 import { useStores } from "@/hooks/use-stores";
 import { useTheme } from "@/theme/theme";
 import type { PageOptions } from "@/webviews/editor/messages";
@@ -9,10 +10,12 @@ import type { PageOptions } from "@/webviews/editor/messages";
 const PHRASE_PLACEHOLDER = "$";
 
 /** The result changes only when one of its values does. */
-export function usePageOptions(name: string, isReadOnly: boolean): PageOptions {
+export function usePageOptions(name: string, state: EditorState): PageOptions {
   const { t } = useTranslation();
   const { scheme, colors } = useTheme();
-  const { fontSize, wrapsLines } = useStore(useStores().editorSettings);
+  const { fontSize, ...settings } = useStore(useStores().editorSettings);
+  const wrapsLines = settings.wrapsLines && state.document?.restriction !== "binary";
+  const isReadOnly = !isEditable(state) || state.isReloading;
   return useMemo(
     () => ({
       scheme,

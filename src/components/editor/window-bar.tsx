@@ -1,4 +1,3 @@
-import ArrowDownToLine from "lucide-react-native/icons/arrow-down-to-line";
 import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
@@ -39,7 +38,7 @@ export function WindowBar({ window, onMove }: WindowBarProps): ReactNode {
       <IconButton {...getButtonProps("first")} icon={ArrowUpToLine} isDisabled={isAtStart} />
       <IconButton {...getButtonProps("previous")} icon={ChevronUp} isDisabled={isAtStart} />
       <IconButton {...getButtonProps("next")} icon={ChevronDown} isDisabled={isAtEnd} />
-      <Button {...getButtonProps("last")} icon={ArrowDownToLine} className="max-w-60 flex-1 px-2" />
+      <Button {...getButtonProps("last")} className="max-w-60 flex-1 px-2" />
     </View>
   );
 }

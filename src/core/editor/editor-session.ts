@@ -32,6 +32,8 @@ export interface EditorSession extends ReadonlyStore<EditorState> {
   applyEdit(revision: number, edit: TextEdit): void;
   /** Resolves with false if nothing was written, such as after publishing a `conflict`. */
   save(options?: { overwritesConflict: boolean }): Promise<boolean>;
+  /** Resolves when no save or reload is in progress. */
+  waitUntilIdle(): Promise<void>;
   /** Saves `previousText`, with the same result as `save`. */
   restorePreviousVersion(): Promise<boolean>;
   /** Replaces the text, unsaved changes included, with the server's. */
@@ -130,11 +132,16 @@ export function createEditorSession(dependencies: EditorDependencies, location: 
     });
   }
 
+  function waitUntilIdle(): Promise<void> {
+    return runExclusively(() => undefined);
+  }
+
   return {
     ...readonlyStore,
     location,
     open,
     save,
+    waitUntilIdle,
     flushDraft: draftWriter.flush,
     dismissConflict: () => setState({ conflict: undefined }),
     ignoreWriteProtection: () => setState({ permission: "writable" }),
@@ -145,6 +152,7 @@ export function createEditorSession(dependencies: EditorDependencies, location: 
       draftWriter.scheduleFlush();
     },
     async restorePreviousVersion() {
+      await waitUntilIdle();
       const { document } = store.getState();
       if (document?.previousText === undefined) return false;
       replaceDocument({ text: document.previousText }, document.savedText);

@@ -1,8 +1,8 @@
 import type { ConnectionPool } from "@/core/remote/connection-pool";
 import { readFileContent } from "@/core/remote/file-content";
 import type { RemoteClient } from "@/core/remote/remote-client";
-import { RemoteError } from "@/core/remote/remote-error";
 import type { FileReplacer } from "@/core/replacement/file-replacer";
+import { statRegularFile } from "@/core/replacement/remote-lookup";
 
 export interface FileLocation {
   serverId: string;
@@ -41,11 +41,7 @@ export function createUserFileAccess(
   }
 
   return {
-    async getSize() {
-      const { type, size } = await runAfterRecovery((client) => client.stat(path));
-      if (type !== "file") throw new RemoteError("unsupported", { path, details: `Not a regular file: type=${type}` });
-      return size;
-    },
+    getSize: async () => (await runAfterRecovery((client) => statRegularFile(client, path))).size,
     readRange: (offset, endOffset) =>
       runAfterRecovery((client) => readFileContent(client, path, { offset, endOffset })),
     async replaceContent(content, beforeCommit) {

@@ -1,8 +1,8 @@
 import pDefer from "p-defer";
-import { join } from "shlex";
 import { withTimeout } from "@/core/async/timeout";
 import { decodeLosslessUtf8 } from "@/core/encoding/lossless-utf8";
 import type { CommandChannel, RemoteShell } from "@/core/remote/remote-shell";
+import { joinArguments } from "@/core/remote/shell-quoting";
 import { SudoError, type SudoErrorCode } from "./sudo-error";
 
 const PROMPT_MARKER = "siteskiff-sudo-prompt";
@@ -12,7 +12,7 @@ const AUTHENTICATION_TIMEOUT_MS = 60_000;
 const COMMAND_NOT_FOUND_EXIT_CODE = 127;
 
 export interface SudoScript {
-  /** One line of POSIX sh. */
+  /** POSIX sh on one line, since a csh login shell rejects a quoted newline. */
   script: string;
   /** The script's positional parameters. */
   args: string[];
@@ -58,7 +58,8 @@ function createOutputRecorder(): OutputRecorder {
 function buildCommand({ script, args }: SudoScript, hasPassword: boolean): string {
   // -k neither uses nor leaves a cached credential.
   const authenticationArgs = hasPassword ? ["-k", "-S", "-p", PROMPT_MARKER] : ["-k", "-n"];
-  return join(["sudo", ...authenticationArgs, "--", "sh", "-c", `printf ${START_MARKER}; ${script}`, "sh", ...args]);
+  const shellCommand = ["sh", "-c", `printf ${START_MARKER}; ${script}`, "sh", ...args];
+  return joinArguments(["sudo", ...authenticationArgs, "--", ...shellCommand]);
 }
 
 /** Returns null once the script runs as root, or else the reason why it does not. */

@@ -13,7 +13,6 @@ const ERROR_CODES = new Map<number | null, RemoteErrorCode>([
   [69, "unsupported"],
 ]);
 
-// The scripts pass through the account's login shell, which can be csh or fish, so they have no newline, "!" or "\".
 const REQUIRE_REGULAR_FILE = '[ -e "$1" ] || exit 66; [ -f "$1" ] || exit 69';
 const SIZE_SCRIPT = `${REQUIRE_REGULAR_FILE}; wc -c < "$1"`;
 /** Parameters: path, 1-based offset, length. */

@@ -1,8 +1,8 @@
-import { join } from "shlex";
-import type { RemoteClient } from "@/core/remote/remote-client";
+import type { RemoteClient, RemoteEntry } from "@/core/remote/remote-client";
 import { ignoreErrorCodes } from "@/core/remote/remote-error";
 import type { RemoteShell } from "@/core/remote/remote-shell";
 import { runCommand } from "@/core/remote/run-command";
+import { joinArguments } from "@/core/remote/shell-quoting";
 
 const PROBE_TIMEOUT_MS = 5_000;
 const WRITE_BITS = 0o222;
@@ -12,7 +12,7 @@ const WRITE_PERMISSIONS = ["writable", "read-only", "presumed-read-only", "requi
 
 /**
  * A shell reports "read-only" for the account's own file and "requires-sudo" for another user's. Without a shell there
- * is only the mode, which some servers invent: "presumed-read-only".
+ * is only the listing, whose permissions some servers invent: "presumed-read-only".
  */
 export type WritePermission = (typeof WRITE_PERMISSIONS)[number];
 
@@ -25,18 +25,23 @@ const PROBE_SCRIPT = [
 ].join("; ");
 
 async function probeWithShell(shell: RemoteShell, path: string): Promise<WritePermission | undefined> {
-  const command = join(["sh", "-c", PROBE_SCRIPT, "sh", path]);
+  const command = joinArguments(["sh", "-c", PROBE_SCRIPT, "sh", path]);
   const result = await ignoreErrorCodes(
     runCommand(shell, command, { timeoutMs: PROBE_TIMEOUT_MS }),
     "shell-unavailable",
+    "too-many-connections",
     "unreachable",
   );
+  // The login shell's startup files can print before the script.
   return WRITE_PERMISSIONS.find((permission) => result?.stdout.endsWith(`${permission}\n`));
 }
 
-/** Neither protocol reveals the account's ids, so this recognizes only the two clear cases. */
-async function inferFromMode(client: RemoteClient, path: string): Promise<WritePermission> {
-  const { mode, owner } = await client.stat(path);
+/** Neither protocol reveals the account's ids, so the mode decides only in two clear cases. */
+async function inferFromEntry(
+  client: RemoteClient,
+  { isWritable, mode, owner }: RemoteEntry,
+): Promise<WritePermission> {
+  if (isWritable !== undefined) return isWritable ? "writable" : "presumed-read-only";
   if (mode === undefined) return "writable";
   if ((mode & WRITE_BITS) === 0) return "presumed-read-only";
   if ((mode & GROUP_AND_OTHER_WRITE_BITS) !== 0 || !ROOT_OWNERS.includes(owner)) return "writable";
@@ -47,5 +52,7 @@ async function inferFromMode(client: RemoteClient, path: string): Promise<WriteP
 
 /** Never opens `path` for writing: that triggers file watchers, and object-store gateways can store an empty object. */
 export async function getWritePermission(client: RemoteClient, path: string): Promise<WritePermission> {
-  return (client.shell && (await probeWithShell(client.shell, path))) ?? inferFromMode(client, path);
+  // The SFTP request comes first, so that the probe cannot take the only session that the server allows.
+  const entry = await client.stat(path);
+  return (client.shell && (await probeWithShell(client.shell, path))) ?? inferFromEntry(client, entry);
 }

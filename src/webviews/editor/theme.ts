@@ -47,6 +47,8 @@ export function createTheme({ colors, scheme, fontSize }: PageOptions): Extensio
       ".cm-scroller": { fontFamily: `"${FONT_FAMILIES.mono}", monospace`, lineHeight: "1.7" },
       ".cm-content": { padding: "8px 0", caretColor: colors.primary },
       ".cm-line": { padding: "0 16px 0 8px" },
+      // Without a gutter, a hanging indent shows where each wrapped line starts.
+      ".cm-content:first-child .cm-line": { padding: "0 12px 0 calc(20px + 2ch)", textIndent: "-2ch" },
       ".cm-gutters": { border: "none", color: colors["muted-foreground"], backgroundColor: colors.background },
       ".cm-lineNumbers .cm-gutterElement": { minWidth: "40px", padding: "0 6px 0 10px" },
       ".cm-activeLine, .cm-activeLineGutter": { backgroundColor: colors.card },
