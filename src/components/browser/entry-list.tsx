@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, type ReactNode, useState } from "react";
@@ -7,6 +6,7 @@ import { RefreshControl } from "react-native";
 import { ConnectionErrorPanel } from "@/components/connection/connection-error-panel";
 import { Button } from "@/components/ui/button";
 import { ErrorBanner } from "@/components/ui/error-views";
+import { ScreenList } from "@/components/ui/screen-list";
 import { StatePanel } from "@/components/ui/state-panel";
 import type { BrowserEntry } from "@/core/browser/browser-entry";
 import { isNetworkError } from "@/core/remote/remote-error";
@@ -82,13 +82,10 @@ export function EntryList({
         </StatePanel>
       )}
       {visibleEntries.length > 0 && (
-        <FlashList
+        <ScreenList
           data={visibleEntries}
           renderItem={({ item }) => renderEntry(item)}
           keyExtractor={(entry) => entry.path}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
           refreshControl={
             <RefreshControl
               refreshing={isRefreshing}

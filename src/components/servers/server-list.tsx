@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router, useGlobalSearchParams, useNavigationContainerRef } from "expo-router";
 import { CommonActions } from "expo-router/react-navigation";
 import { type ReactElement, type ReactNode, useState } from "react";
@@ -7,6 +6,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { ActionSheet } from "@/components/ui/action-sheet";
 import { SectionTitle } from "@/components/ui/list-section";
+import { ScreenList } from "@/components/ui/screen-list";
 import { getLockedServerIds } from "@/core/account/tiers";
 import { formatServerAddress, type Server } from "@/core/servers/server";
 import type { ServerGroup } from "@/core/servers/server-groups";
@@ -60,14 +60,11 @@ export function ServerList({ groups }: { groups: ServerGroup[] }): ReactNode {
 
   return (
     <>
-      <FlashList
+      <ScreenList
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => (typeof item === "string" ? `group:${item}` : item.id)}
         getItemType={(item) => typeof item}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER_PT, paddingBottom: SCREEN_GUTTER_PT }}
       />
       {menuServer && (

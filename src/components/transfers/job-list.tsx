@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { SectionTitle } from "@/components/ui/list-section";
+import { ScreenList } from "@/components/ui/screen-list";
 import { useStores } from "@/hooks/use-stores";
 import { SCREEN_GUTTER_PT } from "@/theme/tokens";
 import { JobRow } from "./job-row";
@@ -22,13 +22,12 @@ export function JobList({ items }: { items: JobListItem[] }): ReactNode {
 
   return (
     <>
-      <FlashList
+      <ScreenList
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => (typeof item === "string" ? item : item.id)}
         getItemType={(item) => typeof item}
         ListHeaderComponent={TransferBanner}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER_PT, paddingBottom: SCREEN_GUTTER_PT }}
       />
       {menuJob && <JobSheet job={menuJob} onClose={() => setMenuJobId(undefined)} />}
