@@ -1,7 +1,7 @@
 import type { RemoteAttributes } from "@/core/remote/remote-client";
-import { hasErrorCode, RemoteError, type RemoteErrorCode } from "@/core/remote/remote-error";
+import { RemoteError } from "@/core/remote/remote-error";
 import { diagnoseAccess, diagnoseCreation, findEntryType, withDiagnosis } from "./ftp-diagnosis";
-import { listFtpDirectory, listWithoutFacts } from "./ftp-list";
+import { listWithoutFacts } from "./ftp-list";
 import { type FtpSession, sendSequence } from "./ftp-session";
 import { formatTimeValue } from "./ftp-time";
 import { requirePositive } from "./reply-error";
@@ -56,32 +56,13 @@ export function deleteFtpFile(session: FtpSession, path: string): Promise<void> 
   });
 }
 
-/** ProFTPD omits broken links from MLSD. Returns them if they are all that a seemingly empty directory holds. */
-async function findUnlistedLinks(session: FtpSession, path: string): Promise<string[]> {
-  if (session.unsupportedCommands.has("MLSD") || (await listFtpDirectory(session, path)).length > 0) return [];
-  const entries = await listWithoutFacts(session, path);
-  return entries.every((entry) => entry.type === "symlink") ? entries.map((entry) => entry.path) : [];
-}
-
-async function diagnoseDirectoryDeletion(session: FtpSession, path: string): Promise<RemoteErrorCode> {
-  const type = await findEntryType(session, path);
-  if (!type) return "not-found";
-  const isEmptyDirectory = type === "directory" && (await listWithoutFacts(session, path)).length === 0;
-  return isEmptyDirectory ? "permission-denied" : "operation-failed";
-}
-
-export async function deleteFtpDirectory(session: FtpSession, path: string): Promise<void> {
-  const removeDirectory = (): Promise<void> =>
-    withDiagnosis(sendChange(session, path, `RMD ${path}`), () => diagnoseDirectoryDeletion(session, path));
-  try {
-    await removeDirectory();
-  } catch (error) {
-    const isNotEmpty = hasErrorCode(error, "operation-failed") && (await findEntryType(session, path)) === "directory";
-    const linkPaths = isNotEmpty ? await findUnlistedLinks(session, path) : [];
-    if (linkPaths.length === 0) throw error;
-    for (const linkPath of linkPaths) await deleteFtpFile(session, linkPath);
-    await removeDirectory();
-  }
+export function deleteFtpDirectory(session: FtpSession, path: string): Promise<void> {
+  return withDiagnosis(sendChange(session, path, `RMD ${path}`), async () => {
+    const type = await findEntryType(session, path);
+    if (!type) return "not-found";
+    const isEmptyDirectory = type === "directory" && (await listWithoutFacts(session, path)).length === 0;
+    return isEmptyDirectory ? "permission-denied" : "operation-failed";
+  });
 }
 
 export function setFtpMode(session: FtpSession, path: string, mode: number): Promise<void> {

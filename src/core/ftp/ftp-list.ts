@@ -66,14 +66,24 @@ export async function listWithoutFacts(session: FtpSession, path: string): Promi
   return parseListing(text || (await runListCommand(session, "LIST", path)), path, parseListLine);
 }
 
+/** Returns undefined if the server has no MLSD. */
+async function listWithFacts(session: FtpSession, path: string): Promise<ListedEntry[] | undefined> {
+  if (session.unsupportedCommands.has("MLSD")) return undefined;
+  const listing = session.pool.withConnection("listing", (connection) =>
+    downloadListing(session, connection, { command: `MLSD ${path}`, path }),
+  );
+  const text = await ignoreErrorCodes(listing, "unsupported");
+  if (text !== null) return parseListing(text, path, parseFactsLine);
+  session.unsupportedCommands.add("MLSD");
+  return undefined;
+}
+
 export async function listFtpDirectory(session: FtpSession, path: string): Promise<ListedEntry[]> {
-  if (!session.unsupportedCommands.has("MLSD")) {
-    const listing = session.pool.withConnection("listing", (connection) =>
-      downloadListing(session, connection, { command: `MLSD ${path}`, path }),
-    );
-    const text = await ignoreErrorCodes(listing, "unsupported");
-    if (text !== null) return parseListing(text, path, parseFactsLine);
-    session.unsupportedCommands.add("MLSD");
-  }
-  return listWithoutFacts(session, path);
+  const [entries, plainEntries] = await Promise.all([
+    listWithFacts(session, path),
+    session.quirks.hidesBrokenLinks ? listWithoutFacts(session, path) : [],
+  ]);
+  if (!entries) return listWithoutFacts(session, path);
+  const names = new Set(entries.map((entry) => entry.name));
+  return [...entries, ...plainEntries.filter((entry) => entry.type === "symlink" && !names.has(entry.name))];
 }

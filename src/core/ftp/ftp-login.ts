@@ -11,7 +11,7 @@ const PASSWORD_REQUIRED_CODE = 331;
 // "530 Non-anonymous sessions must use encryption." or "550 SSL/TLS required on the control channel"
 const TLS_REQUIRED_TEXT = /\b(encryption|SSL|TLS|cleartext|AUTH first)\b/i;
 // "530 Sorry, the maximum number of clients (2) for this user are already connected."
-const CONNECTION_LIMIT_TEXT = /(too many|maximum number of) (\w+ )?(clients|connections|sessions|users)/i;
+const CONNECTION_LIMIT_TEXT = /(too many|maximum number of|more than) (\w+ )?(clients|connections|sessions|users)/i;
 
 export interface FtpLoginSettings {
   sockets: SocketFactory;
@@ -30,7 +30,9 @@ function requireSuccess(reply: FtpReply, endpoint: Endpoint, defaultCode: Remote
   if (reply.code < 300) return;
   const context = { details: reply.text };
   if (endpoint.protocol === "ftp" && TLS_REQUIRED_TEXT.test(reply.text)) throw new RemoteError("tls-required", context);
-  const isBusy = reply.code === SERVICE_CLOSING_CODE || CONNECTION_LIMIT_TEXT.test(reply.text);
+  // A busy server is tried again, so reply 421 alone does not suffice once the login has been sent.
+  const isUnavailable = reply.code === SERVICE_CLOSING_CODE && defaultCode !== "login-refused";
+  const isBusy = isUnavailable || CONNECTION_LIMIT_TEXT.test(reply.text);
   throw new RemoteError(isBusy ? "too-many-connections" : defaultCode, context);
 }
 

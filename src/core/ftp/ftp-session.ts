@@ -36,7 +36,8 @@ function createPasswordGuard(): FtpLoginSettings["guardPassword"] {
   let wasRefused = false;
   return (sendPassword) =>
     runExclusively(async () => {
-      if (wasRefused) throw new RemoteError("login-refused");
+      // The refusal can have been a connection limit in unknown words. A new session's first login decides that.
+      if (wasRefused) throw new RemoteError("connection-lost", { details: "The server refused a further login" });
       await sendPassword().catch((error) => {
         wasRefused = hasErrorCode(error, "login-refused");
         throw error;
@@ -112,7 +113,7 @@ export async function openFtpSession(sockets: SocketFactory, options: ConnectOpt
   const firstConnection = await openFirstConnection();
   return {
     sockets,
-    pool: createControlPool({ firstConnection, openConnection, onClose: () => void options.onClose?.() }),
+    pool: createControlPool({ firstConnection, openConnection, onClose: (reason) => void options.onClose?.(reason) }),
     // The phone's socket library has no TLS for accepted connections.
     isPassive: endpoint.passiveMode || endpoint.protocol === "ftps",
     homeDirectory,

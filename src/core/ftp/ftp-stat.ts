@@ -37,13 +37,13 @@ async function findListedEntry(session: FtpSession, path: string): Promise<Liste
   return (await listCandidates(session, getParentPath(path), name)).find((entry) => entry.name === name);
 }
 
-/** Returns undefined if the server has no MLST. */
+/** Returns undefined if MLST is unavailable or inconclusive. */
 async function fetchFacts(session: FtpSession, path: string): Promise<RemoteEntry | undefined> {
   if (session.unsupportedCommands.has("MLST")) return undefined;
   const reply = await sendCommand(session, `MLST ${path}`);
   if (isNegative(reply)) {
     const error = createReplyError(reply, path);
-    if (hasErrorCode(error, "unsupported")) return undefined;
+    if (hasErrorCode(error, "unsupported") || session.quirks.hidesBrokenLinks) return undefined;
     throw hasErrorCode(error, "operation-failed") ? new RemoteError("not-found", error) : error;
   }
   const facts = parseFactsReply(reply.text);
@@ -107,6 +107,8 @@ export async function statFtpPath(session: FtpSession, path: string): Promise<Re
 }
 
 export async function resolveFtpPath(session: FtpSession, path: string): Promise<string> {
-  const target = await followLinks(session, await lstatFtpPath(session, path));
-  return target.path === "/" ? "/" : joinPath(await resolveParent(session, target.path), target.name);
+  const [directory, entry] = await Promise.all([probeDirectory(session, path), lstatFtpPath(session, path)]);
+  if (directory) return directory;
+  const target = await followLinks(session, entry);
+  return joinPath(await resolveParent(session, target.path), target.name);
 }

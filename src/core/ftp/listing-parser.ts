@@ -6,7 +6,7 @@ import { encodeLosslessUtf8 } from "@/core/encoding/lossless-utf8";
 import { MAX_DIRECTORY_ENTRIES, type RemoteEntry, type RemoteEntryType } from "@/core/remote/remote-client";
 import { RemoteError } from "@/core/remote/remote-error";
 import { isValidEntryName, joinPath } from "@/core/remote/remote-path";
-import { MONTH_NAMES, parseListingDate } from "./ftp-time";
+import { MONTH_NAMES, parseListingDate, parseTimeValue } from "./ftp-time";
 
 const PLACEHOLDER_NAME = "name";
 const LINK_SEPARATOR = " -> ";
@@ -65,18 +65,28 @@ function splitLink(text: string, size: number): Pick<ListedEntry, "name" | "link
   return { name: text };
 }
 
+/** Rewrites modes that the library does not know: "-rw-r--r--." of ls, and "Lrwxrwxrwx" or "dtrwxrwxrwx" of Go. */
+function normalizeMode(attributes: string): string {
+  return attributes.replace(
+    /^([a-z-])[a-z]*([rwxst-]{9})[.@]?(?=[ +])/i,
+    (_match, type: string, permissions: string) => {
+      return `${"ugt".includes(type) ? "-" : type.toLowerCase()}${permissions}`;
+    },
+  );
+}
+
 /** Parses a line of LIST in the Unix or the IIS format. */
 export function parseListLine(line: string): ParsedLine | undefined {
   const attributes = (UNIX_ATTRIBUTES.exec(line) ?? IIS_ATTRIBUTES.exec(line))?.[0];
-  // The library does not know the "." and "@" that ls appends to the mode for extended attributes.
-  const info = parseWithLibrary(attributes ? attributes.replace(/^(\S{10})[.@]/, "$1 ") + PLACEHOLDER_NAME : line);
+  const normalizedLine = attributes ? normalizeMode(attributes) + PLACEHOLDER_NAME : line;
+  const info = parseWithLibrary(normalizedLine);
   if (!info) return undefined;
   const name = attributes ? line.slice(attributes.length) : info.name;
   return {
     ...toParsedLine(info, name),
     ...(info.isSymbolicLink && (attributes ? splitLink(name, info.size) : { linkText: info.link })),
     modifiedAt: parseListingDate(info.rawModifiedAt, Date.now()),
-    mode: getListedMode(info, line),
+    mode: getListedMode(info, normalizedLine),
   };
 }
 
@@ -85,13 +95,19 @@ export function parseFactsLine(line: string): ParsedLine | undefined {
   // The target in "type=OS.unix=slink:/my files;" can contain a space, and some servers omit the last semicolon.
   const factsLength = line.includes("; ") ? line.indexOf("; ") + 1 : line.indexOf(" ");
   const facts = line.slice(0, factsLength).replaceAll(" ", "_");
-  const normalizedFacts = facts.replace(/type=\w+;/i, (fact) => fact.toLowerCase());
+  // The library compares types case-sensitively, and throws on an invalid time.
+  const normalizedFacts = facts.replace(/type=\w+;/i, (fact) => fact.toLowerCase()).replace(/modify=[^;]*;?/i, "");
   const info = parseWithLibrary(`${normalizedFacts} ${PLACEHOLDER_NAME}`);
   if (!info) return undefined;
   const octalMode = /unix\.mode=(?:0o)?([0-7]+)/i.exec(facts)?.[1];
+  const permittedCommands = /\bperm=(\w*)/i.exec(facts)?.[1];
   return {
     ...toParsedLine(info, line.slice(factsLength + 1)),
-    modifiedAt: info.modifiedAt?.getTime(),
+    // Inside a chroot, ProFTPD gives each owner and group the name of the login.
+    owner: /unix\.(?:owner|uid)=(\d+);/i.exec(facts)?.[1] ?? info.user,
+    group: /unix\.(?:group|gid)=(\d+);/i.exec(facts)?.[1] ?? info.group,
+    isWritable: info.isFile ? permittedCommands?.includes("w") : undefined,
+    modifiedAt: parseTimeValue(/\bmodify=([\d.]+)/i.exec(facts)?.[1] ?? ""),
     mode: octalMode === undefined ? undefined : Number.parseInt(octalMode, 8) & 0o7777,
   };
 }

@@ -6,6 +6,8 @@ export interface ServerQuirks {
   interpretsTelnet?: boolean;
   /** It drops quotes and trailing spaces from the path of SITE CHMOD, but not from that of MFF. */
   tokenizesSiteCommands?: boolean;
+  /** MLSD and MLST omit a broken link, and inside a chroot each link with an absolute target seems broken. */
+  hidesBrokenLinks?: boolean;
   /** "STAT /directory/{name}" returns the listing line of that one entry. */
   expandsBraces?: boolean;
   /** It replaces control characters in any path, and trailing spaces in a new name, with "_". */
@@ -17,7 +19,7 @@ const QUIRKS_BY_SIGNATURE: [RegExp, ServerQuirks][] = [
   [/\(vsFTPd \d/, { acceptsPipelining: true, expandsBraces: true }],
   [
     /ProFTPD|^ MFF modify;UNIX\.group;UNIX\.mode;$/m,
-    { acceptsPipelining: true, interpretsTelnet: true, tokenizesSiteCommands: true },
+    { acceptsPipelining: true, interpretsTelnet: true, tokenizesSiteCommands: true, hidesBrokenLinks: true },
   ],
   [/Pure-FTPd|^ ESTA$/m, { acceptsPipelining: true, rewritesNames: true }],
 ];

@@ -50,8 +50,8 @@ describe.each(CONTRACT_TARGETS)("%s", (_name, startTarget) => {
       expect(String(files.readContent(`${root}/b`))).toBe("second");
     });
 
-    test("rename does not overwrite a link", async () => {
-      files.addLink(`${root}/link`, "b");
+    test("rename does not overwrite a broken link", async () => {
+      files.addLink(`${root}/link`, "missing");
 
       await expect(client.rename(`${root}/a`, `${root}/link`)).rejects.toMatchObject({ code: "already-exists" });
     });

@@ -32,6 +32,12 @@ describe.each(CONTRACT_TARGETS)("%s", (_name, startTarget) => {
     expect(await listTypes(root)).toEqual({ ".htaccess": "file", www: "directory", current: "symlink" });
   });
 
+  test("lists a broken link", async () => {
+    files.addLink(`${root}/storage`, "/missing");
+
+    expect(await listTypes(root)).toEqual({ storage: "symlink" });
+  });
+
   test("lists a file's path, size, mode and time", async () => {
     const modifiedAt = Date.UTC(2020, 1, 29);
     files.addFile(`${root}/a.txt`, "hello");
