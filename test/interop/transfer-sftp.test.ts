@@ -7,6 +7,7 @@ import { startLinkProxy } from "@test/support/link-proxy";
 import { createNodeLocalFiles } from "@test/support/node-local-files";
 import { createTemporaryDirectory, removeDirectory } from "@test/support/temporary-directory";
 import { SERVER_ID, startTransferDevice } from "@test/support/transfer-device";
+import { readFileContent, writeFileContent } from "@/core/remote/file-content";
 import { loadJobManifest, ROOT_ITEM_ID } from "@/core/transfers/job-manifest";
 import { getWorkDirectory } from "@/core/transfers/work-directory";
 import { startOpenSsh } from "./support/ssh-servers";
@@ -15,6 +16,7 @@ const MIB = 1024 * 1024;
 const OLD_CONTENT = randomBytes(MIB);
 const NEW_CONTENT = randomBytes(4 * MIB);
 
+let pidDirectory;
 let server;
 let link;
 let storage;
@@ -22,10 +24,14 @@ let device;
 let deviceDirectory;
 let siteDirectory;
 beforeAll(async () => {
-  server = await startOpenSsh();
+  pidDirectory = createTemporaryDirectory();
+  server = await startOpenSsh({ configLines: [`PidFile ${pidDirectory}/sshd.pid`] });
   link = await startLinkProxy({ targetPort: server.port });
 });
-afterAll(() => Promise.all([link.close(), server.stop()]));
+afterAll(async () => {
+  await Promise.all([link.close(), server.stop()]);
+  removeDirectory(pidDirectory);
+});
 
 beforeEach(async () => {
   const endpoint = { ...server.connectOptions.endpoint, port: link.port };
@@ -91,6 +97,20 @@ describe("replacing another user's file", () => {
     expect(fs.readFileSync(path).equals(OLD_CONTENT)).toBe(true);
     expect(device.replacer.getServerIdsToRecover()).toEqual([]);
   });
+});
+
+test("a replacement that fills the server's disk fails with that cause and leaves only the old file", async () => {
+  // The small file system exists only in the daemon's mount namespace.
+  const daemonPid = fs.readFileSync(`${pidDirectory}/sshd.pid`, "utf8").trim();
+  execFileSync("nsenter", ["-m", "-t", daemonPid, "mount", "-t", "tmpfs", "-o", "size=3m", "tmpfs", siteDirectory]);
+  const client = await device.connections.getClient(SERVER_ID);
+  const path = `${siteDirectory}/site.db`;
+  await writeFileContent(client, path, OLD_CONTENT);
+
+  await expect(replaceFile(path)).rejects.toMatchObject({ code: "disk-full", path });
+
+  expect(await client.list(siteDirectory)).toMatchObject([{ name: "site.db" }]);
+  expect(OLD_CONTENT.equals(await readFileContent(client, path))).toBe(true);
 });
 
 test("a directory with a FIFO, a link loop, an unreadable file and Latin-1 names downloads what it can", async () => {

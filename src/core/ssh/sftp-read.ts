@@ -32,7 +32,7 @@ export async function readSftpFile(
     await runChunkPipeline({
       ...range,
       window,
-      chunkBytes: channel.maxReadBytes,
+      maxChunkBytes: channel.maxReadBytes,
       sendRequest: (offset, length) => readChunk(channel, handle, offset, length),
       async onResult({ bytes, isEndOfFile }) {
         if (bytes.length > 0) await onChunk(bytes);

@@ -41,7 +41,7 @@ function writeChunks(stripes: Stripe[], window: FlowWindow, options: WriteFileOp
     endOffset: options.endOffset,
     signal: options.signal,
     window,
-    chunkBytes: stripes[0].channel.maxWriteBytes,
+    maxChunkBytes: stripes[0].channel.maxWriteBytes,
     async sendRequest(offset, length) {
       const chunk = await options.readChunk(offset, length);
       if (chunk.length !== length) {
