@@ -91,11 +91,12 @@ export function createLocalReplica({ servers, credentials, knownHosts }: Replica
 
     const records = mergeServerRecords(localRecords, remoteRecords, vaultUpdatedAt);
     const localServersById = new Map(localServers.map((server) => [server.id, server]));
-    const nextServers = [...withheldServers.values()];
-    for (const record of records) {
-      const { id } = record.server;
-      if (!withheldServers.has(id)) nextServers.push(await applyRecord(record, localServersById.get(id)));
-    }
+    const writes = records
+      .filter(({ server }) => !withheldServers.has(server.id))
+      .map((record) => applyRecord(record, localServersById.get(record.server.id)));
+    // If one write fails, the others must still end before the next edit starts.
+    await Promise.allSettled(writes);
+    const nextServers = [...withheldServers.values(), ...(await Promise.all(writes))];
     return { records, nextServers: reuseIfUnchanged(localServers, nextServers), readError };
   }
 

@@ -9,7 +9,8 @@ const LOGIN_FIELDS = ["host", "username", "authMethod", "asksForPassword"] as co
 /** Breaks a tie by canonical JSON, so that every device selects the same value. */
 function isNewer<T>(first: T, second: T, getTimestamp: (value: T) => number): boolean {
   const difference = getTimestamp(first) - getTimestamp(second);
-  return difference === 0 ? stringify(first) > stringify(second) : difference > 0;
+  if (difference !== 0) return difference > 0;
+  return !isSameJson(first, second) && stringify(first) > stringify(second);
 }
 
 function hasLostCredential({ server, credential = {} }: ServerRecord): boolean {
@@ -73,7 +74,7 @@ export function mergeKnownHosts(localHosts: KnownHost[], remoteHosts: KnownHost[
   return [...hostsByAddress.values()];
 }
 
-/** Compares JSON values, ignoring the order of keys. */
+/** Compares JSON values, ignoring the order of keys. The native serializer settles most cases much faster. */
 export function isSameJson(first: unknown, second: unknown): boolean {
-  return first === second || stringify(first) === stringify(second);
+  return JSON.stringify(first) === JSON.stringify(second) || stringify(first) === stringify(second);
 }
