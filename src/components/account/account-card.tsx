@@ -20,16 +20,21 @@ export function AccountCard(): ReactNode {
   const { account } = useStore(useStores().session);
   const { tier, serverCount, serverLimit } = useServerQuota();
   const isLimited = Number.isFinite(serverLimit);
-  const usage = isLimited
-    ? t("account.usage", { serverCount, serverLimit })
-    : t("account.unlimitedUsage", { count: serverCount });
+  const lockedCount = serverCount - serverLimit;
+
+  function formatUsage(): string {
+    if (!isLimited) return t("account.unlimitedUsage", { count: serverCount });
+    if (lockedCount > 0) return t("account.lockedUsage", { serverCount, count: lockedCount });
+    return t("account.usage", { serverCount, serverLimit });
+  }
+  const usage = formatUsage();
 
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         <IconTile icon={User} size="avatar" tone={account ? "primary" : "neutral"} />
         <View className="flex-1">
-          <Text variant="cardTitle" numberOfLines={1} ellipsizeMode="middle">
+          <Text variant="cardTitle" numberOfLines={2}>
             {account?.email ?? (backend ? t("account.signedOut") : t("account.localOnly"))}
           </Text>
           <Text variant="meta">{usage}</Text>
@@ -40,7 +45,7 @@ export function AccountCard(): ReactNode {
         <ProgressBar
           label={usage}
           fraction={serverCount / serverLimit}
-          tone={serverCount > serverLimit ? "warning" : "primary"}
+          tone={lockedCount > 0 ? "warning" : "primary"}
         />
       )}
       {backend && !account && <Button label={t("account.signIn.title")} onPress={() => router.push("/sign-in")} />}

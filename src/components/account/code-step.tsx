@@ -14,6 +14,7 @@ import { CODE_LENGTH, extractCode, RESEND_DELAY_MS } from "@/core/account/sign-i
 import { hasApiErrorCode } from "@/core/api/api-error";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useDialogs } from "@/hooks/use-dialogs";
+import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { useStores } from "@/hooks/use-stores";
 import { playHaptic, showToast } from "@/lib/feedback";
 import { CodeInput } from "./code-input";
@@ -39,6 +40,7 @@ export function CodeStep({ email, onResend, onBack, onSignedIn }: CodeStepProps)
   const [code, setCode] = useState("");
   const [hasPasteFailed, setHasPasteFailed] = useState(false);
   const { remainingSeconds, restart: restartCountdown } = useCountdown(RESEND_DELAY_MS);
+  useHardwareBack(true, onBack);
 
   function clearCode(): void {
     input.current?.clear();

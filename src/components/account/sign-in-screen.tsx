@@ -58,6 +58,7 @@ export function SignInScreen(): ReactNode {
   return (
     <FormScreen title={t("account.signIn.title")} navigation="close" footer={footer}>
       <StepIntro icon={Mail} heading={t("account.signIn.heading")} message={t("account.signIn.message")} />
+      {codeRequest.error ? <ErrorBanner error={codeRequest.error} /> : null}
       <TextField
         ref={ref}
         label={t("account.signIn.email")}
@@ -73,7 +74,6 @@ export function SignInScreen(): ReactNode {
         keyboardType="email-address"
         returnKeyType="send"
       />
-      {codeRequest.error ? <ErrorBanner error={codeRequest.error} /> : null}
     </FormScreen>
   );
 }

@@ -7,7 +7,7 @@ import { ErrorBanner } from "@/components/ui/error-views";
 import { FormScreen } from "@/components/ui/form-screen";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import type { PaidTier } from "@/core/account/billing";
+import type { PaidTier, Product } from "@/core/account/billing";
 import { isHigherTier, SERVER_LIMITS, TIERS, type Tier } from "@/core/account/tiers";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useAsyncValue } from "@/hooks/use-async-value";
@@ -48,6 +48,14 @@ export function PlansScreen(): ReactNode {
     return sendRequest(request).then(setResult, showError);
   });
 
+  function findProduct(tier: Tier): Product | undefined {
+    return products.value?.find((product) => product.tier === tier);
+  }
+
+  function canBuy(tier: Tier): tier is PaidTier {
+    return isHigherTier(tier, currentTier) && (!products.value || findProduct(tier) !== undefined);
+  }
+
   function getButtonProps(request: StoreRequest): { isBusy: boolean; isDisabled: boolean; onPress(): void } {
     return {
       isBusy: storeAction.isPending && request === lastRequest,
@@ -67,16 +75,15 @@ export function PlansScreen(): ReactNode {
         </Skeleton>
       );
     }
-    const product = products.value.find((candidate) => candidate.tier === tier);
+    const product = findProduct(tier);
+    if (!product) return <Badge label={t("plans.unavailable")} />;
     return (
-      product && (
-        <Text variant="cardTitle">
-          {product.displayPrice}{" "}
-          <Text variant="meta" className="font-normal">
-            {t("plans.once")}
-          </Text>
+      <Text variant="cardTitle">
+        {product.displayPrice}{" "}
+        <Text variant="meta" className="font-normal">
+          {t("plans.once")}
         </Text>
-      )
+      </Text>
     );
   }
 
@@ -98,7 +105,7 @@ export function PlansScreen(): ReactNode {
         ) : null}
         {TIERS.map((tier) => (
           <PlanCard key={tier} tier={tier} isHighlighted={tier === suggestedTier} accessory={renderAccessory(tier)}>
-            {tier !== "free" && isHigherTier(tier, currentTier) && (
+            {canBuy(tier) && (
               <Button
                 {...getButtonProps(tier)}
                 className="mt-1.5"

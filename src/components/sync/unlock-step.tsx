@@ -3,17 +3,21 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import Lock from "lucide-react-native/icons/lock";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, type TextStyle } from "react-native";
 import { StepIntro } from "@/components/account/step-intro";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { FormScreen } from "@/components/ui/form-screen";
+import { NO_LIGATURES } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useStores } from "@/hooks/use-stores";
 import { describeError } from "@/i18n/describe-error";
 import { waitForPaint } from "@/lib/wait-for-paint";
 import { useMergeConfirmation } from "./use-merge-confirmation";
+
+/** Two lines, so that the whole key is visible. */
+const RECOVERY_KEY_INPUT_STYLE: TextStyle = { ...NO_LIGATURES, height: 72, fontSize: 16, lineHeight: 24 };
 
 interface UnlockStepProps {
   secretKind: "password" | "recoveryKey";
@@ -67,6 +71,9 @@ export function UnlockStep({ secretKind, title, submitLabel, onUnlocked, ...intr
           {...inputProps}
           kind="technical"
           autoCapitalize="characters"
+          multiline
+          submitBehavior="blurAndSubmit"
+          style={RECOVERY_KEY_INPUT_STYLE}
           label={t("sync.recover.label")}
           hint={t("sync.recover.hint")}
         />
