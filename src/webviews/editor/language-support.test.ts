@@ -1,10 +1,11 @@
 import { classHighlighter, highlightTree } from "@lezer/highlight";
+import { createLanguage } from "./create-language";
 import { detectIndentUnit } from "./indentation";
 import { LANGUAGE_FACTORIES } from "./language-support";
 
 function getTokenClasses(language, text) {
   const classesByToken = {};
-  highlightTree(LANGUAGE_FACTORIES[language]().parser.parse(text), classHighlighter, (from, to, classes) => {
+  highlightTree(createLanguage(language, text).parser.parse(text), classHighlighter, (from, to, classes) => {
     classesByToken[text.slice(from, to).trim()] = classes;
   });
   return classesByToken;
@@ -25,6 +26,10 @@ test("a glob in an nginx include does not start a comment", () => {
     listen: "tok-keyword",
     443: "tok-number",
   });
+});
+
+test("a byte that is not UTF-8 does not end the highlighting", () => {
+  expect(getTokenClasses("PHP", "<?php /* caf\udce9 */ return 1;")).toMatchObject({ return: "tok-keyword" });
 });
 
 test.each([

@@ -25,10 +25,10 @@ import {
 } from "@codemirror/view";
 import { listenForCommands, postEvent } from "../bridge";
 import { createChangeGutter, setSavedText } from "./change-gutter";
+import { createLanguage } from "./create-language";
 import { createFileState, getFileEdit, getFormatSummary } from "./file-format";
 import { createFindExtension, setFindQuery } from "./find";
 import { detectIndentUnit, insertIndent, insertText } from "./indentation";
-import { LANGUAGE_FACTORIES } from "./language-support";
 import type {
   EditorCommand,
   EditorEvent,
@@ -113,7 +113,7 @@ function loadDocument(pageDocument: PageDocument): void {
   view.setState(
     createFileState(text, [
       optionsCompartment.of(optionExtensions),
-      language ? LANGUAGE_FACTORIES[language]() : [],
+      language ? createLanguage(language, text) : [],
       showsLineNumbers ? lineNumbers() : [],
       indentUnit.of(detectIndentUnit(text, language)),
       history(),
