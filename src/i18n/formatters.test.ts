@@ -43,3 +43,23 @@ test.each([
 ])("formats the relative time %s as %s", (date, expected) => {
   expect(formatRelativeTime(Date.parse(date))).toBe(expected);
 });
+
+test.each([
+  ["fr", "fr-FR", "1,8\u00a0Mo"],
+  ["pt", "pt-BR", "1,8 MB"],
+  ["es", "es-MX", "1.8 MB"],
+])("formats a size with the unit of %s and the decimal separator of %s", (language, languageTag, expected) => {
+  expect(createFormattersFor(language, languageTag).formatBytes(1_840_000)).toBe(expected);
+});
+
+test.each([
+  ["fr", "fr-FR", "4 janv., 18:02"],
+  ["ja", "ja-JP", "1月4日 18:02"],
+  ["zh", "zh-Hans-CN", "1月4日 18:02"],
+])("formats a date in %s (%s) as %s", (language, languageTag, expected) => {
+  expect(createFormattersFor(language, languageTag).formatDateTime(Date.parse("2027-01-04T18:02"))).toBe(expected);
+});
+
+test("formats a duration with the units of the language", () => {
+  expect(createFormattersFor("ja", "ja-JP").formatDuration(7_500_000)).toBe("2時間5分");
+});
