@@ -3,10 +3,14 @@ import { cpSync, existsSync, readFileSync, symlinkSync } from "node:fs";
 import path from "node:path";
 import { XML } from "expo/config-plugins";
 import { parse as parsePlist } from "plist";
+import { LANGUAGES } from "@/core/settings/languages";
 import { dependencies } from "../package.json";
 import { createTemporaryDirectory, removeDirectory } from "./support/temporary-directory";
 
 const PROJECT_FILES = ["app.json", "package.json", "assets", "modules", "plugins", "src/locales"];
+// iOS names Simplified Chinese by its script, and Android's libraries by its region.
+const IOS_LOCALES = LANGUAGES.map((language) => (language === "zh" ? "zh-Hans" : language));
+const ANDROID_LOCALES = LANGUAGES.map((language) => (language === "zh" ? "zh-CN" : language));
 
 const projectDirectory = createTemporaryDirectory();
 let manifest;
@@ -95,6 +99,21 @@ describe("Android", () => {
     );
   });
 
+  test("offers each language in the system's per-app language setting", async () => {
+    const localeConfig = await XML.parseXMLAsync(readGeneratedFile("android/app/src/main/res/xml/locales_config.xml"));
+
+    expect(manifest.application[0].$["android:localeConfig"]).toBe("@xml/locales_config");
+    expect(localeConfig["locale-config"].locale.map(({ $ }) => $["android:name"])).toEqual(ANDROID_LOCALES);
+  });
+
+  test("changes the language without recreating the activity", () => {
+    expect(manifest.application[0].activity[0].$["android:configChanges"].split("|")).toContain("locale");
+  });
+
+  test("has no iOS usage texts, which lint rejects as translations without a default", () => {
+    expect(readGeneratedFile("android/app/src/main/res/values-b+fr/strings.xml")).toBe("<resources/>");
+  });
+
   test("stays out of backups, which would restore servers without their credentials", () => {
     expect(manifest.application[0].$["android:allowBackup"]).toBe("false");
   });
@@ -130,6 +149,21 @@ describe("iOS", () => {
       NSPhotoLibraryAddUsageDescription: expect.stringContaining("share sheet"),
       NSPhotoLibraryUsageDescription: expect.stringContaining("uploads"),
     });
+  });
+
+  test("declares each language", () => {
+    expect(infoPlist.CFBundleLocalizations).toEqual(IOS_LOCALES);
+  });
+
+  test.each(IOS_LOCALES.filter((locale) => locale !== "en"))("bundles each usage text in %s", (locale) => {
+    const stringsPath = `${locale}.lproj/InfoPlist.strings`;
+    const lines = readGeneratedFile(`ios/Siteskiff/Supporting/${stringsPath}`).split("\n");
+    // NSFaceIDUsageDescription = "Siteskiff utilise Face ID…"; Expo does not escape a quotation mark in the text.
+    const translatedKeys = lines.map((line) => /^(\w+) = "[^"]+";$/.exec(line)?.[1]);
+    const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith("UsageDescription"));
+
+    expect(translatedKeys.sort()).toEqual(usageKeys.sort());
+    expect(readGeneratedFile("ios/Siteskiff.xcodeproj/project.pbxproj")).toContain(stringsPath);
   });
 
   test("shows its downloads in the Files app", () => {
