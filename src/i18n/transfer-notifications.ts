@@ -35,7 +35,7 @@ export function createNotificationTexts(instance: i18n): NotificationTexts {
       return {
         channelName: t("transfers.notification.resultChannel"),
         title: t(`transfers.notification.title.${getResultKind(result)}`),
-        body: sentences.filter(Boolean).join(" "),
+        body: sentences.filter(Boolean).join("\n"),
       };
     },
   };
