@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { useState } from "react";
@@ -9,6 +8,7 @@ import { Button } from "@/components/ui/button";
 import { SectionTitle } from "@/components/ui/list-section";
 import { BottomBar, CONTENT_COLUMN_CLASS, Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScreenList } from "@/components/ui/screen-list";
 import { applyImportPlan, type ImportPlan } from "@/core/import/import-plan";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useDialogs } from "@/hooks/use-dialogs";
@@ -91,12 +91,11 @@ export function ImportPreview({ fileNames, plan, onBack }: ImportPreviewProps): 
           navigation="back"
           onNavigate={onBack}
         />
-        <FlashList
+        <ScreenList
           data={getPreviewRows(plan, freeSlotCount)}
           renderItem={renderItem}
           getItemType={(item) => item.type}
           ListHeaderComponent={banners}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER_PT, paddingBottom: SCREEN_GUTTER_PT }}
         />
       </View>
