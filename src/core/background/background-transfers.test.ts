@@ -224,7 +224,7 @@ describe("on every platform", () => {
     await setJobStates("done", "done", "failed", "done");
 
     expect(platform.notifier.showNotification.mock.calls).toMatchObject([
-      [{ title: "Transfers need your attention", body: "2 transfers are done. 1 transfer failed." }],
+      [{ title: "Transfers need your attention", body: "2 transfers are done.\n1 transfer failed." }],
     ]);
   });
 
