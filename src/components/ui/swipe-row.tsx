@@ -56,6 +56,12 @@ export function SwipeRow({
   const [openItemKey, setOpenItemKey] = useState<string>();
   const isOpen = openItemKey === itemKey;
 
+  // Swipeable rebuilds its gestures when a callback changes, so the callbacks must survive the recycling of the row.
+  const itemKeyRef = useRef(itemKey);
+  useEffect(() => {
+    itemKeyRef.current = itemKey;
+  }, [itemKey]);
+
   useEffect(() => {
     if (openItemKey === undefined || openItemKey === itemKey) return;
     swipeableRef.current?.reset();
@@ -91,7 +97,7 @@ export function SwipeRow({
       enabled={actions.length > 0}
       overshootRight={false}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setOpenItemKey(itemKey)}
+      onSwipeableOpenStartDrag={() => setOpenItemKey(itemKeyRef.current)}
       onSwipeableClose={() => setOpenItemKey(undefined)}
     >
       <Pressable
