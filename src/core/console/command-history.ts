@@ -2,7 +2,7 @@ import * as z from "zod/mini";
 import type { KeyValueStorage } from "@/core/storage/key-value-storage";
 import { loadPersistedStore, type ReadonlyStore } from "@/core/storage/persisted-store";
 
-export const MAX_HISTORY_ENTRIES = 500;
+const MAX_HISTORY_ENTRIES = 500;
 /** Keeps a full history below Android's limit of about 2 MB for one storage item. */
 export const MAX_COMMAND_BYTES = 3_000;
 

@@ -38,7 +38,7 @@ export function createConsoleSession({ getClient, recordCommand }: ConsoleSessio
   let isShellInUse = false;
   const inputLine = createInputLine((data) => {
     isShellInUse = true;
-    setState({ suggestedCommand: undefined });
+    if (store.getState().suggestedCommand) setState({ suggestedCommand: undefined });
     terminal.sendInput(data);
   });
 

@@ -69,8 +69,9 @@ export function createInputLine(sendInput: (data: string) => void): InputLine {
 
   function sendKey(data: string): void {
     setMirroredText(null);
-    sendInput(store.getState().isControlActive ? applyControlModifier(data) : data);
-    setState({ isControlActive: false });
+    const { isControlActive } = store.getState();
+    sendInput(isControlActive ? applyControlModifier(data) : data);
+    if (isControlActive) setState({ isControlActive: false });
   }
 
   function sendTextAndKey(data: string): void {

@@ -5,7 +5,7 @@ import type { SendTerminalCommand } from "./terminal-messages";
 
 export const MAX_PENDING_BYTES = 16 * 1024;
 /** Without a page, this limits an endless producer's use of battery and mobile data, and still lets a build finish. */
-const DETACHED_BATCH_INTERVAL_MS = 100;
+const DETACHED_BATCH_INTERVAL_MS = 250;
 const DEFAULT_SIZE: TerminalSize = { columns: 80, rows: 24 };
 
 /** Carries a PTY's output to the page that displays it. One batch is in flight, while the next one accumulates. */
@@ -26,29 +26,28 @@ export function createTerminalOutput(): TerminalOutput {
   let sendToPage: SendTerminalCommand | undefined;
   let pendingChunks: Uint8Array[] = [];
   let pendingByteCount = 0;
-  let pendingTaken = pDefer<void>();
-  let isBatchInFlight = false;
+  /** Defined while a batch is in flight. */
+  let acknowledgement: DeferredPromise<void> | undefined;
   let detachedTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function takePendingChunks(): Uint8Array[] {
+  function startBatch(): Uint8Array[] {
     const chunks = pendingChunks;
     pendingChunks = [];
     pendingByteCount = 0;
-    pendingTaken.resolve();
-    pendingTaken = pDefer();
+    acknowledgement ??= pDefer();
     return chunks;
   }
 
   function sendBatch(): void {
-    if (isBatchInFlight || pendingByteCount === 0) return;
-    isBatchInFlight = true;
-    const chunks = takePendingChunks();
+    if (acknowledgement || pendingByteCount === 0) return;
+    const chunks = startBatch();
     if (sendToPage) sendToPage({ type: "write", base64: Buffer.concat(chunks).toString("base64") });
     else detachedTimer = setTimeout(acknowledgeBatch, DETACHED_BATCH_INTERVAL_MS);
   }
 
   function acknowledgeBatch(): void {
-    isBatchInFlight = false;
+    acknowledgement?.resolve();
+    acknowledgement = undefined;
     sendBatch();
   }
 
@@ -60,15 +59,15 @@ export function createTerminalOutput(): TerminalOutput {
       replayBuffer.append(bytes);
       pendingChunks.push(bytes);
       pendingByteCount += bytes.length;
+      const isBatchFull = pendingByteCount >= MAX_PENDING_BYTES;
       sendBatch();
-      if (pendingByteCount >= MAX_PENDING_BYTES) await pendingTaken.promise;
+      if (isBatchFull) await acknowledgement?.promise;
     },
     attachPage(sendCommand) {
       clearTimeout(detachedTimer);
       sendToPage = sendCommand;
-      isBatchInFlight = true;
       // The replay includes the pending chunks.
-      takePendingChunks();
+      startBatch();
       sendCommand({ type: "replay", segments: replayBuffer.getSegments() });
       return () => {
         if (sendToPage !== sendCommand) return;

@@ -34,12 +34,13 @@ function wrapChannel(connection: SshConnection, channel: ClientChannel, handlers
   }
 
   function forwardOutput(stream: NodeJS.ReadableStream, onChunk: ChannelHandlers["onStdout"]): void {
-    stream.on("data", (chunk: Buffer) => {
-      stream.pause();
-      delivery = delivery
-        .then(() => (isClosed ? undefined : onChunk(chunk)))
-        .catch(failChannel)
-        .finally(() => stream.resume());
+    // One read returns everything that arrived while the handler was busy, and rearms the "readable" event.
+    async function deliverBufferedOutput(): Promise<void> {
+      const chunk = stream.read() as Buffer | null;
+      if (chunk && !isClosed) await onChunk(chunk);
+    }
+    stream.on("readable", () => {
+      delivery = delivery.then(deliverBufferedOutput).catch(failChannel);
     });
   }
 
