@@ -76,6 +76,7 @@ func (writer terminalWriter) Write(output []byte) (int, error) {
 	return writer.session.Write(bytes.ReplaceAll(output, []byte("\r\v"), []byte("\r\n")))
 }
 
+//nolint:gosec // A terminal has far fewer than 65,536 rows or columns.
 func toWinsize(window ssh.Window) *pty.Winsize {
 	return &pty.Winsize{Rows: uint16(window.Height), Cols: uint16(window.Width)}
 }

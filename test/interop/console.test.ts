@@ -8,10 +8,11 @@ import { waitUntil } from "../support/wait-until";
 import { startDropbear, startOpenSsh } from "./support/ssh-servers";
 
 const PROMPT = "deploy@web1$ ";
+// A shell that saved its history on hangup would race with the removal of its home directory.
 const STARTUP_FILES = {
-  ".bash_profile": `PS1='${PROMPT}'`,
+  ".bash_profile": `unset HISTFILE; PS1='${PROMPT}'`,
   ".zshrc": `PROMPT='${PROMPT}' RPROMPT='[main]'`,
-  ".config/fish/config.fish": `function fish_prompt; echo -n '${PROMPT}'; end`,
+  ".config/fish/config.fish": `set -g fish_history ''; function fish_prompt; echo -n '${PROMPT}'; end`,
   // Without this directory, fish generates completions in a background process.
   ".local/share/fish/generated_completions/empty": "",
   "robots.txt": "User-agent: *\n",
