@@ -37,6 +37,15 @@ describe.each(["vsftpd", "proftpd", "pure-ftpd"])("%s", (daemonName) => {
     expect(await client.list("/")).toHaveLength(2);
   });
 
+  test("answers a burst of commands that exceeds its input buffer", async () => {
+    const client = await connectTo(daemonName, "explicit", { maxConnections: 1 });
+    const paths = Array.from({ length: 200 }, (_, index) => `/${"d".repeat(200)}${index}`);
+
+    await Promise.all(paths.map(client.createDirectory));
+
+    expect(files.listNames("/")).toHaveLength(200);
+  });
+
   test.each([1, 3])("completes parallel work within a limit of %d connections", async (maxConnections) => {
     const client = await connectTo(daemonName, "explicit", { maxConnections });
     const transfers = Array.from({ length: 12 }, (_, index) => isTransferredIntact(client, `/${index}`));

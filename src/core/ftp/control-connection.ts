@@ -31,6 +31,7 @@ export class ControlConnection {
   private readonly abortController = new AbortController();
   private readonly parser = createReplyParser();
   private readonly pendingCommands: PendingCommand[] = [];
+  private lastWrite = Promise.resolve();
   private isReading = false;
   private isLoggedIn = false;
 
@@ -58,9 +59,12 @@ export class ControlConnection {
     return this.waitOrClose(this.expectReply());
   }
 
-  /** Resolves with the final reply, also if that is negative. */
+  /** Resolves with the final reply, also if that is negative. The timeout starts after the previous reply. */
   async send(command: string): Promise<FtpReply> {
-    return this.waitOrClose(this.sendWithoutTimeout(command));
+    const previousReply = this.getLastPendingReply();
+    const reply = this.sendWithoutTimeout(command);
+    await previousReply;
+    return this.waitOrClose(reply);
   }
 
   /** Sends none of `commands` if one is invalid. Without pipelining, it stops at the first negative reply. */
@@ -77,8 +81,9 @@ export class ControlConnection {
   /** For a command that transfers data. Throws "invalid-name" if the server would misread `command`. */
   sendWithoutTimeout(command: string, onPreliminaryReply?: () => void): Promise<FtpReply> {
     const bytes = this.encodeCommand(command);
-    const previousReply = this.canPipeline ? undefined : this.pendingCommands.at(-1)?.finalReply.promise;
-    Promise.resolve(previousReply)
+    const previousReply = this.canPipeline ? undefined : this.getLastPendingReply();
+    // Overlapping writes can merge into one TLS record, whose end ProFTPD and Pure-FTPd never read if it is long.
+    this.lastWrite = Promise.all([previousReply, this.lastWrite])
       .then(() => this.socket.write(bytes))
       .catch((error) => this.close(error));
     return this.expectReply(onPreliminaryReply);
@@ -112,6 +117,10 @@ export class ControlConnection {
     this.socket.destroy();
     for (const { finalReply } of this.pendingCommands.splice(0)) finalReply.reject(reason);
     this.abortController.abort();
+  }
+
+  private getLastPendingReply(): Promise<FtpReply> | undefined {
+    return this.pendingCommands.at(-1)?.finalReply.promise;
   }
 
   private validateCommand(command: string): void {

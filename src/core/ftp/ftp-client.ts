@@ -23,7 +23,7 @@ export async function connectFtp(sockets: SocketFactory, options: ConnectOptions
   const session = await openFtpSession(sockets, options);
   return {
     concurrency: FTP_CONCURRENCY,
-    // ProFTPD with "ShowSymlinks off" and servers on Windows do so.
+    // ProFTPD with "ShowSymlinks off" lists a link as its target.
     canMistakeLinks: true,
     getHomeDirectory: async () => session.homeDirectory,
     list: (path) => withDiagnosis(listFtpDirectory(session, path), () => diagnoseAccess(session, path, "directory")),

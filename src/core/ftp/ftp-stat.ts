@@ -50,14 +50,19 @@ async function fetchFacts(session: FtpSession, path: string): Promise<RemoteEntr
   return facts && { ...facts, name: getBaseName(path), path };
 }
 
+async function probeSizeAndTime(session: FtpSession, path: string): Promise<Partial<RemoteEntry>> {
+  const [size, modifiedAt] = await Promise.all([probeSize(session, path), probeModificationTime(session, path)]);
+  return { size, modifiedAt };
+}
+
 /** Follows links, and also finds what a listing omits. */
-async function probeEntry(session: FtpSession, path: string): Promise<RemoteEntry | undefined> {
-  const [size, modifiedAt, directory] = await Promise.all([
-    probeSize(session, path),
-    probeModificationTime(session, path),
-    probeDirectory(session, path),
-  ]);
-  if (size === undefined && directory === undefined) return undefined;
+async function probeEntry(
+  session: FtpSession,
+  path: string,
+  { size, modifiedAt }: Partial<RemoteEntry>,
+): Promise<RemoteEntry> {
+  const directory = await probeDirectory(session, path);
+  if (size === undefined && directory === undefined) throw new RemoteError("not-found", { path });
   return { name: getBaseName(path), path, type: directory ? "directory" : "file", size: size ?? 0, modifiedAt };
 }
 
@@ -66,12 +71,11 @@ export async function lstatFtpPath(session: FtpSession, path: string): Promise<L
   // ProFTPD's MLST gives a link the type of its target, and only the mode of a link.
   if (facts?.mode !== undefined && facts.mode !== LINK_MODE) return facts;
 
-  const [listed, exact] = await Promise.all([findListedEntry(session, path), facts ?? probeEntry(session, path)]);
-  if (listed?.type === "symlink") return listed;
-  const entry = exact ?? listed;
-  if (!entry) throw new RemoteError("not-found", { path });
-  const { modifiedAt = listed?.modifiedAt, mode = listed?.mode, owner = listed?.owner, group = listed?.group } = entry;
-  return { ...entry, modifiedAt, mode, owner, group };
+  const [listed, exact] = await Promise.all([findListedEntry(session, path), facts ?? probeSizeAndTime(session, path)]);
+  if (!listed) return facts ?? probeEntry(session, path, exact);
+  if (listed.type === "symlink") return listed;
+  const { size = listed.size, modifiedAt = listed.modifiedAt, owner = listed.owner, group = listed.group } = exact;
+  return { ...listed, size, modifiedAt, owner, group, isWritable: exact.isWritable };
 }
 
 function getLinkText({ path, type, linkText }: ListedEntry): string {
@@ -99,8 +103,7 @@ async function followLinks(session: FtpSession, firstEntry: ListedEntry): Promis
 export async function statFtpPath(session: FtpSession, path: string): Promise<RemoteEntry> {
   const entry = await lstatFtpPath(session, path);
   if (entry.type !== "symlink") return entry;
-  const probedTarget = await probeEntry(session, path);
-  if (!probedTarget) throw new RemoteError("not-found", { path });
+  const probedTarget = await probeEntry(session, path, await probeSizeAndTime(session, path));
   // A server with a virtual root follows links whose targets have no path below that root.
   const target = await ignoreErrorCodes(followLinks(session, entry), "not-found", "unsupported");
   return { ...(target ?? probedTarget), name: entry.name, path };

@@ -1,19 +1,11 @@
 import { resolveLinks } from "@/core/browser/browser-entry";
-import { CONTRACT_TARGETS, createTestDirectory } from "./contract-targets";
+import { describeEachTarget } from "./describe-each-target";
 
-let target;
-let client;
-let files;
-let root;
+let client, files, root;
 
-describe.each(CONTRACT_TARGETS)("%s", (_name, startTarget) => {
-  beforeAll(async () => {
-    target = await startTarget();
-    ({ client, files } = target);
-  });
-  afterAll(() => target.stop());
+describeEachTarget((createTestContext) => {
   beforeEach(async () => {
-    root = await createTestDirectory(target);
+    ({ client, files, root } = await createTestContext());
   });
 
   async function listTypes(path) {

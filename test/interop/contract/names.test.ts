@@ -1,7 +1,7 @@
 import { deleteEntries } from "@/core/browser/delete-entries";
 import { readFileContent, writeFileContent } from "@/core/remote/file-content";
 import { ignoreErrorCodes } from "@/core/remote/remote-error";
-import { CONTRACT_TARGETS, createTestDirectory } from "./contract-targets";
+import { describeEachTarget } from "./describe-each-target";
 
 /** Each name, and the name of a sibling that a careless client or server would address instead. */
 const PORTABLE_NAMES = [
@@ -28,19 +28,11 @@ const RESTRICTED_NAMES = [
   ["trailing ", "trailing_"],
 ];
 
-let target;
-let client;
-let files;
-let root;
+let client, files, root;
 
-describe.each(CONTRACT_TARGETS)("%s", (_name, startTarget) => {
-  beforeAll(async () => {
-    target = await startTarget();
-    ({ client, files } = target);
-  });
-  afterAll(() => target.stop());
+describeEachTarget((createTestContext) => {
   beforeEach(async () => {
-    root = await createTestDirectory(target);
+    ({ client, files, root } = await createTestContext());
   });
 
   describe.each([...PORTABLE_NAMES, ...RESTRICTED_NAMES])("the existing name %j beside %j", (name, siblingName) => {

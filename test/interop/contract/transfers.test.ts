@@ -1,22 +1,14 @@
 import { randomBytes } from "node:crypto";
 import { readFileContent, writeFileContent } from "@/core/remote/file-content";
-import { CONTRACT_TARGETS, createTestDirectory } from "./contract-targets";
+import { describeEachTarget } from "./describe-each-target";
 
 const CONTENT = randomBytes(1_500_001);
 
-let target;
-let client;
-let files;
-let root;
+let client, files, root;
 
-describe.each(CONTRACT_TARGETS)("%s", (_name, startTarget) => {
-  beforeAll(async () => {
-    target = await startTarget();
-    ({ client, files } = target);
-  });
-  afterAll(() => target.stop());
+describeEachTarget((createTestContext) => {
   beforeEach(async () => {
-    root = await createTestDirectory(target);
+    ({ client, files, root } = await createTestContext());
   });
 
   function uploadContent(options) {
