@@ -1,5 +1,15 @@
 /** Packages without a CommonJS build, which Jest must transform. */
-const ESM_ONLY_PACKAGES = ["p-defer", "p-limit", "p-map", "yocto-queue", "shlex", "plist", "birpc", "@scure"];
+const ESM_ONLY_PACKAGES = [
+  "p-defer",
+  "p-limit",
+  "p-map",
+  "yocto-queue",
+  "shlex",
+  "plist",
+  "quickselect",
+  "birpc",
+  "@scure",
+];
 
 /** Jest options shared by the unit tests and the interoperability tests. */
 const nodeProjectOptions = {
