@@ -16,6 +16,9 @@ import { useTheme } from "@/theme/theme";
 import { EntryListSkeleton } from "./entry-list-skeleton";
 import type { VisibleListing } from "./use-listing";
 
+/** More rows are sorted this far before the end, so that a fling does not stop there. */
+const PRESORTED_SCREEN_COUNT = 10;
+
 interface EntryListProps {
   server: Server;
   listing: VisibleListing;
@@ -36,7 +39,7 @@ export function EntryList({
   const { colors } = useTheme();
   const [, changeSettings] = useSettings();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const { entries, visibleEntries, error, refresh } = listing;
+  const { entries, sortedEntries, sortMoreEntries, error, refresh } = listing;
 
   async function handleRefresh(): Promise<void> {
     setIsRefreshing(true);
@@ -71,7 +74,7 @@ export function EntryList({
           <Button variant="secondary" label={t("browser.actions.newDirectory")} onPress={onCreateDirectory} />
         </StatePanel>
       )}
-      {entries.length > 0 && visibleEntries.length === 0 && (
+      {entries.length > 0 && sortedEntries.length === 0 && (
         <StatePanel
           icon={SearchX}
           tone="neutral"
@@ -81,9 +84,11 @@ export function EntryList({
           <Button variant="secondary" label={t("browser.noMatches.action")} onPress={showAllEntries} />
         </StatePanel>
       )}
-      {visibleEntries.length > 0 && (
+      {sortedEntries.length > 0 && (
         <ScreenList
-          data={visibleEntries}
+          data={sortedEntries}
+          onEndReached={sortMoreEntries}
+          onEndReachedThreshold={PRESORTED_SCREEN_COUNT}
           renderItem={({ item }) => renderEntry(item)}
           keyExtractor={(entry) => entry.path}
           refreshControl={

@@ -1,14 +1,20 @@
-import { useEffect, useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useStore } from "zustand";
 import type { BrowserEntry } from "@/core/browser/browser-entry";
 import { getListingKey, type Listing } from "@/core/browser/directory-cache";
-import { filterEntries, sortByName, sortEntries } from "@/core/browser/sort-entries";
+import { filterEntries, sortEntries } from "@/core/browser/sort-entries";
 import { useSettings } from "@/hooks/use-settings";
 import { useStores } from "@/hooks/use-stores";
 
+const INITIAL_ROW_LIMIT = 2000;
+
 export interface VisibleListing extends Listing {
-  /** `entries` in the user's order, without those that the query or the hidden-files setting excludes. */
+  /** All that pass the query and the hidden-files setting. They are in order once `sortedEntries` holds them all. */
   visibleEntries: BrowserEntry[];
+  /** The first of `visibleEntries` in the user's order. Sorting all of a large listing would delay its first rows. */
+  sortedEntries: BrowserEntry[];
+  /** Extends `sortedEntries`. Call it when the list nears its end. */
+  sortMoreEntries(): void;
   refresh(): Promise<void>;
 }
 
@@ -21,20 +27,26 @@ export function useListing(serverId: string, path: string, query = ""): VisibleL
     void directories.refresh(serverId, path);
   }, [directories, serverId, path]);
 
-  const entriesByName = useMemo(() => sortByName(entries ?? []), [entries]);
+  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
+  const filteredEntries = useMemo(
+    () => filterEntries(entries ?? [], query, showsHiddenFiles),
+    [entries, query, showsHiddenFiles],
+  );
   const sortedEntries = useMemo(
-    () => sortEntries(entriesByName, sortKey, sortsDescending),
-    [entriesByName, sortKey, sortsDescending],
+    () => sortEntries(filteredEntries, sortKey, sortsDescending, rowLimit),
+    [filteredEntries, sortKey, sortsDescending, rowLimit],
   );
-  const visibleEntries = useMemo(
-    () => filterEntries(sortedEntries, query, showsHiddenFiles),
-    [sortedEntries, query, showsHiddenFiles],
-  );
+  const isPartlySorted = rowLimit < filteredEntries.length;
+  const visibleEntries = isPartlySorted ? filteredEntries : sortedEntries;
+
+  function sortMoreEntries(): void {
+    if (isPartlySorted) setRowLimit(rowLimit * 2);
+  }
 
   function refresh(): Promise<void> {
     connections.allowRetry(serverId);
     return directories.refresh(serverId, path);
   }
 
-  return { entries, error, visibleEntries, refresh };
+  return { entries, error, visibleEntries, sortedEntries, sortMoreEntries, refresh };
 }

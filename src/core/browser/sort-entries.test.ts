@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { filterEntries, sortByName, sortEntries } from "./sort-entries";
 
 const createFiles = (...names) => names.map((name) => ({ name, type: "file" }));
@@ -5,6 +6,47 @@ const getNames = (entries) => entries.map((entry) => entry.name);
 
 test("orders numbers in names by value", () => {
   expect(getNames(sortByName(createFiles("v10", "v2", "v1")))).toEqual(["v1", "v2", "v10"]);
+});
+
+test("orders numbers that share their first digits by value", () => {
+  expect(getNames(sortByName(createFiles("v100.js", "v19.js", "v1.js")))).toEqual(["v1.js", "v19.js", "v100.js"]);
+});
+
+test("orders numbers with leading zeros by value", () => {
+  expect(getNames(sortByName(createFiles("010", "9", "0011")))).toEqual(["9", "010", "0011"]);
+});
+
+test("puts a name before the names that extend it", () => {
+  expect(getNames(sortByName(createFiles("log.1.gz", "log", "log.1")))).toEqual(["log", "log.1", "log.1.gz"]);
+});
+
+test("orders entries of equal size by name", () => {
+  const entries = createFiles("b", "a").map((entry) => ({ ...entry, size: 1 }));
+
+  expect(getNames(sortEntries(entries, "size", false))).toEqual(["a", "b"]);
+});
+
+test("returns a prefix of the full order for any limit", () => {
+  const entry = fc.record({
+    name: fc.string({ unit: fc.constantFrom(..."019.aAé"), maxLength: 5 }),
+    type: fc.constantFrom("file", "directory"),
+    size: fc.nat(2),
+  });
+  const entryList = fc.array(entry, { minLength: 40 });
+
+  fc.assert(
+    fc.property(
+      entryList,
+      fc.constantFrom("name", "size"),
+      fc.boolean(),
+      fc.nat(40),
+      (entries, sortKey, isDescending, limit) => {
+        const expected = sortEntries(entries, sortKey, isDescending).slice(0, limit);
+
+        expect(sortEntries(entries, sortKey, isDescending, limit)).toEqual(expected);
+      },
+    ),
+  );
 });
 
 test("ignores letter case and accents", () => {
