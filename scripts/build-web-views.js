@@ -1,9 +1,9 @@
-// Bundles each src/webviews/<name>/page.ts into one offline HTML document: src/webviews/generated/<name>.json.
+// Bundles each src/webviews/<name>/page.ts into one offline HTML document: assets/generated/<name>.html.
 const { existsSync, mkdirSync, readdirSync, writeFileSync } = require("node:fs");
 const { buildSync } = require("esbuild");
 
 const SOURCE_DIRECTORY = "src/webviews";
-const OUTPUT_DIRECTORY = `${SOURCE_DIRECTORY}/generated`;
+const OUTPUT_DIRECTORY = "assets/generated";
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; script-src 'unsafe-inline'; style-src 'unsafe-inline'; font-src data:; img-src data:";
 
@@ -31,6 +31,6 @@ mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (const pageName of readdirSync(SOURCE_DIRECTORY)) {
   const entryPath = `${SOURCE_DIRECTORY}/${pageName}/page.ts`;
   if (existsSync(entryPath)) {
-    writeFileSync(`${OUTPUT_DIRECTORY}/${pageName}.json`, JSON.stringify({ html: buildPage(entryPath) }));
+    writeFileSync(`${OUTPUT_DIRECTORY}/${pageName}.html`, buildPage(entryPath));
   }
 }

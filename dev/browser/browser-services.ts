@@ -7,6 +7,7 @@ import type { Services } from "@/services/services";
 import type { PreviewConfig } from "../preview-config";
 import { createRpcPeer, type ProxiedServices } from "../rpc/rpc-peer";
 import { createBrowserAccountServices } from "./account-services";
+import { readBundledFile } from "./bundled-files";
 import { browserFilePicker } from "./file-picker";
 import { IframeWebView } from "./iframe-web-view";
 import { browserLocalFiles } from "./local-files";
@@ -41,6 +42,7 @@ export async function createBrowserServices(config: PreviewConfig): Promise<Serv
     storage: createBrowserStorage("storage"),
     secureStorage: createBrowserStorage("secure-storage"),
     localFiles: browserLocalFiles,
+    readBundledFile,
     filePicker: browserFilePicker,
     deviceStatus: createDeviceStatus(),
     WebView: IframeWebView,

@@ -1,9 +1,16 @@
-import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle, useRef } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 import type { WebViewProps } from "@/services/web-view";
+import { readBundledFile } from "./bundled-files";
 
 const BRIDGE_SCRIPT = '<script>ReactNativeWebView = { postMessage: (data) => parent.postMessage(data, "*") };</script>';
 
-export function IframeWebView({ ref, html, title, onMessage }: WebViewProps): ReactNode {
+export function IframeWebView({ ref, pageName, title, onMessage, onLoadError }: WebViewProps): ReactNode {
+  const [html, setHtml] = useState<string>();
+  const handleLoadError = useEffectEvent(onLoadError);
+  useEffect(() => {
+    readBundledFile(`${pageName}.html`).then(setHtml, handleLoadError);
+  }, [pageName]);
+
   const frameRef = useRef<HTMLIFrameElement>(null);
   useImperativeHandle(
     ref,
@@ -20,6 +27,7 @@ export function IframeWebView({ ref, html, title, onMessage }: WebViewProps): Re
     return () => controller.abort();
   }, []);
 
+  if (html === undefined) return <div style={{ flex: 1 }} />;
   return (
     <iframe
       ref={frameRef}

@@ -9,6 +9,7 @@ import type { PlatformCrypto } from "@/core/ssh/ssh-platform";
 import type { Services } from "@/services/services";
 import { createNativeAccountServices } from "./account-services";
 import { createDeviceStatus } from "./device-status";
+import { readBundledFile } from "./files/bundled-files";
 import { nativeFilePicker } from "./files/file-picker";
 import { createNativeLocalFiles } from "./files/local-files";
 import { createNativeLockServices } from "./lock-services";
@@ -26,6 +27,7 @@ export function createNativeServices(): Services {
     storage: AsyncStorage,
     secureStorage,
     localFiles: createNativeLocalFiles(),
+    readBundledFile,
     filePicker: nativeFilePicker,
     deviceStatus: createDeviceStatus(),
     WebView: NativeWebView,

@@ -10,6 +10,7 @@ import type { KeyValueStorage } from "@/core/storage/key-value-storage";
 import type { ReadonlyStore } from "@/core/storage/persisted-store";
 import type { ColorScheme } from "@/theme/tokens";
 import type { AccountServices } from "./account-services";
+import type { ReadBundledFile } from "./bundled-files";
 import type { LockServices } from "./lock-services";
 import type { TransferServices } from "./transfer-services";
 import type { WebViewProps } from "./web-view";
@@ -23,6 +24,7 @@ export interface Services extends AccountServices, LockServices, TransferService
   /** The keychain or keystore. Keys must match /^[\w.-]+$/. */
   secureStorage: KeyValueStorage;
   localFiles: LocalFiles;
+  readBundledFile: ReadBundledFile;
   filePicker: FilePicker;
   deviceStatus: ReadonlyStore<DeviceStatus>;
   WebView: ComponentType<WebViewProps>;

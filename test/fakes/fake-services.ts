@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { keys } from "@dev/node/node-services";
 import sodium from "libsodium-wrappers-sumo";
 import { createStore, type StoreApi } from "zustand/vanilla";
@@ -53,6 +54,7 @@ export async function createFakeServices(): Promise<FakeServices> {
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
     localFiles: createNodeLocalFiles(rootDirectory),
+    readBundledFile: async (fileName) => readFileSync(`assets/generated/${fileName}`, "utf8"),
     filePicker: { pickFiles: takePickedEntries, pickPhotos: takePickedEntries, pickDirectory: takePickedEntries },
     deviceStatus: createStore<DeviceStatus>(() => ({ isOnline: true, isForeground: true, languageTags: ["en-GB"] })),
     WebView: createFakeWebView(webViewPages),

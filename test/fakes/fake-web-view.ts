@@ -7,17 +7,19 @@ export interface FakePage {
   commands: unknown[];
   postMessage(data: string): void;
   terminate(): void;
+  failLoad(error: unknown): void;
 }
 
 /** Returns a web view that renders nothing and appends to `pages` when it mounts. */
 export function createFakeWebView(pages: FakePage[]): ComponentType<WebViewProps> {
-  return function FakeWebView({ ref, onMessage, onTerminate }) {
+  return function FakeWebView({ ref, onMessage, onTerminate, onLoadError }) {
     const [commands] = useState<unknown[]>([]);
     const postMessage = useEffectEvent(onMessage);
     const terminate = useEffectEvent(onTerminate);
+    const failLoad = useEffectEvent(onLoadError);
     useImperativeHandle(ref, () => ({ postMessage: (data) => commands.push(JSON.parse(data)) }), [commands]);
     useEffect(() => {
-      pages.push({ commands, postMessage, terminate });
+      pages.push({ commands, postMessage, terminate, failLoad });
     }, [commands]);
     return null;
   };

@@ -48,6 +48,24 @@ function typeAtStart(insert) {
   act(() => getPage().postMessage(JSON.stringify({ type: "edit", revision, edit: { from: 0, to: 0, insert } })));
 }
 
+test("start-up loads neither the editor page nor the terminal page", async () => {
+  renderApp(device);
+  await screen.findByText("Production");
+
+  expect(device.services.webViewPages).toEqual([]);
+});
+
+test("loads the page again after its file could not be read", async () => {
+  renderApp(device);
+  act(() => openEditor(serverId, PATH));
+  act(() => getPage().failLoad(new Error("No space left on device")));
+
+  await pressButton("Try again");
+  act(() => getPage().postMessage(READY_MESSAGE));
+
+  await waitFor(() => expect(getLastCommand("load").document.text).toBe("listen 80;\n"));
+});
+
 test("gives a restarted web view the unsaved text", async () => {
   await openFile();
   typeAtStart("# ");

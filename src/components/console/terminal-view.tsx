@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,11 +12,6 @@ import { useCopyText } from "@/hooks/use-copy-text";
 import { useStores } from "@/hooks/use-stores";
 import { cn } from "@/lib/cn";
 import { useTheme } from "@/theme/theme";
-
-/** An import would evaluate the page's large string when the app starts. */
-function loadPageHtml(): string {
-  return require("@/webviews/generated/terminal.json").html;
-}
 
 interface TerminalViewProps {
   terminal: TerminalSession;
@@ -55,6 +51,7 @@ function SelectionBar({
 export function TerminalView({ terminal, onEvent, onPaste }: TerminalViewProps): ReactNode {
   const { t } = useTranslation();
   const { scheme } = useTheme();
+  const isFocused = useIsFocused();
   const copyText = useCopyText();
   const { fontSize } = useStore(useStores().consoleSettings);
   const isLoading = useStore(terminal, ({ status, hasOutput }) => status === "connecting" && !hasOutput);
@@ -69,9 +66,10 @@ export function TerminalView({ terminal, onEvent, onPaste }: TerminalViewProps):
     hostRef.current?.sendCommand({ type: "configure", appearance: { scheme, fontSize, label, isReadOnly } });
   }, [pageLoadCount, scheme, fontSize, label, isReadOnly]);
   useEffect(() => {
-    if (pageLoadCount === 0) return;
+    // On a tablet, a second Console of the same server can be opened above this one.
+    if (pageLoadCount === 0 || !isFocused) return;
     return terminal.attachPage((command) => hostRef.current?.sendCommand(command));
-  }, [pageLoadCount, terminal]);
+  }, [pageLoadCount, isFocused, terminal]);
 
   function handleReady(): void {
     setSelectionHalf(null);
@@ -81,14 +79,14 @@ export function TerminalView({ terminal, onEvent, onPaste }: TerminalViewProps):
   function handleEvent(event: TerminalEvent): void {
     if (event.type === "selection") setSelectionHalf(event.half);
     else if (event.type === "copy") void copyText(event.text);
-    else onEvent(event);
+    else if (isFocused) onEvent(event);
   }
 
   return (
     <View className="flex-1 border-t border-border">
       <WebViewHost
         ref={hostRef}
-        html={loadPageHtml()}
+        pageName="terminal"
         title={t("console.terminal")}
         onReady={handleReady}
         onEvent={handleEvent}

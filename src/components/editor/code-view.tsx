@@ -7,11 +7,6 @@ import type { EditorCommand, EditorEvent, FindQuery, PageDocument, PageOptions }
 
 export type PageHandle = WebViewHostHandle<EditorCommand>;
 
-/** The page is about 1 MB, so it is not evaluated at start-up. */
-function loadPageHtml(): string {
-  return require("@/webviews/generated/editor.json").html;
-}
-
 function toPageDocument(document: EditorDocument, path: string, cursorOffset: number): PageDocument {
   const { revision, text, savedText, window } = document;
   const anchorOffset = window?.anchor === "end" ? text.length : 0;
@@ -78,12 +73,6 @@ export function CodeView({
   }, [pageRef, findQuery]);
 
   return (
-    <WebViewHost
-      ref={pageRef}
-      html={loadPageHtml()}
-      title={t("editor.title")}
-      onReady={sendWholeState}
-      onEvent={onEvent}
-    />
+    <WebViewHost ref={pageRef} pageName="editor" title={t("editor.title")} onReady={sendWholeState} onEvent={onEvent} />
   );
 }

@@ -3,18 +3,21 @@ import { type ReactNode, useDeferredValue } from "react";
 import { type UseFormReturn, useController, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { ErrorBanner } from "@/components/ui/error-views";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { TextField, type TextFieldProps } from "@/components/ui/text-field";
 import {
-  estimatePasswordStrength,
+  createNewPasswordSchema,
+  loadStrengthEstimator,
   MIN_PASSWORD_LENGTH,
   type NewPasswordError,
   type NewPasswordForm,
-  newPasswordSchema,
   PASSWORD_STRENGTHS,
   type PasswordStrength,
 } from "@/core/sync/password-strength";
+import { useAsyncValue } from "@/hooks/use-async-value";
+import { useServices } from "@/hooks/use-services";
 import { cn } from "@/lib/cn";
 import { TONES, type Tone } from "@/theme/tones";
 
@@ -27,15 +30,24 @@ const STRENGTH_TONES: Record<PasswordStrength, Tone> = {
 };
 
 export function useNewPasswordForm(): UseFormReturn<NewPasswordForm> {
-  return useForm({
+  const { readBundledFile } = useServices();
+  return useForm<NewPasswordForm>({
     defaultValues: { password: "", confirmation: "" },
-    resolver: standardSchemaResolver(newPasswordSchema),
+    async resolver(values, context, options) {
+      // StrengthMeter reports this failure.
+      const estimateStrength = await loadStrengthEstimator(readBundledFile).catch(() => undefined);
+      return standardSchemaResolver(createNewPasswordSchema(estimateStrength))(values, context, options);
+    },
   });
 }
 
 function StrengthMeter({ password }: { password: string }): ReactNode {
   const { t } = useTranslation();
-  const strength = password ? estimatePasswordStrength(password) : undefined;
+  const { readBundledFile } = useServices();
+  const { value: estimateStrength, error } = useAsyncValue("estimator", () => loadStrengthEstimator(readBundledFile));
+  if (error) return <ErrorBanner error={error} />;
+
+  const strength = password ? estimateStrength?.(password) : undefined;
   const tone = strength ? STRENGTH_TONES[strength] : "neutral";
   const fraction = strength ? (PASSWORD_STRENGTHS.indexOf(strength) + 1) / PASSWORD_STRENGTHS.length : 0;
   return (

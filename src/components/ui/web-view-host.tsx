@@ -1,7 +1,8 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
 import { useServices } from "@/hooks/use-services";
-import type { WebViewHandle } from "@/services/web-view";
+import type { PageName, WebViewHandle } from "@/services/web-view";
 import { READY_MESSAGE } from "@/webviews/ready-message";
+import { ErrorPanel } from "./error-views";
 
 export interface WebViewHostHandle<Command> {
   /** Returns false, and drops `command`, while the page is not ready. */
@@ -10,7 +11,7 @@ export interface WebViewHostHandle<Command> {
 
 interface WebViewHostProps<Command, PageEvent> {
   ref: Ref<WebViewHostHandle<Command>>;
-  html: string;
+  pageName: PageName;
   title: string;
   /** The page has loaded, for the first time or after the system killed it. Send it its whole state. */
   onReady(): void;
@@ -20,7 +21,7 @@ interface WebViewHostProps<Command, PageEvent> {
 /** Hosts a bundled page from src/webviews and exchanges JSON messages with it. */
 export function WebViewHost<Command, PageEvent>({
   ref,
-  html,
+  pageName,
   title,
   onReady,
   onEvent,
@@ -29,6 +30,7 @@ export function WebViewHost<Command, PageEvent>({
   const webViewRef = useRef<WebViewHandle>(null);
   const isReady = useRef(false);
   const [restartCount, setRestartCount] = useState(0);
+  const [loadError, setLoadError] = useState<unknown>();
 
   useImperativeHandle(
     ref,
@@ -55,14 +57,16 @@ export function WebViewHost<Command, PageEvent>({
     setRestartCount((count) => count + 1);
   }
 
+  if (loadError) return <ErrorPanel error={loadError} onRetry={() => setLoadError(undefined)} />;
   return (
     <WebView
       key={restartCount}
       ref={webViewRef}
-      html={html}
+      pageName={pageName}
       title={title}
       onMessage={handleMessage}
       onTerminate={handleTerminate}
+      onLoadError={setLoadError}
     />
   );
 }

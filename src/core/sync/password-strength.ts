@@ -1,4 +1,4 @@
-import type { ZxcvbnFactory } from "@zxcvbn-ts/core";
+import { ZxcvbnFactory } from "@zxcvbn-ts/core";
 import * as z from "zod/mini";
 
 /** Indexed by zxcvbn's score. "good" takes at least 10^8 guesses, and "strong" 10^10. */
@@ -9,41 +9,58 @@ export const MIN_PASSWORD_LENGTH = 10;
 /** The estimate runs on each keystroke, and its cost grows with the length and with the substitutions it tries. */
 const ESTIMATOR_LIMITS = { maxLength: 40, l33tMaxSubstitutions: 8 };
 
-let estimator: ZxcvbnFactory | undefined;
+export type EstimateStrength = (password: string) => PasswordStrength;
 
-/** `require` defers the decompression of the dictionaries from start-up to the first use. */
-function createEstimator(): ZxcvbnFactory {
-  const core: typeof import("@zxcvbn-ts/core") = require("@zxcvbn-ts/core");
-  const common: typeof import("@zxcvbn-ts/language-common") = require("@zxcvbn-ts/language-common");
-  return new core.ZxcvbnFactory({
+let cachedEstimator: EstimateStrength | undefined;
+
+/** `dictionaryJson` is the output of scripts/build-password-dictionary.js. */
+function createStrengthEstimator(dictionaryJson: string): EstimateStrength {
+  const common: typeof import("@zxcvbn-ts/language-common") = JSON.parse(dictionaryJson);
+  const estimator = new ZxcvbnFactory({
     ...ESTIMATOR_LIMITS,
     dictionary: { ...common.dictionary, userInputs: ["siteskiff"] },
     graphs: common.adjacencyGraphs,
   });
+  return (password) => PASSWORD_STRENGTHS[estimator.check(password).score];
 }
 
-export function estimatePasswordStrength(password: string): PasswordStrength {
-  estimator ??= createEstimator();
-  return PASSWORD_STRENGTHS[estimator.check(password).score];
+export async function loadStrengthEstimator(
+  readBundledFile: (fileName: "password-dictionary.db") => Promise<string>,
+): Promise<EstimateStrength> {
+  cachedEstimator ??= createStrengthEstimator(await readBundledFile("password-dictionary.db"));
+  return cachedEstimator;
 }
 
-function isAcceptableStrength(strength: PasswordStrength): boolean {
+function isAcceptableStrength(strength: PasswordStrength | undefined): boolean {
   return strength === "good" || strength === "strong";
 }
 
 export type NewPasswordError = "tooShort" | "tooWeak" | "mismatch";
 
-/** Each message is a NewPasswordError. Whoever obtains the ciphertext can guess offline, so weak passwords fail. */
-export const newPasswordSchema = z
-  .object({
-    password: z.string().check(
-      z.minLength(MIN_PASSWORD_LENGTH, "tooShort"),
-      z.refine((password) => isAcceptableStrength(estimatePasswordStrength(password)), "tooWeak"),
-    ),
-    confirmation: z.string(),
-  })
-  .check(
-    z.refine(({ password, confirmation }) => password === confirmation, { error: "mismatch", path: ["confirmation"] }),
-  );
+export interface NewPasswordForm {
+  password: string;
+  confirmation: string;
+}
 
-export type NewPasswordForm = z.infer<typeof newPasswordSchema>;
+/**
+ * Each message is a NewPasswordError. Whoever obtains the ciphertext can guess offline, so weak passwords fail, and
+ * all do without `estimateStrength`.
+ */
+export function createNewPasswordSchema(
+  estimateStrength: EstimateStrength | undefined,
+): z.ZodMiniType<NewPasswordForm, NewPasswordForm> {
+  return z
+    .object({
+      password: z.string().check(
+        z.minLength(MIN_PASSWORD_LENGTH, "tooShort"),
+        z.refine((password) => isAcceptableStrength(estimateStrength?.(password)), "tooWeak"),
+      ),
+      confirmation: z.string(),
+    })
+    .check(
+      z.refine(({ password, confirmation }) => password === confirmation, {
+        error: "mismatch",
+        path: ["confirmation"],
+      }),
+    );
+}
