@@ -67,6 +67,17 @@ describe("Console", () => {
     expect(shell.terminals).toHaveLength(1);
   });
 
+  test("displays output again after a second Console above it has closed", async () => {
+    const firstPage = getPage();
+    act(() => openConsole(serverId));
+    await loadPage();
+    firstPage.commands.length = 0;
+
+    act(() => router.back());
+
+    expect(firstPage.commands).toMatchObject([{ type: "replay" }]);
+  });
+
   test("masks the input line at a password prompt", async () => {
     await postEvent({ type: "prompt", state: { ...INITIAL_PROMPT_STATE, isPasswordPrompt: true } });
 

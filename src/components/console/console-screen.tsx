@@ -22,8 +22,8 @@ import type { ShellScreenProps } from "./shell-route";
 import { TerminalMenu } from "./terminal-menu";
 import { TerminalView } from "./terminal-view";
 
-/** Below this, as on a phone in landscape, the keyboard leaves no room for the header and the suggestions. */
-const MIN_REGULAR_HEIGHT_PT = 480;
+/** With less room above the keyboard, as on a phone in landscape, the header and the suggestions are hidden. */
+const MIN_REGULAR_HEIGHT_PT = 380;
 
 export function ConsoleScreen({ server, directory }: ShellScreenProps): ReactNode {
   const { t } = useTranslation();
@@ -35,8 +35,8 @@ export function ConsoleScreen({ server, directory }: ShellScreenProps): ReactNod
   const history = useAsyncValue(server.id, () => getCommandHistory(server.id));
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const [isTypingInTerminal, setIsTypingInTerminal] = useState(false);
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT_PT && isKeyboardVisible;
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const isCompact = useWindowDimensions().height - keyboardHeight < MIN_REGULAR_HEIGHT_PT && keyboardHeight > 0;
 
   useEffect(() => {
     connections.allowRetry(server.id);

@@ -20,11 +20,13 @@ import { toDisplayText } from "@/core/encoding/lossless-utf8";
 import type { NodeProcess, ProcessStatus } from "@/core/processes/node-process";
 import type { ProcessAction } from "@/core/processes/pm2-client";
 import { useFormatters } from "@/hooks/use-formatters";
+import { cn } from "@/lib/cn";
 import type { Tone } from "@/theme/tones";
 import { CpuSparkline } from "./cpu-sparkline";
 import { getProcessTitle, type ProcessCommands } from "./use-process-commands";
 
 const NO_VALUE = "–";
+const METRIC_COLUMN_CLASSES = ["min-w-[20%] pr-2", "min-w-[28%] pr-2", "min-w-[31%] pr-2", ""];
 const ACTION_BUTTON_CLASS = "min-w-[30%] grow gap-1.5 px-1.5";
 
 const STATUS_TONES: Record<ProcessStatus, Tone> = {
@@ -60,13 +62,13 @@ function ProcessMetrics({ process }: { process: NodeProcess }): ReactNode {
   ];
   return (
     <View className="flex-row flex-wrap gap-y-2">
-      {metrics.map(({ label, value }) => (
+      {metrics.map(({ label, value }, index) => (
         <View
           key={label}
           accessible
           role="group"
           aria-label={`${label}: ${value || NO_VALUE}`}
-          className="min-w-[22%] grow basis-0 gap-0.5"
+          className={cn("gap-0.5", METRIC_COLUMN_CLASSES[index])}
         >
           <Text variant="meta">{label}</Text>
           <Text variant="mono" className="text-[13px] leading-[18px]">

@@ -57,6 +57,7 @@ export function ProcessList({ monitor, commands }: { monitor: ProcessMonitor; co
       )}
       refreshing={refreshAction.isPending}
       onRefresh={refreshAction.run}
+      initialNumToRender={5}
       windowSize={3}
       contentContainerClassName={LIST_CLASS}
       ListFooterComponent={

@@ -1,4 +1,4 @@
-import pDefer from "p-defer";
+import pDefer, { type DeferredPromise } from "p-defer";
 import type { TerminalSize } from "@/core/remote/remote-shell";
 import { createReplayBuffer } from "./replay-buffer";
 import type { SendTerminalCommand } from "./terminal-messages";

@@ -44,6 +44,12 @@ test("does not answer a replayed query", async () => {
   expect([...getEvents("report"), ...getEvents("input")]).toEqual([]);
 });
 
+test("replaces the screen with a second replay", async () => {
+  await sendAndParse({ type: "replay", segments: [{ size: { columns: 48, rows: 20 }, base64: toBase64("replayed") }] });
+
+  expect(page.getLines()).toEqual(["replayed"]);
+});
+
 test("reports a command that was typed key by key and corrected", async () => {
   for (const key of "lz\x7fs\r") sendInput(key);
 

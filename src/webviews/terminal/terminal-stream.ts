@@ -14,7 +14,8 @@ export interface TerminalStream {
 }
 
 function decodeBase64(base64: string): Uint8Array {
-  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  const byteString = atob(base64);
+  return new Uint8Array(byteString.length).map((_, index) => byteString.charCodeAt(index));
 }
 
 /** The part of the page that needs no DOM: output, replay, input, size and prompt state. */
@@ -45,6 +46,9 @@ export function createTerminalStream(
   function replaySegments(segments: ReplaySegment[]): void {
     // Writes are parsed later, in order, so each resize waits in the same queue.
     const enqueue = (callback: () => void): void => terminal.write(new Uint8Array(), callback);
+    isReplayComplete = false;
+    postedStateJson = "";
+    enqueue(() => terminal.reset());
     for (const { size, base64 } of segments) {
       enqueue(() => terminal.resize(size.columns, size.rows));
       terminal.write(decodeBase64(base64));
