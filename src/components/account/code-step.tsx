@@ -34,7 +34,7 @@ function isCodeRefused(error: unknown): boolean {
 
 export function CodeStep({ email, onResend, onBack, onSignedIn }: CodeStepProps): ReactNode {
   const { t } = useTranslation();
-  const { session } = useStores();
+  const { session, purchases } = useStores();
   const { showError } = useDialogs();
   const input = useRef<OTPInputRef>(null);
   const [code, setCode] = useState("");
@@ -47,13 +47,16 @@ export function CodeStep({ email, onResend, onBack, onSignedIn }: CodeStepProps)
     setCode("");
   }
 
-  const signIn = useAsyncAction((completeCode: string) =>
-    session.signIn(email, completeCode).then(onSignedIn, (error) => {
+  const signIn = useAsyncAction(async (completeCode: string) => {
+    await session.signIn(email, completeCode).catch((error) => {
       playHaptic("error");
       if (isCodeRefused(error)) clearCode();
       throw error;
-    }),
-  );
+    });
+    // Until a purchase made while signed out is posted, the Account tab would ask for a plan.
+    await purchases.refreshTier();
+    onSignedIn();
+  });
 
   function handleResent(): void {
     restartCountdown();
