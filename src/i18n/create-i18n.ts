@@ -3,7 +3,7 @@ import type { Language, Locale } from "@/core/settings/languages";
 
 // `require` inside a function defers evaluation, so start-up loads only the language in use.
 const CATALOG_LOADERS: Record<Language, () => object> = {
-  en: () => require("@/locales/en").default,
+  en: () => require("@/locales/en.json"),
   fr: () => require("@/locales/fr.json"),
   es: () => require("@/locales/es.json"),
   it: () => require("@/locales/it.json"),
