@@ -59,6 +59,9 @@ export function startAutomaticRecovery(dependencies: RecoveryDependencies): void
   connections.subscribe((statuses, previousStatuses) =>
     recoverServers((serverId) => statuses[serverId] === "connected" && previousStatuses[serverId] !== "connected"),
   );
-  deviceStatus.subscribe((status, previousStatus) => recoverServers(() => status.isOnline && !previousStatus.isOnline));
+  deviceStatus.subscribe(({ isOnline }, previousStatus) => {
+    if (!isOnline) for (const timer of retryTimers.values()) clearTimeout(timer);
+    else if (!previousStatus.isOnline) recoverServers(() => true);
+  });
   servers.subscribe((nextServers) => recoverServers((serverId) => !findServer(nextServers, serverId)));
 }

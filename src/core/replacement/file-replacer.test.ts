@@ -243,6 +243,18 @@ describe("in a directory that is not writable", () => {
     expectOnlyTarget("deployed since");
   });
 
+  test("drops a backup that could not be restored once a later replacement has succeeded", async () => {
+    await cutReplacement();
+    remote.createOverrides = (client) => ({
+      writeFile: (path, options) =>
+        options.endOffset === OLD_TEXT.length ? rejectWith("disk-full")() : client.writeFile(path, options),
+    });
+
+    await replaceFile();
+
+    expectOnlyTarget(NEW_TEXT);
+  });
+
   test("two simultaneous replacements do not mix", async () => {
     const otherText = "other\n".repeat(4000);
 

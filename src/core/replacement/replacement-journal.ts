@@ -59,6 +59,13 @@ export async function loadReplacementJournal(dependencies: JournalDependencies):
     return records.getAll().filter((record) => !activeRecordIds.has(record.id) && !isResumable(record));
   }
 
+  /** An original that could not be restored must not come back over a later, successful write. */
+  function getSupersededRecords({ serverId, targetPath }: ReplacementRecord): ReplacementRecord[] {
+    return getAbandonedRecords().filter(
+      (record) => record.method === "in-place" && record.serverId === serverId && record.targetPath === targetPath,
+    );
+  }
+
   async function undoRecord(client: RemoteClient, record: ReplacementRecord): Promise<void> {
     try {
       if (record.method === "in-place") {
@@ -90,7 +97,7 @@ export async function loadReplacementJournal(dependencies: JournalDependencies):
       try {
         await storeRecord(record);
         const result = await operation();
-        await removeRecord(record);
+        await Promise.all([record, ...getSupersededRecords(record)].map(removeRecord));
         return result;
       } catch (error) {
         const latestRecord = records.get(record.id) ?? record;
@@ -103,7 +110,11 @@ export async function loadReplacementJournal(dependencies: JournalDependencies):
     },
     async recoverServer(serverId, client) {
       const serverRecords = getAbandonedRecords().filter((record) => record.serverId === serverId);
-      await Promise.all(serverRecords.map((record) => discardRecord(client, record)));
+      const siblingRecords = serverRecords.filter(({ method }) => method === "sibling");
+      const inPlaceRecords = serverRecords.filter(({ method }) => method === "in-place");
+      // One file can have several backups, of which the oldest is the original.
+      for (const record of inPlaceRecords.reverse()) await discardRecord(client, record);
+      await Promise.all(siblingRecords.map((record) => discardRecord(client, record)));
     },
     getServerIdsToRecover: () => [...new Set(getAbandonedRecords().map((record) => record.serverId))],
     async forgetServer(serverId) {

@@ -74,24 +74,36 @@ async function closeAndVerify(stripes: Stripe[], expectedSize: number): Promise<
   if (stats?.size !== expectedSize) verifySize(handle.path, (await channel.stat(handle.path)).size, expectedSize);
 }
 
-function writeStriped(
-  channels: SftpChannelPool,
-  stripes: Stripe[],
+async function writeOnChannels(
+  channel: SftpChannel,
+  secondaryChannels: Promise<SftpChannel | null>[],
   window: FlowWindow,
+  path: string,
   options: WriteFileOptions,
 ): Promise<void> {
+  const handle = await openDestination(channel, path, options);
+  const stripes: Stripe[] = [{ channel, handle, inFlightCount: 0 }];
+
   async function addStripe(opening: Promise<SftpChannel | null>): Promise<void> {
-    const channel = await opening;
-    if (!channel) return;
-    stripes.push({ channel, handle: await channel.openFile(stripes[0].handle.path, "r+"), inFlightCount: 0 });
+    const secondaryChannel = await opening;
+    if (!secondaryChannel) return;
+    stripes.push({ channel: secondaryChannel, handle: await secondaryChannel.openFile(path, "r+"), inFlightCount: 0 });
   }
 
-  return channels.withSecondaryChannels(async (secondaryChannels) => {
+  try {
+    // The server's umask applies to the mode in the open request. Some file systems refuse modes altogether.
+    if (options.mode !== undefined) {
+      const modeChange = channel.fchmod(handle, options.mode);
+      await ignoreErrorCodes(modeChange, "unsupported", "permission-denied", "operation-failed");
+    }
     // A stripe that cannot be opened only costs speed.
     const additions = Promise.allSettled(secondaryChannels.map(addStripe));
     await writeChunks(stripes, window, options).finally(() => additions);
     await closeAndVerify(stripes, options.endOffset);
-  });
+  } catch (error) {
+    await Promise.allSettled([closeStripes(stripes)]);
+    throw await diagnoseWriteFailure(channel, path, error);
+  }
 }
 
 export async function writeSftpFile(
@@ -102,29 +114,11 @@ export async function writeSftpFile(
 ): Promise<void> {
   throwIfAborted(options.signal);
   const channel = await channels.getPrimaryChannel();
-  const handle = await openDestination(channel, path, options);
-  const stripes: Stripe[] = [{ channel, handle, inFlightCount: 0 }];
   // Object-store gateways treat each handle as a separate upload. fsync indicates handles on a real file system.
-  const canStripe = channel.hasExtension("fsync@openssh.com");
-
-  try {
-    // The server's umask applies to the mode in the open request. Some file systems refuse modes altogether.
-    if (options.mode !== undefined) {
-      await ignoreErrorCodes(
-        channel.fchmod(handle, options.mode),
-        "unsupported",
-        "permission-denied",
-        "operation-failed",
-      );
-    }
-    if (canStripe && options.endOffset - options.offset >= MIN_STRIPED_BYTES) {
-      await writeStriped(channels, stripes, window, options);
-    } else {
-      await writeChunks(stripes, window, options);
-      await closeAndVerify(stripes, options.endOffset);
-    }
-  } catch (error) {
-    await Promise.allSettled([closeStripes(stripes)]);
-    throw await diagnoseWriteFailure(channel, path, error);
-  }
+  const isStriped =
+    channel.hasExtension("fsync@openssh.com") && options.endOffset - options.offset >= MIN_STRIPED_BYTES;
+  if (!isStriped) return writeOnChannels(channel, [], window, path, options);
+  return channels.withSecondaryChannels((secondaryChannels) =>
+    writeOnChannels(channel, secondaryChannels, window, path, options),
+  );
 }
