@@ -3,6 +3,8 @@ import path from "node:path";
 import { defineConfig } from "@playwright/test";
 
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8091);
+const PREVIEW_DIRECTORY = "dist/preview";
+const EXPORT_TIMEOUT_MS = 900_000;
 
 function findChromium(): string {
   const candidates = (process.env.PATH ?? "")
@@ -14,12 +16,15 @@ function findChromium(): string {
 }
 
 export const PREVIEW_SERVER = {
-  command: `node --conditions=dev-browser scripts/expo.js start --web --localhost --no-dev --port ${PREVIEW_PORT}`,
+  // `expo start --no-dev` serves no CSS, and `expo serve` has no fallback for the app's routes.
+  command: [
+    `node --conditions=dev-browser scripts/expo.js export --platform web --output-dir ${PREVIEW_DIRECTORY}`,
+    `npx esbuild --serve=127.0.0.1:${PREVIEW_PORT} --servedir=${PREVIEW_DIRECTORY} --serve-fallback=${PREVIEW_DIRECTORY}/index.html --log-level=warning`,
+  ].join(" && "),
+  timeout: EXPORT_TIMEOUT_MS,
   port: PREVIEW_PORT,
   // PREVIEW_PORT=8081 runs the tests against the preview of `npm run dev`.
   reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
-  // EXPO_UNSTABLE_HEADLESS disables the React Native DevTools download and Bonjour advertising.
-  env: { BROWSER: "none", EXPO_UNSTABLE_HEADLESS: "1" },
 };
 
 export default defineConfig({
