@@ -1,5 +1,6 @@
 import "./browser/install-buffer";
 import "@expo/metro-runtime";
+import "./browser/focus-ring.css";
 import { Toaster } from "burnt/web";
 import { registerRootComponent } from "expo";
 import { type ReactNode, Suspense, use } from "react";
@@ -8,6 +9,7 @@ import type { Services } from "@/services/services";
 import { getStores } from "@/stores/stores";
 import { createBrowserServices } from "./browser/browser-services";
 import { loadFonts } from "./browser/load-fonts";
+import { installSheetKeys } from "./browser/sheet-keys";
 import { PREVIEW_CONFIG_FILE_NAME, type PreviewConfig } from "./preview-config";
 
 async function seedServers(services: Services, config: PreviewConfig): Promise<void> {
@@ -20,6 +22,7 @@ async function prepareServices(): Promise<Services> {
   const response = await fetch(`/${PREVIEW_CONFIG_FILE_NAME}`, { cache: "no-store" });
   const config: PreviewConfig = await response.json();
   const [services] = await Promise.all([createBrowserServices(config), loadFonts()]);
+  installSheetKeys(services);
   if (new URLSearchParams(location.search).has("seed")) await seedServers(services, config);
   return services;
 }

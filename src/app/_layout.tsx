@@ -10,6 +10,7 @@ import { AppLockGate } from "@/components/lock/app-lock-gate";
 import { DialogHost } from "@/components/shell/dialog-host";
 import { TransferPromptHost } from "@/components/transfers/transfer-prompt-host";
 import { ErrorPanel } from "@/components/ui/error-views";
+import { ModalBackground } from "@/components/ui/modal-background";
 import { Screen } from "@/components/ui/screen";
 import { useTheme } from "@/theme/theme";
 
@@ -32,13 +33,17 @@ export default function RootLayout(): ReactNode {
       <KeyboardProvider>
         <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>
           <AppLockGate>
-            <BottomSheetModalProvider>
-              <Stack screenOptions={{ headerShown: false }} />
-              <TrustPromptHost />
-              <LoginPromptHost />
-              <TransferPromptHost />
-              <DialogHost />
-            </BottomSheetModalProvider>
+            <ModalBackground kind="dialog">
+              <BottomSheetModalProvider>
+                <ModalBackground kind="sheet">
+                  <Stack screenOptions={{ headerShown: false }} />
+                </ModalBackground>
+                <TrustPromptHost />
+                <LoginPromptHost />
+                <TransferPromptHost />
+                <DialogHost />
+              </BottomSheetModalProvider>
+            </ModalBackground>
             <PortalHost />
           </AppLockGate>
         </ThemeProvider>

@@ -1,9 +1,12 @@
-import type { ReactNode } from "react";
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, use } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { IconButton } from "./button";
 import type { IconComponent } from "./icon";
 import { ListRow } from "./list-row";
 import { ListSection } from "./list-section";
-import { Sheet } from "./sheet";
+import { Sheet, SheetCloseContext } from "./sheet";
 import { Text } from "./text";
 
 export interface MenuAction {
@@ -13,24 +16,44 @@ export interface MenuAction {
   isDestructive?: boolean;
 }
 
-export function SheetTitle({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {
+interface SheetTitleProps {
+  title: string;
+  subtitle?: string;
+  /** A host or a path, shown monospaced. */
+  location?: string;
+}
+
+/** The heading of a Sheet, with the button that closes it. */
+export function SheetTitle({ title, subtitle, location }: SheetTitleProps): ReactNode {
+  const { t } = useTranslation();
+  const closeSheet = use(SheetCloseContext);
   return (
-    <View className="gap-0.5 px-1">
-      <Text variant="screenTitle" role="heading" numberOfLines={2}>
-        {title}
-      </Text>
-      {subtitle ? (
-        <Text variant="subtitle" numberOfLines={2}>
-          {subtitle}
+    <View className="gap-0.5 px-1 pt-2.5">
+      <View className="flex-row items-start gap-1">
+        <Text variant="screenTitle" role="heading" numberOfLines={4} className="min-w-0 flex-1">
+          {title}
+        </Text>
+        {closeSheet && (
+          <IconButton
+            variant="ghost"
+            icon={X}
+            label={t("common.close")}
+            onPress={closeSheet}
+            className="-my-2.5 -mr-3"
+          />
+        )}
+      </View>
+      {subtitle ? <Text variant="subtitle">{subtitle}</Text> : null}
+      {location ? (
+        <Text variant="mono" numberOfLines={3} className="text-muted-foreground">
+          {location}
         </Text>
       ) : null}
     </View>
   );
 }
 
-interface ActionSheetProps {
-  title: string;
-  subtitle?: string;
+interface ActionSheetProps extends SheetTitleProps {
   actions: MenuAction[];
   onClose(): void;
   /** Content below the actions, such as a section of switches. */
@@ -38,10 +61,10 @@ interface ActionSheetProps {
 }
 
 /** A menu that closes when an action is selected. */
-export function ActionSheet({ title, subtitle, actions, onClose, children }: ActionSheetProps): ReactNode {
+export function ActionSheet({ actions, onClose, children, ...titleProps }: ActionSheetProps): ReactNode {
   return (
-    <Sheet label={title} onClose={onClose}>
-      <SheetTitle title={title} subtitle={subtitle} />
+    <Sheet label={titleProps.title} onClose={onClose}>
+      <SheetTitle {...titleProps} />
       <ListSection>
         {actions.map(({ onSelect, ...action }) => (
           <ListRow

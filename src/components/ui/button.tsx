@@ -19,6 +19,9 @@ export const BUTTON_VARIANTS = {
   ghost: { surfaceClass: "", textClass: "text-muted-foreground", color: "muted-foreground" },
 } satisfies Record<string, { surfaceClass: string; textClass: string; color: ColorToken }>;
 
+/** For two buttons in a wrapping row, which stack when a label needs more than half of the width. */
+export const PAIRED_BUTTON_CLASS = "min-w-[47%] grow";
+
 interface ButtonProps {
   label: string;
   onPress(): void;
@@ -68,7 +71,7 @@ function ButtonSurface({
 
 export function Button({ variant = "primary", className, ...props }: ButtonProps): ReactNode {
   return (
-    <ButtonSurface {...props} variant={variant} className={cn("px-4 py-2", className)}>
+    <ButtonSurface {...props} variant={variant} className={cn("max-w-full px-4 py-2", className)}>
       <Text className={cn("shrink text-center font-semibold", BUTTON_VARIANTS[variant].textClass)}>{props.label}</Text>
     </ButtonSurface>
   );

@@ -1,9 +1,11 @@
 import * as AlertDialog from "@rn-primitives/alert-dialog";
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { useStores } from "@/hooks/use-stores";
+import { useModalRegistration } from "./modal-background";
 import { Text } from "./text";
 
 interface DialogProps {
@@ -11,12 +13,15 @@ interface DialogProps {
   message?: string;
   /** The user pressed Escape or Android's back button. */
   onClose(): void;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** A modal dialog that is open while it is mounted and stays above the keyboard. */
-export function Dialog({ title, message, onClose, children }: DialogProps): ReactNode {
+export function Dialog({ title, message, onClose, scrollRef, children }: DialogProps): ReactNode {
   const isLocked = useStore(useStores().appLock, (lock) => lock.isLocked);
+  const { top, bottom } = useSafeAreaInsets();
+  useModalRegistration("dialog");
   // A dialog would take the focus and the keyboard from the lock screen. Its owner keeps the typed values.
   if (isLocked) return null;
 
@@ -26,10 +31,11 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
         <AlertDialog.Overlay className="absolute inset-0 bg-black/50">
           <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
             <ScrollView
+              ref={scrollRef}
               keyboardShouldPersistTaps="handled"
-              contentContainerClassName="grow items-center justify-center px-5 py-14"
+              contentContainerClassName="grow items-center justify-center p-4"
             >
-              <View className="w-full max-w-[400px]">
+              <View className="w-full max-w-[400px]" style={{ paddingTop: top, paddingBottom: bottom }}>
                 <AlertDialog.Content className="gap-4 rounded-3xl border border-border bg-background p-5">
                   <View className="gap-1.5">
                     <AlertDialog.Title asChild>

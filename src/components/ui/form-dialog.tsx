@@ -1,6 +1,6 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { type ScrollView, View } from "react-native";
 import { Button } from "./button";
 import { Dialog } from "./dialog";
 import { ErrorBanner } from "./error-views";
@@ -29,10 +29,15 @@ export function FormDialog({
   ...dialogProps
 }: FormDialogProps): ReactNode {
   const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
   return (
-    <Dialog {...dialogProps}>
+    <Dialog {...dialogProps} scrollRef={scrollRef}>
       {children}
-      {error ? <ErrorBanner error={error} /> : null}
+      {error ? (
+        <View onLayout={() => scrollRef.current?.scrollToEnd()}>
+          <ErrorBanner error={error} />
+        </View>
+      ) : null}
       <View className="flex-row flex-wrap gap-2">
         <Button variant="secondary" className="grow" label={t("common.cancel")} onPress={dialogProps.onClose} />
         <Button

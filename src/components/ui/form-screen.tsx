@@ -1,6 +1,10 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { cn } from "@/lib/cn";
 import { BottomBar, CONTENT_COLUMN_CLASS, Screen } from "./screen";
@@ -12,24 +16,35 @@ const CARET_OFFSET_PT = 120;
 interface FormScreenProps extends ScreenHeaderProps {
   /** Buttons for a bottom bar that stays above the keyboard. */
   footer?: ReactNode;
+  /** A result or a failure below the fields, which is scrolled into view. */
+  alert?: ReactNode;
   children: ReactNode;
 }
 
 /** A scrolling screen of limited width that keeps the focused field visible. For forms and settings. */
-export function FormScreen({ footer, children, ...headerProps }: FormScreenProps): ReactNode {
+export function FormScreen({ footer, alert, children, ...headerProps }: FormScreenProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   return (
     <Screen>
       <View className={CONTENT_COLUMN_CLASS}>
         <ScreenHeader {...headerProps} />
       </View>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={CARET_OFFSET_PT}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
         contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
       >
-        <View className={cn(CONTENT_COLUMN_CLASS, "gap-4 px-5 pb-6")}>{children}</View>
+        <View className={cn(CONTENT_COLUMN_CLASS, "gap-4 px-5 pb-6")}>
+          {children}
+          {alert ? (
+            <View className="gap-3" onLayout={() => scrollRef.current?.scrollToEnd()}>
+              {alert}
+            </View>
+          ) : null}
+        </View>
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>

@@ -6,6 +6,7 @@ import { Pressable, View } from "react-native";
 import { cn } from "@/lib/cn";
 import { Icon, type IconComponent, IconTile } from "./icon";
 import { Text } from "./text";
+import { useHasLargeText } from "./use-has-large-text";
 
 const ROW_CLASS = "min-h-[52px] flex-row items-center gap-3 px-3.5 py-2.5";
 
@@ -13,10 +14,13 @@ interface RowContentProps {
   label: string;
   description?: string;
   icon?: IconComponent;
+  /** Follows the texts, or goes below them when they are large. */
+  badge?: ReactNode;
   isDestructive?: boolean;
 }
 
-function RowContent({ label, description, icon, isDestructive }: RowContentProps): ReactNode {
+function RowContent({ label, description, icon, badge, isDestructive }: RowContentProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <>
       {icon && <IconTile icon={icon} size="small" tone={isDestructive ? "destructive" : "neutral"} />}
@@ -27,7 +31,9 @@ function RowContent({ label, description, icon, isDestructive }: RowContentProps
             {description}
           </Text>
         ) : null}
+        {hasLargeText && badge ? <View className="flex-row">{badge}</View> : null}
       </View>
+      {!hasLargeText && badge}
     </>
   );
 }

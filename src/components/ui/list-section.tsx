@@ -6,7 +6,7 @@ import { Text } from "./text";
 
 export function SectionTitle({ title, className }: { title: string; className?: string }): ReactNode {
   return (
-    <Text variant="section" role="heading" numberOfLines={1} className={cn("px-1", className)}>
+    <Text variant="section" role="heading" numberOfLines={2} className={cn("px-1", className)}>
       {title}
     </Text>
   );

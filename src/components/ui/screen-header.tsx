@@ -33,7 +33,7 @@ export function ScreenHeader({
         <IconButton icon={NAVIGATION_ICONS[navigation]} label={t(`common.${navigation}`)} onPress={onNavigate} />
       )}
       <View className="flex-1">
-        <Text variant={navigation ? "screenTitle" : "tabTitle"} role="heading" numberOfLines={1}>
+        <Text variant={navigation ? "screenTitle" : "tabTitle"} role="heading" numberOfLines={actions ? 1 : 2}>
           {title}
         </Text>
         {typeof subtitle === "string" ? (

@@ -21,7 +21,7 @@ export function BottomBar({ className, children }: { className?: string; childre
   const { bottom } = useSafeAreaInsets();
   return (
     <View className="border-t border-border bg-background" style={{ paddingBottom: bottom }}>
-      <View className={cn("flex-row items-center gap-3 px-5 py-3", className)}>{children}</View>
+      <View className={cn("flex-row flex-wrap items-center gap-3 px-5 py-3", className)}>{children}</View>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { cn } from "@/lib/cn";
 import { useTheme } from "@/theme/theme";
 import { IconButton } from "./button";
 import { Icon } from "./icon";
+import { MAX_FONT_SCALE } from "./text";
 import { VERBATIM_INPUT_PROPS } from "./text-field";
 
 interface SearchFieldProps {
@@ -37,6 +38,7 @@ export function SearchField({ label, className, ...inputProps }: SearchFieldProp
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors["muted-foreground"]}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         keyboardType="default"
         returnKeyType="search"
         onFocus={() => setIsFocused(true)}

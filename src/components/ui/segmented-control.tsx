@@ -3,6 +3,9 @@ import type { ReactNode } from "react";
 import { cn } from "@/lib/cn";
 import { playHaptic } from "@/lib/feedback";
 import { Text } from "./text";
+import { useHasLargeText } from "./use-has-large-text";
+
+const MAX_EQUAL_SEGMENT_COUNT = 3;
 
 interface SegmentedControlProps<Value extends string> {
   label: string;
@@ -17,6 +20,8 @@ export function SegmentedControl<Value extends string>({
   options,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  const isSizedByContent = useHasLargeText() || options.length > MAX_EQUAL_SEGMENT_COUNT;
+
   function handleChange(nextValue: string): void {
     playHaptic("selection");
     onChange(nextValue as Value);
@@ -27,7 +32,7 @@ export function SegmentedControl<Value extends string>({
       aria-label={label}
       value={value}
       onValueChange={handleChange}
-      className="flex-row rounded-xl bg-muted"
+      className="flex-row flex-wrap rounded-xl bg-muted"
     >
       {options.map((option) => (
         <RadioGroup.Item
@@ -35,7 +40,8 @@ export function SegmentedControl<Value extends string>({
           value={option.value}
           aria-label={option.label}
           className={cn(
-            "min-h-11 flex-1 items-center justify-center rounded-xl border-[3px] border-muted px-1 active:opacity-70",
+            "min-h-11 min-w-11 items-center justify-center rounded-xl border-[3px] border-muted px-1 active:opacity-70",
+            isSizedByContent ? "max-w-full grow" : "flex-1",
             option.value === value && "bg-background",
           )}
         >

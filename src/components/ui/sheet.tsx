@@ -5,36 +5,42 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { type ReactNode, useEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
+import { createContext, type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { MAX_CONTENT_WIDTH_PT } from "@/theme/tokens";
+import { useModalRegistration } from "./modal-background";
 
 const TOP_MARGIN_PT = 24;
 const TALL_SNAP_POINTS = ["90%"];
 
+/** The `onClose` of the enclosing Sheet. */
+export const SheetCloseContext = createContext<(() => void) | undefined>(undefined);
+
+// The library's own backdrop, background and handle announce themselves to screen readers, in English.
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
-  const { t } = useTranslation();
   return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel={t("common.close")}
-      accessibilityHint=""
-    />
+    <View aria-hidden pointerEvents="box-none" className="absolute inset-0">
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        accessible={false}
+        accessibilityRole="none"
+      />
+    </View>
   );
 }
 
-// The library's own background and handle announce themselves to screen readers, in English.
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
-  return <View style={style} className="pointer-events-none rounded-t-3xl bg-background" />;
+  return (
+    <View style={style} className="pointer-events-none rounded-t-3xl border border-b-0 border-border bg-background" />
+  );
 }
 
 function SheetHandle(): ReactNode {
-  return <View className="my-2.5 h-1 w-9 self-center rounded-full bg-border" />;
+  return <View className="mb-1 mt-2.5 h-1 w-9 self-center rounded-full bg-border" />;
 }
 
 interface SheetProps {
@@ -58,7 +64,9 @@ function SheetContent({ label, onClose, size, children }: SheetProps): ReactNode
       className={size === "tall" ? "flex-1" : undefined}
       style={{ paddingBottom: bottom }}
     >
-      {size === "tall" ? children : <View className="gap-3 px-5 pb-4">{children}</View>}
+      <SheetCloseContext value={onClose}>
+        {size === "tall" ? children : <View className="gap-3 px-5 pb-4">{children}</View>}
+      </SheetCloseContext>
     </View>
   );
 }
@@ -68,6 +76,7 @@ export function Sheet({ onClose, size = "content", ...contentProps }: SheetProps
   const modalRef = useRef<BottomSheetModal>(null);
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  useModalRegistration("sheet");
   useHardwareBack(true, onClose);
   useEffect(() => {
     Keyboard.dismiss();

@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, type RefObject, useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { Pressable, type PressableProps, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { cn } from "@/lib/cn";
@@ -9,6 +10,14 @@ import { Icon } from "./icon";
 import { Text } from "./text";
 
 const ACTION_WIDTH_PT = 76;
+
+/** The row that was swiped last. At most one row is open. */
+let lastSwipedRowRef: RefObject<SwipeableMethods | null> | undefined;
+
+function closeOtherRow(rowRef: RefObject<SwipeableMethods | null>): void {
+  if (lastSwipedRowRef !== rowRef) lastSwipedRowRef?.current?.close();
+  lastSwipedRowRef = rowRef;
+}
 
 export interface SwipeAction extends MenuAction {
   variant: "secondary" | "primary" | "destructive";
@@ -52,6 +61,7 @@ export function SwipeRow({
   children,
   ...pressableProps
 }: SwipeRowProps): ReactNode {
+  const { t } = useTranslation();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [openItemKey, setOpenItemKey] = useState<string>();
   const isOpen = openItemKey === itemKey;
@@ -68,6 +78,11 @@ export function SwipeRow({
     setOpenItemKey(undefined);
   }, [itemKey, openItemKey]);
 
+  function handleSwipeStart(): void {
+    closeOtherRow(swipeableRef);
+    setOpenItemKey(itemKeyRef.current);
+  }
+
   function selectAction(action: SwipeAction | undefined): void {
     swipeableRef.current?.close();
     action?.onSelect();
@@ -77,6 +92,11 @@ export function SwipeRow({
     if (isOpen) return;
     playHaptic("selection");
     onLongPress();
+  }
+
+  function handleAccessibilityAction(actionName: string): void {
+    if (actionName === "longpress") onLongPress();
+    else selectAction(actions.find(({ label }) => label === actionName));
   }
 
   // Buttons mount only during a swipe, which keeps long lists light and hidden buttons out of the focus order.
@@ -97,7 +117,7 @@ export function SwipeRow({
       enabled={actions.length > 0}
       overshootRight={false}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setOpenItemKey(itemKeyRef.current)}
+      onSwipeableOpenStartDrag={handleSwipeStart}
       onSwipeableClose={() => setOpenItemKey(undefined)}
     >
       <Pressable
@@ -106,10 +126,11 @@ export function SwipeRow({
         // With a pointer, the release that ends a swipe is also a press.
         onPress={() => isOpen || onPress()}
         onLongPress={handleLongPress}
-        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          selectAction(actions.find(({ label }) => label === nativeEvent.actionName))
-        }
+        accessibilityActions={[
+          ...actions.map(({ label }) => ({ name: label, label })),
+          { name: "longpress", label: t("common.more") },
+        ]}
+        onAccessibilityAction={({ nativeEvent }) => handleAccessibilityAction(nativeEvent.actionName)}
       >
         {children}
       </Pressable>

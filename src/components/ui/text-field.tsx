@@ -6,7 +6,7 @@ import { TextInput, type TextInputProps, View } from "react-native";
 import { cn } from "@/lib/cn";
 import { useTheme } from "@/theme/theme";
 import { IconButton } from "./button";
-import { NO_LIGATURES, Text } from "./text";
+import { MAX_FONT_SCALE, NO_LIGATURES, Text } from "./text";
 
 /** Keeps the keyboard from changing what is typed. On iOS, "ascii-capable" is what disables smart punctuation. */
 export const VERBATIM_INPUT_PROPS: TextInputProps = {
@@ -23,6 +23,8 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   /** "technical" is monospaced and verbatim. "secret" is also masked, with a button that reveals it. */
   kind?: "text" | "technical" | "secret";
+  /** A monospaced value at the end of the field. */
+  suffix?: string;
   hint?: string;
   error?: string;
 }
@@ -30,6 +32,7 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField({
   label,
   kind = "text",
+  suffix,
   hint,
   error,
   className,
@@ -63,6 +66,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors["muted-foreground"]}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           cursorColor={colors.primary}
           secureTextEntry={kind === "secret" && !isRevealed}
           textAlignVertical={inputProps.multiline ? "top" : "center"}
@@ -89,6 +93,11 @@ export function TextField({
           {...(kind !== "text" && VERBATIM_INPUT_PROPS)}
           {...inputProps}
         />
+        {suffix ? (
+          <Text variant="mono" className="pr-3 text-[14px] leading-5 text-muted-foreground">
+            {suffix}
+          </Text>
+        ) : null}
         {kind === "secret" && (
           <IconButton
             variant="ghost"

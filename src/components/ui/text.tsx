@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from "react";
 import { Text as NativeText, type TextStyle } from "react-native";
 import { cn } from "@/lib/cn";
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 /** JetBrains Mono would otherwise draw "->" and "--" as single glyphs. */
 export const NO_LIGATURES: TextStyle = { fontVariant: ["no-contextual", "no-common-ligatures"] };
