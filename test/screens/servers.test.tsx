@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 import { renderApp } from "../support/render-app";
 import { addServer, addTrustedServer, createTestDevice } from "../support/test-device";
 
@@ -102,4 +102,35 @@ describe("the Browser", () => {
 
     expect(await screen.findByRole("button", { name: /^home\.php/ })).toBeOnTheScreen();
   });
+});
+
+test("hides the screen behind a sheet from screen readers", async () => {
+  await addServer(device);
+  renderApp(device);
+  const searchField = screen.getByLabelText("Search servers");
+
+  fireEvent.press(screen.getByRole("button", { name: "More" }));
+
+  expect(isHiddenFromAccessibility(searchField)).toBe(true);
+});
+
+test("offers a row's menu as a screen reader action", async () => {
+  await addServer(device);
+  renderApp(device);
+
+  const row = screen.getByRole("button", { name: /^Production/ });
+  fireEvent(row, "accessibilityAction", { nativeEvent: { actionName: "longpress" } });
+
+  expect(await screen.findByRole("button", { name: "Duplicate" })).toBeOnTheScreen();
+});
+
+test("completes a typed group from the existing ones", async () => {
+  await addServer(device, { group: "Bakery" });
+  renderApp(device, "/server-editor");
+  fireEvent.press(await screen.findByRole("button", { name: "Initial path, group and more" }));
+
+  fireEvent.changeText(screen.getByLabelText("Group"), "bak");
+  fireEvent.press(screen.getByRole("button", { name: "Bakery" }));
+
+  expect(screen.getByLabelText("Group")).toHaveDisplayValue("Bakery");
 });

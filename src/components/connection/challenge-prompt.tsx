@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from "react";
+import { createRef, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 import { FormDialog } from "@/components/ui/form-dialog";
 import { TextField } from "@/components/ui/text-field";
 import type { PendingPrompt } from "@/core/async/prompt-queue";
@@ -10,6 +11,7 @@ export function ChallengePrompt({ request, respond }: PendingPrompt<ChallengeReq
   const { t } = useTranslation();
   const { instructions, fields } = request.challenge;
   const [answers, setAnswers] = useState(fields.map(() => ""));
+  const [inputRefs] = useState(() => fields.map(() => createRef<TextInput>()));
 
   function setAnswer(fieldIndex: number, text: string): void {
     setAnswers(answers.map((answer, index) => (index === fieldIndex ? text : answer)));
@@ -26,13 +28,16 @@ export function ChallengePrompt({ request, respond }: PendingPrompt<ChallengeReq
       {fields.map(({ label, isSecret }, index) => (
         <TextField
           key={index}
+          ref={inputRefs[index]}
           kind={isSecret ? "secret" : "technical"}
           autoFocus={index === 0}
           autoComplete="one-time-code"
           label={label.trim().replace(/:$/, "") || t("serverEditor.password")}
           value={answers[index]}
           onChangeText={(text) => setAnswer(index, text)}
-          onSubmitEditing={index === fields.length - 1 ? () => respond(answers) : undefined}
+          onSubmitEditing={() =>
+            index === fields.length - 1 ? respond(answers) : inputRefs[index + 1].current?.focus()
+          }
         />
       ))}
     </FormDialog>

@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 import { KeyCard } from "@/components/keys/key-card";
 import { useKeySources } from "@/components/keys/use-key-sources";
 import { Checkbox } from "@/components/ui/checkbox";
@@ -23,6 +24,7 @@ export function CredentialPrompt({
   const [password, setPassword] = useState("");
   const [privateKey, setPrivateKey] = useState("");
   const [shouldSave, setShouldSave] = useState(!server.asksForPassword);
+  const passwordRef = useRef<TextInput>(null);
   const keySources = useKeySources(setPrivateKey);
   const usesKey = authMethod === "key";
   const isComplete = username.trim() !== "" && (usesKey ? privateKey : password) !== "";
@@ -50,6 +52,8 @@ export function CredentialPrompt({
           label={t("serverEditor.username")}
           value={username}
           onChangeText={setUsername}
+          returnKeyType="next"
+          onSubmitEditing={() => (usesKey ? submitAnswer() : passwordRef.current?.focus())}
         />
       )}
       {server.protocol === "sftp" && !server.asksForPassword && (
@@ -65,6 +69,7 @@ export function CredentialPrompt({
       )}
       {!usesKey && (
         <TextField
+          ref={passwordRef}
           kind="secret"
           autoFocus={server.username !== ""}
           autoComplete="current-password"

@@ -45,7 +45,7 @@ function TrustPrompt({ request, respond }: PendingPrompt<TrustRequest, boolean>)
 
   return (
     <Sheet label={title} onClose={() => respond(false)}>
-      <View className="items-center gap-2">
+      <View className="items-center gap-2 pb-1 pt-3">
         <IconTile
           size="hero"
           icon={previousHost ? ShieldAlert : ShieldQuestionMark}

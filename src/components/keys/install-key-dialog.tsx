@@ -51,6 +51,7 @@ export function InstallKeyDialog({ values, onInstalled, onClose }: InstallKeyDia
         label={t("serverEditor.password")}
         value={password}
         onChangeText={setPassword}
+        onSubmitEditing={() => password && run()}
       />
     </FormDialog>
   );

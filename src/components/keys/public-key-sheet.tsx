@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Share, View } from "react-native";
 import { SheetTitle } from "@/components/ui/action-sheet";
-import { Button } from "@/components/ui/button";
+import { Button, PAIRED_BUTTON_CLASS } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
@@ -31,17 +31,17 @@ export function PublicKeySheet({ publicKey, onInstall, onClose }: PublicKeySheet
           {publicKey}
         </Text>
       </Card>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <Button
           variant="secondary"
-          className="flex-1"
+          className={PAIRED_BUTTON_CLASS}
           icon={Copy}
           label={t("common.copy")}
           onPress={() => copyText(publicKey)}
         />
         <Button
           variant="secondary"
-          className="flex-1"
+          className={PAIRED_BUTTON_CLASS}
           icon={ShareIcon}
           label={t("keys.public.share")}
           onPress={() => Share.share({ message: publicKey }).catch(showError)}

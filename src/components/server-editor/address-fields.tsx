@@ -4,16 +4,19 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { SegmentedControl } from "@/components/ui/segmented-control";
+import { useHasLargeText } from "@/components/ui/use-has-large-text";
 import { PROTOCOLS } from "@/core/servers/server";
-import { applyHostAddress, applyProtocol, type ServerForm } from "@/core/servers/server-form";
+import { applyHostAddress, applyProtocol, getLoginMethod, type ServerForm } from "@/core/servers/server-form";
 import { FormTextField, updateForm } from "./form-controls";
 
 const FTPS_MODES = ["explicit", "implicit"] as const;
 
-export function AddressFields(): ReactNode {
+export function AddressFields({ onSubmit }: { onSubmit(): void }): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const form = useFormContext<ServerForm>();
   const [protocol, ftpsMode, host] = useWatch({ control: form.control, name: ["protocol", "ftpsMode", "host"] });
+  const loginMethod = useWatch({ control: form.control, compute: getLoginMethod });
 
   function distributeAddress(): void {
     updateForm(form, applyHostAddress);
@@ -42,10 +45,11 @@ export function AddressFields(): ReactNode {
           message={t("serverEditor.unencrypted.message")}
         />
       )}
-      <FormTextField name="name" label={t("serverEditor.name")} placeholder={host} />
+      <FormTextField name="name" nextName="host" label={t("serverEditor.name")} placeholder={host} />
       <View className="flex-row gap-2">
         <FormTextField
           name="host"
+          nextName="username"
           kind="technical"
           label={t("serverEditor.host")}
           placeholder="example.com"
@@ -56,13 +60,20 @@ export function AddressFields(): ReactNode {
         />
         <FormTextField
           name="port"
+          nextName="username"
           kind="technical"
           label={t("serverEditor.port")}
           keyboardType="number-pad"
-          className="w-1/4"
+          className={hasLargeText ? "w-1/3" : "w-1/4"}
         />
       </View>
-      <FormTextField name="username" kind="technical" label={t("serverEditor.username")} />
+      <FormTextField
+        name="username"
+        nextName={loginMethod === "password" ? "password" : undefined}
+        kind="technical"
+        label={t("serverEditor.username")}
+        onSubmitEditing={onSubmit}
+      />
     </View>
   );
 }

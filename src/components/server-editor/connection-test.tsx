@@ -41,7 +41,7 @@ export function useConnectionTest(form: UseFormReturn<ServerForm>): ConnectionTe
   return { ...action, durationMs };
 }
 
-export function ConnectionTestResult({ error, durationMs }: ConnectionTest): ReactNode {
+export function ConnectionTestResult({ error, durationMs = 0 }: ConnectionTest): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   if (error) {
@@ -56,7 +56,6 @@ export function ConnectionTestResult({ error, durationMs }: ConnectionTest): Rea
       </>
     );
   }
-  if (durationMs === undefined) return null;
   const seconds = formatNumber(Math.max(MIN_SHOWN_SECONDS, durationMs / 1000));
   return <Banner tone="success" title={t("serverEditor.testSucceeded", { seconds })} />;
 }

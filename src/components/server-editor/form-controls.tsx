@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { type FieldPathByValue, type UseFormReturn, useController } from "react-hook-form";
+import { type FieldPathByValue, type UseFormReturn, useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { TextInputProps } from "react-native";
 import { SwitchRow } from "@/components/ui/list-row";
 import { TextField, type TextFieldProps } from "@/components/ui/text-field";
 import type { ServerForm, ServerFormError } from "@/core/servers/server-form";
@@ -18,12 +19,15 @@ export function updateForm(form: UseFormReturn<ServerForm>, getNextValues: (valu
 
 interface FormTextFieldProps extends TextFieldProps {
   name: FieldPathByValue<ServerForm, string>;
+  /** The field that Return moves to. */
+  nextName?: FieldPathByValue<ServerForm, string>;
   /** Called after a change that inserted several characters at once. */
   onPaste?(): void;
 }
 
-export function FormTextField({ name, onPaste, ...props }: FormTextFieldProps): ReactNode {
+export function FormTextField({ name, nextName, onPaste, ...props }: FormTextFieldProps): ReactNode {
   const { t } = useTranslation();
+  const { setFocus } = useFormContext<ServerForm>();
   const {
     field: { ref, value, onChange },
     fieldState,
@@ -35,7 +39,12 @@ export function FormTextField({ name, onPaste, ...props }: FormTextFieldProps): 
     if (text.length > value.length + 1) onPaste?.();
   }
 
-  return <TextField {...props} ref={ref} value={value} onChangeText={handleChangeText} error={error} />;
+  const returnKeyProps: TextInputProps = nextName
+    ? { returnKeyType: "next", submitBehavior: "submit", onSubmitEditing: () => setFocus(nextName) }
+    : { returnKeyType: "done" };
+  return (
+    <TextField {...props} {...returnKeyProps} ref={ref} value={value} onChangeText={handleChangeText} error={error} />
+  );
 }
 
 interface FormSwitchRowProps {

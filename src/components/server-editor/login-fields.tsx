@@ -8,13 +8,13 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { getLoginMethod, type ServerForm } from "@/core/servers/server-form";
 import { FormTextField } from "./form-controls";
 
-export function LoginFields(): ReactNode {
+export function LoginFields({ onSubmit }: { onSubmit(): void }): ReactNode {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<ServerForm>();
   const [protocol, authMethod] = useWatch({ control, name: ["protocol", "authMethod"] });
   const loginMethod = useWatch({ control, compute: getLoginMethod });
   const passwordField = loginMethod === "password" && (
-    <FormTextField name="password" kind="secret" label={t("serverEditor.password")} />
+    <FormTextField name="password" kind="secret" label={t("serverEditor.password")} onSubmitEditing={onSubmit} />
   );
   if (protocol !== "sftp") return passwordField;
 

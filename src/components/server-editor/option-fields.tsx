@@ -12,6 +12,7 @@ import { Text } from "@/components/ui/text";
 import { ANONYMOUS_USERNAME, getLoginMethod, type ServerForm } from "@/core/servers/server-form";
 import { cn } from "@/lib/cn";
 import { FormSwitchRow, FormTextField, updateForm } from "./form-controls";
+import { GroupField } from "./group-field";
 import { JumpHostRow } from "./jump-host-row";
 
 export function LegacyAlgorithmsRow(): ReactNode {
@@ -74,7 +75,7 @@ function OptionRows({ serverId }: { serverId?: string }): ReactNode {
 }
 
 /** The rarely needed fields, behind a disclosure row. */
-export function OptionFields({ serverId }: { serverId?: string }): ReactNode {
+export function OptionFields({ serverId, onSubmit }: { serverId?: string; onSubmit(): void }): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
@@ -92,13 +93,14 @@ export function OptionFields({ serverId }: { serverId?: string }): ReactNode {
         <>
           <FormTextField
             name="initialPath"
+            nextName="group"
             kind="technical"
             keyboardType="url"
             label={t("serverEditor.initialPath")}
             placeholder="/var/www"
             hint={t("serverEditor.initialPathHint")}
           />
-          <FormTextField name="group" label={t("serverEditor.group")} />
+          <GroupField onSubmit={onSubmit} />
           <OptionRows serverId={serverId} />
         </>
       )}

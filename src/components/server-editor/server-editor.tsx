@@ -2,8 +2,8 @@ import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { type ReactNode, useRef } from "react";
 import { FormProvider, useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
-import { Button } from "@/components/ui/button";
+import { Keyboard } from "react-native";
+import { Button, PAIRED_BUTTON_CLASS } from "@/components/ui/button";
 import { FormScreen } from "@/components/ui/form-screen";
 import {
   applyHostAddress,
@@ -43,6 +43,7 @@ export function ServerEditor({ title, serverId, initialValues }: ServerEditorPro
   });
   const { isDirty } = useFormState({ control: form.control });
   const connectionTest = useConnectionTest(form);
+  const hasTestResult = Boolean(connectionTest.error) || connectionTest.durationMs !== undefined;
   const isSaved = useRef(false);
 
   useLeaveGuard(isDirty, async () => {
@@ -73,33 +74,39 @@ export function ServerEditor({ title, serverId, initialValues }: ServerEditorPro
     void form.handleSubmit((values) => onValid(values))();
   }
 
+  function saveForm(): void {
+    submitForm(saveAction.run);
+  }
+
   const footer = (
-    <View className="flex-1 gap-3">
-      <ConnectionTestResult {...connectionTest} />
-      <View className="flex-row gap-3">
-        <Button
-          variant="secondary"
-          className="flex-1"
-          label={t("serverEditor.test")}
-          isBusy={connectionTest.isPending}
-          onPress={() => submitForm(connectionTest.run)}
-        />
-        <Button
-          className="flex-1"
-          label={t("common.save")}
-          isBusy={saveAction.isPending}
-          onPress={() => submitForm(saveAction.run)}
-        />
-      </View>
-    </View>
+    <>
+      <Button
+        variant="secondary"
+        className={PAIRED_BUTTON_CLASS}
+        label={t("serverEditor.test")}
+        isBusy={connectionTest.isPending}
+        onPress={() => submitForm(connectionTest.run)}
+      />
+      <Button
+        className={PAIRED_BUTTON_CLASS}
+        label={t("common.save")}
+        isBusy={saveAction.isPending}
+        onPress={saveForm}
+      />
+    </>
   );
 
   return (
     <FormProvider {...form}>
-      <FormScreen title={title} navigation="close" footer={footer}>
-        <AddressFields />
-        <LoginFields />
-        <OptionFields serverId={serverId} />
+      <FormScreen
+        title={title}
+        navigation="close"
+        footer={footer}
+        alert={hasTestResult && <ConnectionTestResult {...connectionTest} />}
+      >
+        <AddressFields onSubmit={saveForm} />
+        <LoginFields onSubmit={saveForm} />
+        <OptionFields serverId={serverId} onSubmit={saveForm} />
       </FormScreen>
     </FormProvider>
   );

@@ -9,10 +9,12 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { Badge } from "@/components/ui/badge";
 import { IconTile } from "@/components/ui/icon";
+import { RowMenuButton } from "@/components/ui/row-menu-button";
 import { type SwipeAction, SwipeRow } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
 import { formatServerAddress, type Server } from "@/core/servers/server";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useIsTwoPane } from "@/hooks/use-is-two-pane";
 import { useStores } from "@/hooks/use-stores";
 import { cn } from "@/lib/cn";
 
@@ -42,6 +44,8 @@ export function ServerCard({
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatters();
   const isConnected = useStore(useStores().connections, (statuses) => statuses[server.id] === "connected");
+  const hasMenuButton = useIsTwoPane();
+  const lastConnectedText = server.lastConnectedAt !== undefined && formatRelativeTime(server.lastConnectedAt);
   const address = formatServerAddress(server);
   const badges = [
     PROTOCOL_BADGES[server.protocol],
@@ -54,8 +58,13 @@ export function ServerCard({
     <View className={cn("overflow-hidden rounded-xl border", isSelected ? "border-primary" : "border-border")}>
       <SwipeRow
         itemKey={server.id}
-        aria-label={[server.name, address, ...badges.map((badge) => badge.label)].join(", ")}
+        aria-label={[server.name, lastConnectedText, address, ...badges.map((badge) => badge.label)]
+          .filter(Boolean)
+          .join(", ")}
         actions={swipeActions}
+        accessory={
+          hasMenuButton && <RowMenuButton name={server.name} onPress={onLongPress} className="bottom-1 right-1" />
+        }
         onPress={onPress}
         onLongPress={onLongPress}
         className="flex-row items-center gap-3 bg-card p-3.5 active:bg-muted"
@@ -66,14 +75,12 @@ export function ServerCard({
             <Text variant="cardTitle" numberOfLines={1} className={cn("flex-1", isLocked && "text-muted-foreground")}>
               {server.name}
             </Text>
-            {server.lastConnectedAt !== undefined && (
-              <Text variant="meta">{formatRelativeTime(server.lastConnectedAt)}</Text>
-            )}
+            {lastConnectedText && <Text variant="meta">{lastConnectedText}</Text>}
           </View>
           <Text variant="mono" numberOfLines={1} className="text-muted-foreground">
             {address}
           </Text>
-          <View className="flex-row flex-wrap gap-1.5 pt-1">
+          <View className={cn("flex-row flex-wrap gap-1.5 pt-1", hasMenuButton && "pr-8")}>
             {badges.map((badge) => (
               <Badge key={badge.label} {...badge} />
             ))}

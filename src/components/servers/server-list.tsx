@@ -70,7 +70,7 @@ export function ServerList({ groups }: { groups: ServerGroup[] }): ReactNode {
       {menuServer && (
         <ActionSheet
           title={menuServer.name}
-          subtitle={formatServerAddress(menuServer)}
+          location={formatServerAddress(menuServer)}
           actions={getMenuActions(menuServer)}
           onClose={() => setMenuServer(undefined)}
         />

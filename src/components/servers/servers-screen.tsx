@@ -48,10 +48,13 @@ export function ServersScreen(): ReactNode {
   const { t } = useTranslation();
   const { tier, serverCount, serverLimit, canAddServer } = useServerQuota();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const tierName = t(`servers.tiers.${tier}`);
-  const usage = Number.isFinite(serverLimit)
-    ? t("servers.usage", { serverCount, serverLimit, tier: tierName })
-    : t("servers.unlimitedUsage", { count: serverCount, tier: tierName });
+
+  function describeUsage(): string {
+    const values = { serverCount, serverLimit, tier: t(`servers.tiers.${tier}`) };
+    if (serverCount > serverLimit) return t("servers.overLimitUsage", { ...values, count: serverCount - serverLimit });
+    if (Number.isFinite(serverLimit)) return t("servers.usage", values);
+    return t("servers.unlimitedUsage", { ...values, count: serverCount });
+  }
 
   function addServer(): void {
     router.push(canAddServer ? "/server-editor" : "/plans");
@@ -66,7 +69,11 @@ export function ServersScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title={t("common.tabs.servers")} subtitle={usage} actions={serverCount > 0 && headerActions} />
+      <ScreenHeader
+        title={t("common.tabs.servers")}
+        subtitle={describeUsage()}
+        actions={serverCount > 0 && headerActions}
+      />
       {serverCount > 0 ? (
         <SearchableServerList />
       ) : (
