@@ -1,4 +1,4 @@
-import { existsSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import { existsSync, mkdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { startDemoHost } from "@dev/demo-host/demo-host";
 import { expect, test } from "./support/fixtures";
 import { getButton, getRow, selectMenuAction, swipeLeft } from "./support/gestures";
@@ -102,4 +102,25 @@ test("browsing continues after the server dropped the connection", async ({ page
 
   await expect(getRow(page, "site.css")).toBeVisible();
   await restartedHost.stop();
+});
+
+test("swiping a row closes the row that was open", async ({ page }) => {
+  await swipeLeft(getRow(page, "robots.txt"));
+
+  await swipeLeft(getRow(page, "nginx.conf"));
+
+  await expect(getButton(page, "Rename")).toHaveCount(1);
+});
+
+test("going back restores the scroll position of the parent directory", async ({ page, demoHost }) => {
+  for (let index = 10; index < 40; index += 1) mkdirSync(`${demoHost.siteDirectory}/site-${index}`);
+  await selectDirectoryAction(page, "Refresh");
+  await getRow(page, "site-10").hover();
+  await page.mouse.wheel(0, 1500);
+  await getRow(page, "site-35").click();
+  await page.getByText("This folder is empty").waitFor();
+
+  await getButton(page, "Back").click();
+
+  await expect(getRow(page, "site-35")).toBeInViewport();
 });

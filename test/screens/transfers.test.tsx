@@ -1,5 +1,7 @@
 import { existsSync, mkdirSync, readdirSync, writeFileSync } from "node:fs";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { createStore } from "zustand/vanilla";
+import * as jobDescription from "@/components/transfers/use-job-description";
 import { LocalFileError } from "@/core/files/local-files";
 import { renderApp } from "../support/render-app";
 import { addTrustedServer, createTestDevice } from "../support/test-device";
@@ -50,7 +52,7 @@ test("Retry finishes a failed job", async () => {
   await pressButton("Retry: late.pdf");
   await act(transfers.waitUntilIdle);
 
-  expect(screen.getByRole("button", { name: "late.pdf, Download, Done, Production · 7 B" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^late\.pdf, Done, Production · 7 B, Download/ })).toBeOnTheScreen();
 });
 
 test("the Failed filter hides the other jobs", async () => {
@@ -64,13 +66,28 @@ test("the Failed filter hides the other jobs", async () => {
   expect(screen.queryByText("menu.pdf")).toBeNull();
 });
 
+test("progress renders only the row of its job", async () => {
+  services.deviceStatus.setState({ isOnline: false });
+  const [jobId] = await enqueueDownload("menu.pdf");
+  await enqueueDownload("other.pdf");
+  transfers.progress = createStore(() => ({}));
+  renderApp(device, "/transfers");
+  await screen.findByText("other.pdf");
+  // Each render of a row calls this hook once.
+  const useJobDescription = jest.spyOn(jobDescription, "useJobDescription");
+
+  act(() => transfers.progress.setState({ [jobId]: { phase: "transferring", doneBytes: 3, bytesPerSecond: 1 } }));
+
+  expect(useJobDescription.mock.calls.map(([job]) => job.name)).toEqual(["menu.pdf"]);
+});
+
 test("a directory's sheet names the file that failed", async () => {
   services.host.files.addFile("/home/deploy/site/index.html", "content");
   services.host.files.addFile("/home/deploy/site/.env", "content").mode = 0;
   await runDownload("site", true);
   renderApp(device, "/transfers");
 
-  await pressButton(/^site, Download, Failed/);
+  await pressButton(/^site, .*, Failed, Download/);
 
   expect(await screen.findByText(".env")).toBeOnTheScreen();
 });

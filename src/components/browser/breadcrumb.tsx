@@ -16,6 +16,10 @@ export function Breadcrumb({ path, onSelect }: { path: string; onSelect(path: st
   const scrollRef = useRef<ScrollView>(null);
   const names = splitPath(path);
 
+  function scrollToEnd(): void {
+    scrollRef.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <ScrollView
       ref={scrollRef}
@@ -23,7 +27,8 @@ export function Breadcrumb({ path, onSelect }: { path: string; onSelect(path: st
       role="navigation"
       aria-label={t("browser.path")}
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+      onLayout={scrollToEnd}
+      onContentSizeChange={scrollToEnd}
       className="flex-1"
       contentContainerClassName="items-center"
     >
@@ -37,8 +42,13 @@ export function Breadcrumb({ path, onSelect }: { path: string; onSelect(path: st
           <Fragment key={segmentPath}>
             <Icon icon={ChevronRight} size={14} color="muted-foreground" />
             <Pressable role="button" onPress={() => onSelect(segmentPath)} className={cn(SEGMENT_CLASS, "px-1")}>
-              <View className={cn("rounded-lg py-1", isCurrent && "bg-muted px-2.5")}>
-                <Text variant="mono" className={cn("text-[13px]", !isCurrent && "text-muted-foreground")}>
+              <View className={cn("max-w-[200px] rounded-lg py-1", isCurrent && "bg-muted px-2.5")}>
+                <Text
+                  variant="mono"
+                  numberOfLines={1}
+                  ellipsizeMode="middle"
+                  className={cn("text-[13px]", !isCurrent && "text-muted-foreground")}
+                >
                   {toDisplayText(name)}
                 </Text>
               </View>

@@ -6,6 +6,7 @@ import { ConnectionStatusLine } from "@/components/connection/connection-status"
 import { IconButton } from "@/components/ui/button";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { formatServerAddress, type Server } from "@/core/servers/server";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { useIsTwoPane } from "@/hooks/use-is-two-pane";
 import { openConsole, openProcesses } from "@/lib/server-routes";
 
@@ -21,6 +22,8 @@ interface BrowserHeaderProps {
 export function BrowserHeader({ server, path, onBack, children }: BrowserHeaderProps): ReactNode {
   const { t } = useTranslation();
   const isTwoPane = useIsTwoPane();
+  const isCompact = useIsCompact();
+  const hasShell = server.protocol === "sftp";
   return (
     <ScreenHeader
       title={server.name}
@@ -31,19 +34,19 @@ export function BrowserHeader({ server, path, onBack, children }: BrowserHeaderP
       onNavigate={onBack}
       actions={
         <>
-          {server.protocol === "sftp" && (
-            <>
-              <IconButton
-                icon={SquareTerminal}
-                label={t("servers.actions.console")}
-                onPress={() => openConsole(server.id, path)}
-              />
-              <IconButton
-                icon={Activity}
-                label={t("servers.actions.processes")}
-                onPress={() => openProcesses(server.id, path)}
-              />
-            </>
+          {hasShell && (
+            <IconButton
+              icon={SquareTerminal}
+              label={t("servers.actions.console")}
+              onPress={() => openConsole(server.id, path)}
+            />
+          )}
+          {hasShell && !isCompact && (
+            <IconButton
+              icon={Activity}
+              label={t("servers.actions.processes")}
+              onPress={() => openProcesses(server.id, path)}
+            />
           )}
           {children}
         </>

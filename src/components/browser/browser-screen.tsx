@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, type RefObject, useState } from "react";
 import { ConnectionErrorPanel } from "@/components/connection/connection-error-panel";
 import { Screen } from "@/components/ui/screen";
 import { resolveInitialPath } from "@/core/servers/initial-path";
@@ -10,13 +10,17 @@ import { DirectoryView } from "./directory-view";
 import { EntryListSkeleton } from "./entry-list-skeleton";
 import { useOnRefocus } from "./use-on-refocus";
 
+function createHistoryEntry(path: string): { path: string; scrollOffsetRef: RefObject<number> } {
+  return { path, scrollOffsetRef: { current: 0 } };
+}
+
 function DirectoryNavigator({ server, initialPath }: { server: Server; initialPath: string }): ReactNode {
-  const [history, setHistory] = useState([initialPath]);
-  const path = history[history.length - 1];
+  const [history, setHistory] = useState([createHistoryEntry(initialPath)]);
+  const { path, scrollOffsetRef } = history[history.length - 1];
 
   function openDirectory(nextPath: string): void {
-    const index = history.indexOf(nextPath);
-    setHistory(index === -1 ? [...history, nextPath] : history.slice(0, index + 1));
+    const index = history.findIndex((entry) => entry.path === nextPath);
+    setHistory(index === -1 ? [...history, createHistoryEntry(nextPath)] : history.slice(0, index + 1));
   }
 
   return (
@@ -24,6 +28,7 @@ function DirectoryNavigator({ server, initialPath }: { server: Server; initialPa
       key={path}
       server={server}
       path={path}
+      scrollOffsetRef={scrollOffsetRef}
       onOpenDirectory={openDirectory}
       onBack={history.length > 1 ? () => setHistory(history.slice(0, -1)) : undefined}
     />

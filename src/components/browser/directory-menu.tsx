@@ -1,3 +1,4 @@
+import Activity from "lucide-react-native/icons/activity";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import BookmarkMinus from "lucide-react-native/icons/bookmark-minus";
 import BookmarkPlus from "lucide-react-native/icons/bookmark-plus";
@@ -14,7 +15,9 @@ import { toDisplayText } from "@/core/encoding/lossless-utf8";
 import { getBaseName } from "@/core/remote/remote-path";
 import type { Server } from "@/core/servers/server";
 import { useDialogs } from "@/hooks/use-dialogs";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { useStores } from "@/hooks/use-stores";
+import { openProcesses } from "@/lib/server-routes";
 import type { Overlay } from "./overlay";
 
 interface DirectoryMenuProps {
@@ -29,6 +32,7 @@ export function DirectoryMenu({ server, path, showOverlay, onOpenDirectory, onCl
   const { t } = useTranslation();
   const { servers, directories } = useStores();
   const { showError } = useDialogs();
+  const offersProcesses = useIsCompact() && server.protocol === "sftp";
   const isBookmarked = server.bookmarks.includes(path);
 
   function toggleBookmark(): void {
@@ -55,12 +59,17 @@ export function DirectoryMenu({ server, path, showOverlay, onOpenDirectory, onCl
     isBookmarked
       ? { label: t("browser.goTo.removeBookmark"), icon: BookmarkMinus, onSelect: toggleBookmark }
       : { label: t("browser.goTo.addBookmark"), icon: BookmarkPlus, onSelect: toggleBookmark },
-  ];
+    offersProcesses && {
+      label: t("servers.actions.processes"),
+      icon: Activity,
+      onSelect: () => openProcesses(server.id, path),
+    },
+  ].filter((action) => action !== false);
 
   return (
     <ActionSheet
       title={toDisplayText(getBaseName(path))}
-      subtitle={toDisplayText(path)}
+      location={toDisplayText(path)}
       actions={actions}
       onClose={onClose}
     >

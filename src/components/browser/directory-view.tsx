@@ -2,7 +2,7 @@ import { useIsFocused } from "expo-router";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import FolderPlus from "lucide-react-native/icons/folder-plus";
 import Upload from "lucide-react-native/icons/upload";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, type RefObject, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TransferSummary } from "@/components/transfers/transfer-summary";
@@ -13,6 +13,8 @@ import type { BrowserEntry } from "@/core/browser/browser-entry";
 import { getOpenAction } from "@/core/browser/open-action";
 import type { Server } from "@/core/servers/server";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
+import { useIsCompact } from "@/hooks/use-is-compact";
+import { useIsTwoPane } from "@/hooks/use-is-two-pane";
 import { useStores } from "@/hooks/use-stores";
 import { openEditor } from "@/lib/server-routes";
 import { BrowserHeader } from "./browser-header";
@@ -28,15 +30,25 @@ import { useListing } from "./use-listing";
 import { useOnRefocus } from "./use-on-refocus";
 import { useSelection } from "./use-selection";
 
+/** From this window width, Upload fits in the header and there is no bottom bar. */
+const WIDE_MIN_WIDTH_PT = 1000;
+
 interface DirectoryViewProps {
   server: Server;
   path: string;
+  scrollOffsetRef: RefObject<number>;
   onOpenDirectory(path: string): void;
   /** Returns to the previous directory. Absent in the first one. */
   onBack?(): void;
 }
 
-export function DirectoryView({ server, path, onOpenDirectory, onBack }: DirectoryViewProps): ReactNode {
+export function DirectoryView({
+  server,
+  path,
+  scrollOffsetRef,
+  onOpenDirectory,
+  onBack,
+}: DirectoryViewProps): ReactNode {
   const { t } = useTranslation();
   const { directories } = useStores();
   const [query, setQuery] = useState("");
@@ -50,6 +62,9 @@ export function DirectoryView({ server, path, onOpenDirectory, onBack }: Directo
     showOverlay,
     startSelection: selection.toggle,
   });
+  const isTwoPane = useIsTwoPane();
+  const isCompact = useIsCompact();
+  const isWide = !useIsCompact(WIDE_MIN_WIDTH_PT) && isTwoPane;
   const handleBack = selection.paths ? selection.end : onBack;
   useHardwareBack(useIsFocused() && handleBack !== undefined, () => handleBack?.());
   useOnRefocus(() => directories.refresh(server.id, path));
@@ -66,6 +81,8 @@ export function DirectoryView({ server, path, onOpenDirectory, onBack }: Directo
       return (
         <EntryRow
           entry={entry}
+          isCompact={isCompact}
+          hasMenuButton={isTwoPane}
           swipeActions={getSwipeActions(entry)}
           onPress={() => openEntry(entry)}
           onLongPress={() => showOverlay({ type: "entry-menu", entry })}
@@ -77,12 +94,22 @@ export function DirectoryView({ server, path, onOpenDirectory, onBack }: Directo
       <EntryRow
         entry={entry}
         isSelected={selection.paths.has(entry.path)}
+        isCompact={isCompact}
         swipeActions={[]}
         onPress={toggleEntry}
         onLongPress={toggleEntry}
       />
     );
   }
+
+  const activity = commands.pendingOperation ? (
+    <StatusLine tone="info" label={t(`browser.${commands.pendingOperation}.pending`)} />
+  ) : (
+    <TransferSummary serverId={server.id} />
+  );
+  const uploadButton = (
+    <Button icon={Upload} label={t("browser.upload")} onPress={() => showOverlay({ type: "upload-menu" })} />
+  );
 
   return (
     <Screen>
@@ -95,6 +122,7 @@ export function DirectoryView({ server, path, onOpenDirectory, onBack }: Directo
             label={t("common.more")}
             onPress={() => showOverlay({ type: "directory-menu" })}
           />
+          {isWide && uploadButton}
         </BrowserHeader>
       )}
       <PathBar
@@ -104,31 +132,31 @@ export function DirectoryView({ server, path, onOpenDirectory, onBack }: Directo
         onSelectPath={(selectedPath) =>
           selectedPath === path ? showOverlay({ type: "go-to" }) : onOpenDirectory(selectedPath)
         }
-      />
+      >
+        {isWide && <View className="px-3">{activity}</View>}
+      </PathBar>
       <EntryList
         server={server}
         listing={listing}
+        scrollOffsetRef={scrollOffsetRef}
         renderEntry={renderEntry}
         onClearQuery={() => setQuery("")}
         onCreateDirectory={() => showOverlay({ type: "new-directory" })}
       />
-      {selection.paths ? (
+      {selection.paths && (
         <SelectionBar serverId={server.id} selection={selection} commands={commands} showOverlay={showOverlay} />
-      ) : (
+      )}
+      {!selection.paths && !isWide && (
         <BottomBar>
-          <View className="flex-1">
-            {commands.pendingOperation ? (
-              <StatusLine tone="info" label={t(`browser.${commands.pendingOperation}.pending`)} />
-            ) : (
-              <TransferSummary serverId={server.id} />
-            )}
-          </View>
-          <IconButton
-            icon={FolderPlus}
-            label={t("browser.actions.newDirectory")}
-            onPress={() => showOverlay({ type: "new-directory" })}
-          />
-          <Button icon={Upload} label={t("browser.upload")} onPress={() => showOverlay({ type: "upload-menu" })} />
+          <View className="flex-1">{activity}</View>
+          {!isCompact && (
+            <IconButton
+              icon={FolderPlus}
+              label={t("browser.actions.newDirectory")}
+              onPress={() => showOverlay({ type: "new-directory" })}
+            />
+          )}
+          {uploadButton}
         </BottomBar>
       )}
       {overlay && (

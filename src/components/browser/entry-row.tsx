@@ -13,11 +13,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CheckboxIndicator } from "@/components/ui/checkbox";
 import { type IconComponent, IconTile } from "@/components/ui/icon";
+import { RowMenuButton } from "@/components/ui/row-menu-button";
 import { type SwipeAction, SwipeRow } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
 import { type BrowserEntry, opensAsDirectory } from "@/core/browser/browser-entry";
 import { type FileKind, getFileKind } from "@/core/browser/file-kind";
-import { formatSymbolicMode } from "@/core/browser/permissions";
+import { formatOctalMode, formatSymbolicMode } from "@/core/browser/permissions";
 import { toDisplayText } from "@/core/encoding/lossless-utf8";
 import { useFormatters } from "@/hooks/use-formatters";
 import { cn } from "@/lib/cn";
@@ -51,26 +52,41 @@ interface EntryRowProps {
   entry: BrowserEntry;
   /** Undefined outside selection mode. */
   isSelected?: boolean;
+  /** Shows the permissions in octal, which leaves more width for the name. */
+  isCompact: boolean;
+  hasMenuButton?: boolean;
   swipeActions: SwipeAction[];
   onPress(): void;
   onLongPress(): void;
 }
 
-export function EntryRow({ entry, isSelected, swipeActions, onPress, onLongPress }: EntryRowProps): ReactNode {
+export function EntryRow({
+  entry,
+  isSelected,
+  isCompact,
+  hasMenuButton,
+  swipeActions,
+  onPress,
+  onLongPress,
+}: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const name = toDisplayText(entry.name);
   const summary = useEntrySummary(entry);
+  const formatMode = isCompact ? formatOctalMode : formatSymbolicMode;
+  const modeText = entry.mode === undefined ? undefined : formatMode(entry.mode);
   return (
     <SwipeRow
       itemKey={entry.path}
       role={isSelected === undefined ? "button" : "checkbox"}
       aria-checked={isSelected}
-      aria-label={[name, t(`browser.types.${entry.type}`), summary].join(", ")}
+      aria-label={[name, summary, modeText, t(`browser.types.${entry.type}`)].filter(Boolean).join(", ")}
       actions={swipeActions}
+      accessory={hasMenuButton && <RowMenuButton name={name} onPress={onLongPress} className="inset-y-0 right-3" />}
       onPress={onPress}
       onLongPress={onLongPress}
       className={cn(
         "min-h-[60px] flex-row items-center gap-3 border-b border-border/60 px-5 py-2 active:bg-muted",
+        hasMenuButton && "pr-16",
         isSelected ? "bg-card" : "bg-background",
       )}
     >
@@ -84,9 +100,9 @@ export function EntryRow({ entry, isSelected, swipeActions, onPress, onLongPress
           {summary}
         </Text>
       </View>
-      {entry.mode !== undefined && (
+      {modeText !== undefined && (
         <Text variant="mono" className="text-muted-foreground">
-          {formatSymbolicMode(entry.mode)}
+          {modeText}
         </Text>
       )}
     </SwipeRow>

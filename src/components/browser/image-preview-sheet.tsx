@@ -6,7 +6,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useTransferActions } from "@/components/transfers/use-transfer-actions";
-import { Button } from "@/components/ui/button";
+import { Button, PAIRED_BUTTON_CLASS } from "@/components/ui/button";
 import { ErrorPanel } from "@/components/ui/error-views";
 import { BottomBar } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -84,13 +84,13 @@ export function ImagePreviewSheet({ serverId, entry, onClose }: RemoteImageProps
       <BottomBar>
         <Button
           variant="secondary"
-          className="flex-1"
+          className={PAIRED_BUTTON_CLASS}
           icon={Share}
           label={t("browser.actions.share")}
           onPress={() => shareEntry(entry)}
         />
         <Button
-          className="flex-1"
+          className={PAIRED_BUTTON_CLASS}
           icon={Download}
           label={t("browser.actions.download")}
           onPress={() => downloadEntries([entry])}

@@ -1,11 +1,12 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Folder from "lucide-react-native/icons/folder";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { ErrorPanel } from "@/components/ui/error-views";
-import { ListRow } from "@/components/ui/list-row";
+import { Icon, IconTile } from "@/components/ui/icon";
 import { BottomBar } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Sheet } from "@/components/ui/sheet";
@@ -16,6 +17,22 @@ import { Breadcrumb } from "./breadcrumb";
 import { EntryListSkeleton } from "./entry-list-skeleton";
 import { useListing } from "./use-listing";
 
+function SubdirectoryRow({ name, onPress }: { name: string; onPress(): void }): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="min-h-14 flex-row items-center gap-3 border-b border-border/60 px-5 py-2 active:bg-muted"
+    >
+      <IconTile icon={Folder} tone="primary" />
+      <Text variant="label" numberOfLines={1} ellipsizeMode="middle" className="flex-1 text-left">
+        {name}
+      </Text>
+      <Icon icon={ChevronRight} color="muted-foreground" />
+    </Pressable>
+  );
+}
+
 interface SubdirectoryListProps {
   serverId: string;
   path: string;
@@ -25,16 +42,15 @@ interface SubdirectoryListProps {
 
 function SubdirectoryList({ serverId, path, excludedPaths, onSelect }: SubdirectoryListProps): ReactNode {
   const { t } = useTranslation();
-  const { entries, visibleEntries, error, refresh } = useListing(serverId, path);
+  const { entries, sortedEntries, sortMoreEntries, error, refresh } = useListing(serverId, path);
   if (error) return <ErrorPanel error={error} onRetry={refresh} />;
   if (!entries) return <EntryListSkeleton />;
   return (
     <BottomSheetFlatList<BrowserEntry>
-      data={visibleEntries.filter((entry) => opensAsDirectory(entry) && !excludedPaths.has(entry.path))}
+      onEndReached={sortMoreEntries}
+      data={sortedEntries.filter((entry) => opensAsDirectory(entry) && !excludedPaths.has(entry.path))}
       keyExtractor={(entry) => entry.path}
-      renderItem={({ item }) => (
-        <ListRow icon={Folder} label={toDisplayText(item.name)} onPress={() => onSelect(item.path)} />
-      )}
+      renderItem={({ item }) => <SubdirectoryRow name={toDisplayText(item.name)} onPress={() => onSelect(item.path)} />}
       ListEmptyComponent={
         <Text className="p-8 text-center text-muted-foreground">{t("browser.move.noDirectories")}</Text>
       }
@@ -65,7 +81,7 @@ export function MoveSheet({ serverId, sourceDirectory, entries, onMove, onClose 
   return (
     <Sheet size="tall" label={t("browser.move.title")} onClose={onClose}>
       <ScreenHeader title={t("browser.move.title")} subtitle={subtitle} navigation="close" onNavigate={onClose} />
-      <View className="flex-row border-b border-border px-1.5">
+      <View className="flex-row border-b border-border pl-1.5 pr-4">
         <Breadcrumb path={path} onSelect={setPath} />
       </View>
       <SubdirectoryList

@@ -43,7 +43,8 @@ export function NameDialog({ fieldLabel, initialValue = "", onSubmit, ...dialogP
         label={fieldLabel ?? t("browser.nameDialog.label")}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={() => run()}
+        submitBehavior="submit"
+        onSubmitEditing={() => text && run()}
       />
     </FormDialog>
   );

@@ -14,9 +14,11 @@ interface PathBarProps {
   query: string;
   onChangeQuery(query: string): void;
   onSelectPath(path: string): void;
+  /** Content between the path and the buttons. */
+  children?: ReactNode;
 }
 
-export function PathBar({ path, query, onChangeQuery, onSelectPath }: PathBarProps): ReactNode {
+export function PathBar({ path, query, onChangeQuery, onSelectPath, children }: PathBarProps): ReactNode {
   const { t } = useTranslation();
   const [isFiltering, setIsFiltering] = useState(false);
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
@@ -30,6 +32,7 @@ export function PathBar({ path, query, onChangeQuery, onSelectPath }: PathBarPro
     <View className="border-b border-border">
       <View className="flex-row items-center pl-1.5 pr-3">
         <Breadcrumb path={path} onSelect={onSelectPath} />
+        {children}
         <IconButton
           variant="ghost"
           icon={isFiltering ? X : Search}

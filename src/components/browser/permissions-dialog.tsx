@@ -26,14 +26,14 @@ function PermissionGrid({ mode, onChange }: { mode: number; onChange(mode: numbe
       <View className="flex-row">
         <View className="flex-[1.3]" />
         {ACCESS_TYPES.map((access) => (
-          <Text key={access} variant="meta" className="flex-1 text-center">
+          <Text key={access} variant="meta" numberOfLines={1} adjustsFontSizeToFit className="flex-1 text-center">
             {t(`browser.permissions.${access}`)}
           </Text>
         ))}
       </View>
       {PERMISSION_SUBJECTS.map(({ subject, shift }) => (
         <View key={subject} className="flex-row items-center">
-          <Text variant="subtitle" className="flex-[1.3] text-foreground">
+          <Text variant="subtitle" numberOfLines={1} adjustsFontSizeToFit className="flex-[1.3] text-foreground">
             {t(`browser.permissions.${subject}`)}
           </Text>
           {ACCESS_TYPES.map((access) => {
@@ -90,7 +90,8 @@ export function PermissionsDialog({ entry, onSubmit, onClose }: PermissionsDialo
         label={t("browser.permissions.octal")}
         value={octalText}
         onChangeText={setOctalText}
-        hint={formatSymbolicMode(mode ?? originalMode)}
+        onSubmitEditing={() => mode !== null && run()}
+        suffix={mode === null ? undefined : formatSymbolicMode(mode)}
         error={mode === null ? t("browser.permissions.octalInvalid") : undefined}
       />
     </FormDialog>

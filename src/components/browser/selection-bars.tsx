@@ -1,5 +1,6 @@
 import Download from "lucide-react-native/icons/download";
 import FolderInput from "lucide-react-native/icons/folder-input";
+import ListChecks from "lucide-react-native/icons/list-checks";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -27,9 +28,8 @@ export function SelectionHeader({
       navigation="close"
       onNavigate={selection.end}
       actions={
-        <Button
-          variant="link"
-          className="px-0"
+        <IconButton
+          icon={ListChecks}
           label={t("browser.selection.all")}
           onPress={() => selection.select(visibleEntries)}
         />

@@ -5,7 +5,6 @@ import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { Checkbox } from "@/components/ui/checkbox";
 import { Dialog } from "@/components/ui/dialog";
-import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { Text } from "@/components/ui/text";
 import { toDisplayText } from "@/core/encoding/lossless-utf8";
@@ -35,11 +34,15 @@ function SideRow({
   const { formatBytes, formatDateTime } = useFormatters();
   const size = side.isDirectory ? t("transfers.conflict.directory") : formatBytes(side.size);
   return (
-    <ListRow
-      label={label}
-      description={side.modifiedAt === undefined ? size : `${size} · ${formatDateTime(side.modifiedAt)}`}
-      accessory={isNewer(side, otherSide) && <Badge tone="info" label={t("transfers.conflict.newer")} />}
-    />
+    <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-3.5 py-2.5">
+      <View className="max-w-full gap-0.5">
+        <Text>{label}</Text>
+        <Text variant="meta">
+          {side.modifiedAt === undefined ? size : `${size} · ${formatDateTime(side.modifiedAt)}`}
+        </Text>
+      </View>
+      {isNewer(side, otherSide) && <Badge tone="info" label={t("transfers.conflict.newer")} />}
+    </View>
   );
 }
 
@@ -69,7 +72,12 @@ export function ConflictDialog({ request, onAnswer }: ConflictDialogProps): Reac
       {canReplace && incoming.isDirectory && <Text variant="subtitle">{t("transfers.conflict.mergeHint")}</Text>}
       <View className="gap-2">
         {remainingCount > 0 && (
-          <Checkbox label={t("transfers.conflict.applyToAll")} isChecked={appliesToAll} onChange={setAppliesToAll} />
+          <Checkbox
+            label={t("transfers.conflict.applyToAll")}
+            isChecked={appliesToAll}
+            onChange={setAppliesToAll}
+            className="-mt-2"
+          />
         )}
         {choices.map((choice, index) => (
           <Button

@@ -49,27 +49,28 @@ export function JobProgress({ job, progress, status }: JobProgressProps): ReactN
   }
 
   return (
-    <View className="gap-2 pt-2.5">
+    <View className="pt-2.5">
       <ProgressBar
         label={toDisplayText(job.name)}
         tone={tone}
         fraction={fraction}
         markerFraction={getDoneFraction(progress?.resumedFromBytes ?? 0, job.totalBytes)}
-      />
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text variant="mono" className="text-muted-foreground">
-          {job.totalBytes > 0 ? `${formatPercent(fraction)} · ${byteCounts}` : ""}
-        </Text>
-        {bytesPerSecond > 0 ? (
+      >
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="mono" className="text-muted-foreground">
-            {describeRate()}
+            {job.totalBytes > 0 ? `${formatPercent(fraction)} · ${byteCounts}` : ""}
           </Text>
-        ) : (
-          <Text variant="meta" className={cn("shrink font-medium", TONES[tone].textClass)}>
-            {t(`transfers.status.${status}`)}
-          </Text>
-        )}
-      </View>
+          {bytesPerSecond > 0 ? (
+            <Text variant="mono" className="text-muted-foreground">
+              {describeRate()}
+            </Text>
+          ) : (
+            <Text variant="meta" className={cn("shrink font-medium", TONES[tone].textClass)}>
+              {t(`transfers.status.${status}`)}
+            </Text>
+          )}
+        </View>
+      </ProgressBar>
     </View>
   );
 }

@@ -15,8 +15,10 @@ import { IconButton } from "@/components/ui/button";
 import { type IconComponent, IconTile } from "@/components/ui/icon";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
+import { useHasLargeText } from "@/components/ui/use-has-large-text";
 import { getDoneFraction } from "@/core/background/transfer-totals";
 import { toDisplayText } from "@/core/encoding/lossless-utf8";
+import { getParentPath } from "@/core/remote/remote-path";
 import { isJobFinished, type TransferJob } from "@/core/transfers/transfer-job";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useServices } from "@/hooks/use-services";
@@ -50,20 +52,28 @@ export function JobRow({ job, onOpenMenu }: { job: TransferJob; onOpenMenu(jobId
   const { summary, notice } = useJobDescription(job, progress);
   const { getPrimaryAction, getSwipeActions } = useJobActions();
   const { shareDownload } = useDownloadCommands();
+  const hasLargeText = useHasLargeText();
   const name = toDisplayText(job.name);
   const status = getJobStatus(job, progress, isOnline);
   const showsProgress = !isJobFinished(job) && (hasJobStarted(job) || status === "paused");
   const primaryAction = getPrimaryAction(job);
   const badge = primaryAction ? undefined : STATUS_BADGES[status];
-  const labelParts = [
-    name,
-    t(`transfers.direction.${job.direction}`),
-    t(`transfers.status.${status}`),
-    showsProgress && formatPercent(getDoneFraction(progress?.doneBytes ?? job.doneBytes, job.totalBytes)),
+  const statusText = t(`transfers.status.${status}`);
+  // Voice control needs the visible texts first and in their order. The Set omits a status that is among them.
+  const labelParts = new Set([
+    isFinishedDownload(job) && statusText,
     summary,
+    badge && t(`transfers.status.${badge.status}`),
     notice?.text,
-  ];
+    statusText,
+    showsProgress && formatPercent(getDoneFraction(progress?.doneBytes ?? job.doneBytes, job.totalBytes)),
+    t(`transfers.direction.${job.direction}`),
+    toDisplayText(getParentPath(job.remotePath)),
+  ]);
 
+  const statusBadge = badge && (
+    <Badge icon={badge.icon} tone={badge.tone} label={t(`transfers.status.${badge.status}`)} />
+  );
   const primaryButton = primaryAction && (
     <IconButton
       icon={primaryAction.icon}
@@ -77,7 +87,7 @@ export function JobRow({ job, onOpenMenu }: { job: TransferJob; onOpenMenu(jobId
     <View className="mb-2 overflow-hidden rounded-xl border border-border">
       <SwipeRow
         itemKey={job.id}
-        aria-label={labelParts.filter(Boolean).join(", ")}
+        aria-label={[name, ...labelParts].filter(Boolean).join(", ")}
         actions={getSwipeActions(job)}
         accessory={primaryButton}
         onPress={() => (isFinishedDownload(job) && !job.isDirectory ? shareDownload(job) : onOpenMenu(job.id))}
@@ -90,7 +100,7 @@ export function JobRow({ job, onOpenMenu }: { job: TransferJob; onOpenMenu(jobId
             <Text variant="label" numberOfLines={1} ellipsizeMode="middle" className="text-left">
               {name}
             </Text>
-            <Text variant="meta" numberOfLines={2} className="text-left">
+            <Text variant="meta" numberOfLines={3} className="text-left">
               {isFinishedDownload(job) && (
                 <Text
                   variant="meta"
@@ -99,8 +109,9 @@ export function JobRow({ job, onOpenMenu }: { job: TransferJob; onOpenMenu(jobId
               )}
               {summary}
             </Text>
+            {hasLargeText && <View className="items-start">{statusBadge}</View>}
           </View>
-          {badge && <Badge icon={badge.icon} tone={badge.tone} label={t(`transfers.status.${badge.status}`)} />}
+          {!hasLargeText && statusBadge}
         </View>
         {showsProgress && <JobProgress job={job} progress={progress} status={status} />}
         {notice && (

@@ -60,7 +60,8 @@ export function JobSheet({ job, onClose }: { job: TransferJob; onClose(): void }
   return (
     <ActionSheet
       title={toDisplayText(job.name)}
-      subtitle={`${serverName} · ${toDisplayText(job.remotePath)}`}
+      subtitle={serverName}
+      location={toDisplayText(job.remotePath)}
       actions={getMenuActions(job)}
       onClose={onClose}
     >

@@ -46,7 +46,7 @@ function ActiveSummary({ jobs }: { jobs: TransferJob[] }): ReactNode {
   const label = t("transfers.count.active", { count: activeCount });
   return (
     <TransfersLink summary={`${label}, ${formatPercent(fraction)}`}>
-      <View className="flex-row items-center justify-between gap-1">
+      <View className="flex-row items-center justify-between gap-2">
         <Text variant="meta" numberOfLines={1} className="shrink">
           {label}
         </Text>
