@@ -3,6 +3,7 @@ import { PREVIEW_CONFIG_FILE_NAME, type PreviewConfig, type SeedServer } from "@
 import { startRpcProxy } from "@dev/rpc/rpc-proxy";
 import { test as base, expect, type Page } from "@playwright/test";
 import { createTemporaryDirectory, removeDirectory } from "@test/support/temporary-directory";
+import { getButton, getRow } from "./gestures";
 
 interface OpenAppOptions extends Partial<Omit<PreviewConfig, "rpcProxy">> {
   /** Another device. Defaults to the test's page. */
@@ -51,9 +52,9 @@ export const test = base.extend<Fixtures>({
   async openBrowser({ page, openApp, demoHost }, use) {
     await use(async (server = getSftpSeedServer(demoHost)) => {
       await openApp({ seedServers: [server] });
-      await page.getByRole("button", { name: server.settings.name }).click();
-      if (server.settings.protocol !== "ftp") await page.getByRole("button", { name: "Trust", exact: true }).click();
-      await expect(page.getByRole("button", { name: "nginx.conf" })).toBeVisible();
+      await getRow(page, server.settings.name).click();
+      if (server.settings.protocol !== "ftp") await getButton(page, "Trust").click();
+      await expect(getRow(page, "nginx.conf")).toBeVisible();
     });
   },
 });
