@@ -2,7 +2,7 @@ import FileDiff from "lucide-react-native/icons/file-diff";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Button } from "@/components/ui/button";
+import { Button, PAIRED_BUTTON_CLASS } from "@/components/ui/button";
 import { Dialog } from "@/components/ui/dialog";
 import type { Conflict } from "@/core/editor/save-file";
 import { DiffSheet } from "./diff-sheet";
@@ -35,16 +35,16 @@ export function ConflictPrompt({
   }
 
   const choices = (
-    <View className="grow flex-row flex-wrap gap-2">
+    <View className="max-w-full grow flex-row flex-wrap gap-2">
       <Button
         variant="secondary"
-        className="grow"
+        className={PAIRED_BUTTON_CLASS}
         label={t("editor.conflict.reload")}
         onPress={() => resolveConflict(onReload)}
       />
       <Button
         variant="destructive"
-        className="grow"
+        className={PAIRED_BUTTON_CLASS}
         label={t("editor.conflict.overwrite")}
         onPress={() => resolveConflict(onOverwrite)}
       />

@@ -50,7 +50,7 @@ function DiffLine({ row: { type, lineNumber, text } }: { row: DiffRow }): ReactN
       <Text variant="mono" className={cn("min-w-2", change?.textClass)}>
         {change?.sign}
       </Text>
-      <Text variant="mono" selectable className={cn("flex-1", change?.textClass)}>
+      <Text variant="mono" selectable className={cn("min-w-0 flex-1", change?.textClass)}>
         {line}
       </Text>
     </View>
@@ -78,6 +78,7 @@ export function DiffSheet({ name, serverText, text, actions, onClose }: DiffShee
       </View>
       {rows ? (
         <BottomSheetFlatList<DiffRow>
+          tabIndex={0}
           data={rows}
           initialNumToRender={40}
           keyExtractor={({ type, lineNumber }) => `${type}:${lineNumber}`}

@@ -4,6 +4,7 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { type EditorState, getViewReason } from "@/core/editor/editor-state";
@@ -24,7 +25,7 @@ export function EditorBanners({ state, commands, onEditAnyway }: EditorBannersPr
   const { t } = useTranslation();
   const reason = state.document && getViewReason(state);
   return (
-    <>
+    <ScrollView className="max-h-[40%] grow-0">
       {reason && (
         <Banner
           tone="info"
@@ -62,6 +63,6 @@ export function EditorBanners({ state, commands, onEditAnyway }: EditorBannersPr
           className={BANNER_CLASS}
         />
       ) : null}
-    </>
+    </ScrollView>
   );
 }

@@ -1,14 +1,16 @@
+import Save from "lucide-react-native/icons/save";
 import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { ConnectionStatusLine } from "@/components/connection/connection-status";
 import { Button, IconButton } from "@/components/ui/button";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { StatusLine } from "@/components/ui/status-line";
 import { type EditorState, getViewReason, hasUnsavedChanges, isEditable } from "@/core/editor/editor-state";
 import type { Server } from "@/core/servers/server";
+import { useIsCompact } from "@/hooks/use-is-compact";
 
+/** In a narrower window, Save is an icon, which leaves room for the file name. */
 const MIN_FULL_LABEL_WIDTH_PT = 375;
 const STATUS_TONES = { saving: "info", unsaved: "warning", viewOnly: "neutral", saved: "success" } as const;
 
@@ -30,8 +32,20 @@ interface EditorHeaderProps {
 export function EditorHeader({ server, name, state, onFind, onSave }: EditorHeaderProps): ReactNode {
   const { t } = useTranslation();
   const status = getDocumentStatus(state);
-  const usesShortLabel = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH_PT || state.usesSudo;
+  const isCompact = useIsCompact(MIN_FULL_LABEL_WIDTH_PT);
+  const usesShortLabel = isCompact || state.usesSudo;
   const sudoDetail = state.usesSudo ? "sudo" : undefined;
+  const saveProps = {
+    label: t("common.save"),
+    isBusy: state.isSaving,
+    isDisabled: !hasUnsavedChanges(state),
+    onPress: onSave,
+  };
+  const saveButton = isCompact ? (
+    <IconButton {...saveProps} variant="primary" icon={Save} />
+  ) : (
+    <Button {...saveProps} />
+  );
   return (
     <ScreenHeader
       title={name}
@@ -50,14 +64,7 @@ export function EditorHeader({ server, name, state, onFind, onSave }: EditorHead
       actions={
         <>
           {state.document && <IconButton icon={Search} label={t("editor.find.label")} onPress={onFind} />}
-          {isEditable(state) && (
-            <Button
-              label={t("common.save")}
-              isBusy={state.isSaving}
-              isDisabled={!hasUnsavedChanges(state)}
-              onPress={onSave}
-            />
-          )}
+          {isEditable(state) && saveButton}
         </>
       }
     />

@@ -57,7 +57,7 @@ export function EditorMenu({ server, path, state, commands, onGoToLine, onClose 
   return (
     <ActionSheet
       title={toDisplayText(getBaseName(path))}
-      subtitle={toDisplayText(path)}
+      location={toDisplayText(path)}
       actions={actions}
       onClose={onClose}
     >

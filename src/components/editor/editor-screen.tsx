@@ -3,6 +3,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 import { ConnectionErrorPanel } from "@/components/connection/connection-error-panel";
 import { Button } from "@/components/ui/button";
@@ -40,6 +41,9 @@ export function EditorScreen({ server, path }: { server: Server; path: string })
   const [findQuery, setFindQuery] = useState<FindQuery | null>(null);
   const commands = useEditorCommands(session, name, () => setOverlay("sudo"));
   const pageOptions = usePageOptions(name, state);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const offersPreviousVersion =
+    canRestorePreviousVersion(state) && !hasUnsavedChanges(state) && !findQuery && !isKeyboardVisible;
 
   const openFind = (): void => setFindQuery((query) => query ?? EMPTY_FIND_QUERY);
   const openGoToLine = (): void => setOverlay("go-to-line");
@@ -86,7 +90,7 @@ export function EditorScreen({ server, path }: { server: Server; path: string })
           {(!status || state.isReloading) && <CodeSkeleton />}
         </View>
       )}
-      {canRestorePreviousVersion(state) && !hasUnsavedChanges(state) && !findQuery && (
+      {offersPreviousVersion && (
         <Button
           variant="link"
           icon={RotateCcw}

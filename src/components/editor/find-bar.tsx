@@ -1,12 +1,15 @@
 import type { TFunction } from "i18next";
+import Replace from "lucide-react-native/icons/replace";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { Button, IconButton } from "@/components/ui/button";
-import { NO_LIGATURES, Text } from "@/components/ui/text";
+import { MAX_FONT_SCALE, NO_LIGATURES, Text } from "@/components/ui/text";
 import { VERBATIM_INPUT_PROPS } from "@/components/ui/text-field";
+import { useHasLargeText } from "@/components/ui/use-has-large-text";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { cn } from "@/lib/cn";
 import { useTheme } from "@/theme/theme";
 import type { FindQuery, FindResult, PageAction } from "@/webviews/editor/messages";
@@ -39,6 +42,8 @@ function FindField({ label, children, ...inputProps }: TextInputProps & { label:
         placeholder={label}
         submitBehavior="submit"
         placeholderTextColor={colors["muted-foreground"]}
+        cursorColor={colors.primary}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={NO_LIGATURES}
         className="min-h-11 min-w-0 flex-1 px-3 font-mono text-[14px] text-foreground web:outline-none"
         onFocus={() => setIsFocused(true)}
@@ -56,12 +61,49 @@ export interface FindControlsProps {
   onAction(action: PageAction): void;
 }
 
-/** Replaces the header during a search, which leaves the most lines visible above the keyboard. */
-export function FindBar({ query, result, onChange, onAction }: FindControlsProps): ReactNode {
+function ReplaceRow({ query, result, onChange, onAction }: FindControlsProps): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  const isDisabled = !result?.matchCount;
+  const nextProps = { label: t("editor.find.replace"), isDisabled, onPress: (): void => onAction("replaceNext") };
+  return (
+    <View className="flex-row items-center gap-2">
+      <FindField
+        label={t("editor.find.replaceWith")}
+        value={query.replace}
+        onChangeText={(replace) => onChange({ ...query, replace })}
+        onSubmitEditing={nextProps.onPress}
+      />
+      {isCompact ? (
+        <IconButton {...nextProps} icon={Replace} />
+      ) : (
+        <Button {...nextProps} variant="secondary" className="px-3" />
+      )}
+      <Button
+        variant="secondary"
+        className="px-3"
+        label={t("editor.find.all")}
+        accessibilityLabel={t("editor.find.replaceAll")}
+        isDisabled={isDisabled}
+        onPress={() => onAction("replaceAll")}
+      />
+    </View>
+  );
+}
+
+/** Replaces the header during a search, which leaves the most lines visible above the keyboard. */
+export function FindBar(props: FindControlsProps): ReactNode {
+  const { query, result, onChange, onAction } = props;
+  const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const closeFind = (): void => onChange(null);
   useHardwareBack(true, closeFind);
 
+  const resultText = query.search !== "" && result && (
+    <Text variant="meta" aria-live="polite" className={cn("pr-3", !result.matchCount && "text-destructive-text")}>
+      {describeResult(result, t)}
+    </Text>
+  );
   return (
     <View className="gap-2 px-5 py-[11px]">
       <View className="flex-row items-center gap-2">
@@ -73,43 +115,12 @@ export function FindBar({ query, result, onChange, onAction }: FindControlsProps
           onChangeText={(search) => onChange({ ...query, search })}
           onSubmitEditing={() => onAction("findNext")}
         >
-          {query.search && result ? (
-            <Text
-              variant="meta"
-              aria-live="polite"
-              className={cn("pr-3", !result.matchCount && "text-destructive-text")}
-            >
-              {describeResult(result, t)}
-            </Text>
-          ) : null}
+          {!hasLargeText && resultText}
         </FindField>
         <IconButton icon={X} label={t("editor.find.close")} onPress={closeFind} />
       </View>
-      {query.replace !== undefined && (
-        <View className="flex-row items-center gap-2">
-          <FindField
-            label={t("editor.find.replaceWith")}
-            value={query.replace}
-            onChangeText={(replace) => onChange({ ...query, replace })}
-            onSubmitEditing={() => onAction("replaceNext")}
-          />
-          <Button
-            variant="secondary"
-            className="max-w-[30%] px-3"
-            label={t("editor.find.replace")}
-            isDisabled={!result?.matchCount}
-            onPress={() => onAction("replaceNext")}
-          />
-          <Button
-            variant="secondary"
-            className="px-3"
-            label={t("editor.find.all")}
-            accessibilityLabel={t("editor.find.replaceAll")}
-            isDisabled={!result?.matchCount}
-            onPress={() => onAction("replaceAll")}
-          />
-        </View>
-      )}
+      {hasLargeText && resultText}
+      {query.replace !== undefined && <ReplaceRow {...props} />}
     </View>
   );
 }

@@ -2,9 +2,11 @@ import CaseSensitive from "lucide-react-native/icons/case-sensitive";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import Regex from "lucide-react-native/icons/regex";
+import Replace from "lucide-react-native/icons/replace";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyBar, type KeyBarKey } from "@/components/ui/key-bar";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import type { FindControlsProps } from "./find-bar";
 
 /** Replaces the symbol bar during a search. */
@@ -16,11 +18,13 @@ export function FindKeyBar({
   onAction,
 }: FindControlsProps & { canReplace: boolean }): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const isReplacing = query.replace !== undefined;
   const isDisabled = !result?.matchCount;
 
   const replaceKey: KeyBarKey = {
     label: t("editor.find.replace"),
+    icon: isCompact ? Replace : undefined,
     isActive: isReplacing,
     onPress: () => onChange({ ...query, replace: isReplacing ? undefined : "" }),
   };

@@ -28,7 +28,7 @@ interface StatusRowProps {
 
 export function StatusRow({ status, window, onGoToLine, onOpenMenu }: StatusRowProps): ReactNode {
   const { t } = useTranslation();
-  const position = { line: status.line, column: status.column };
+  const position = t("editor.status.position", { line: status.line, column: status.column });
   const textFormat = [
     status.language ?? t("editor.status.plainText"),
     t(`editor.status.encoding.${status.encoding}`),
@@ -42,12 +42,12 @@ export function StatusRow({ status, window, onGoToLine, onOpenMenu }: StatusRowP
       ) : (
         <Pressable
           role="button"
-          aria-label={t("editor.status.positionLabel", position)}
+          aria-label={`${position}, ${t("editor.goToLine.title")}`}
           onPress={() => onGoToLine()}
-          className="min-h-11 justify-center pl-5 pr-2 active:opacity-70"
+          className="min-h-11 justify-center pl-5 pr-3 active:opacity-70"
         >
           <Text variant="mono" className="text-muted-foreground">
-            {t("editor.status.position", position)}
+            {position}
           </Text>
         </Pressable>
       )}

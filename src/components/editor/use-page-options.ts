@@ -2,6 +2,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { type EditorState, isEditable } from "@/core/editor/editor-state";
+import { useScaledFontSize } from "@/hooks/use-scaled-font-size";
 import { useStores } from "@/hooks/use-stores";
 import { useTheme } from "@/theme/theme";
 import type { PageOptions } from "@/webviews/editor/messages";
@@ -13,7 +14,8 @@ const PHRASE_PLACEHOLDER = "$";
 export function usePageOptions(name: string, state: EditorState): PageOptions {
   const { t } = useTranslation();
   const { scheme, colors } = useTheme();
-  const { fontSize, ...settings } = useStore(useStores().editorSettings);
+  const settings = useStore(useStores().editorSettings);
+  const fontSize = useScaledFontSize(settings.fontSize);
   const wrapsLines = settings.wrapsLines && state.document?.restriction !== "binary";
   const isReadOnly = !isEditable(state) || state.isReloading;
   return useMemo(
