@@ -6,7 +6,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import { Button, IconButton } from "@/components/ui/button";
 import { ErrorBanner } from "@/components/ui/error-views";
@@ -20,6 +20,8 @@ import type { ConsoleSession } from "@/core/console/console-session";
 import { useCopyText } from "@/hooks/use-copy-text";
 import { useDialogs } from "@/hooks/use-dialogs";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useIsCompact } from "@/hooks/use-is-compact";
+import { CommandButton } from "./command-button";
 
 interface HistoryRowProps {
   history: CommandHistory;
@@ -33,20 +35,21 @@ function HistoryRow({ history, entry: { id, command, runAt, isPinned }, onSelect
   const { showError } = useDialogs();
   return (
     <View className="flex-row items-center border-b border-border pr-2.5">
-      <Pressable
-        role="button"
-        aria-label={command}
-        onPress={() => onSelect(command)}
-        className="min-h-14 flex-1 justify-center gap-0.5 py-2 pl-5 pr-1 active:bg-muted"
-      >
-        <Text variant="mono" numberOfLines={3} className="text-left text-[13px] leading-[18px]">
-          {command}
-        </Text>
-        <Text variant="meta" className="text-left">
-          {isPinned && `${t("console.history.pinned")} · `}
-          {formatRelativeTime(runAt)}
-        </Text>
-      </Pressable>
+      <View className="flex-1">
+        <CommandButton
+          label={command}
+          onPress={() => onSelect(command)}
+          className="min-h-14 justify-center gap-0.5 py-2 pl-5 pr-1"
+        >
+          <Text variant="mono" aria-hidden numberOfLines={3} className="text-left text-[13px] leading-[18px]">
+            {command}
+          </Text>
+          <Text variant="meta" className="text-left">
+            {isPinned && `${t("console.history.pinned")} · `}
+            {formatRelativeTime(runAt)}
+          </Text>
+        </CommandButton>
+      </View>
       <IconButton
         variant={isPinned ? "link" : "ghost"}
         icon={isPinned ? PinOff : Pin}
@@ -72,6 +75,7 @@ interface HistorySheetProps {
 function HistoryContent({ session, history, onClose }: HistorySheetProps): ReactNode {
   const { t } = useTranslation();
   const { askConfirmation, showError } = useDialogs();
+  const isCompact = useIsCompact();
   const copyText = useCopyText();
   const entries = useStore(history);
   const { historyError } = useStore(session);
@@ -97,6 +101,13 @@ function HistoryContent({ session, history, onClose }: HistorySheetProps): React
     if (isConfirmed) await history.deleteAllEntries().catch(showError);
   }
 
+  const deleteAllProps = { label: t("console.history.deleteAll.action"), onPress: deleteAllEntries };
+  const deleteAllButton = isCompact ? (
+    <IconButton {...deleteAllProps} variant="destructiveLink" icon={Trash} className="-mr-2.5" />
+  ) : (
+    <Button {...deleteAllProps} variant="destructiveLink" className="px-0" />
+  );
+
   return (
     <>
       <ScreenHeader
@@ -104,16 +115,7 @@ function HistoryContent({ session, history, onClose }: HistorySheetProps): React
         subtitle={t("console.history.count", { count: entries.length })}
         navigation="close"
         onNavigate={onClose}
-        actions={
-          entries.length > 0 && (
-            <Button
-              variant="destructiveLink"
-              className="px-0"
-              label={t("console.history.deleteAll.action")}
-              onPress={deleteAllEntries}
-            />
-          )
-        }
+        actions={entries.length > 0 && deleteAllButton}
       />
       {historyError !== undefined && <ErrorBanner error={historyError} className="mx-5 mb-2" />}
       {entries.length > 0 && (

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
 import { useStore } from "zustand";
 import { Text } from "@/components/ui/text";
 import { type CommandHistory, getSuggestions } from "@/core/console/command-history";
 import type { ConsoleSession } from "@/core/console/console-session";
 import { useFormatters } from "@/hooks/use-formatters";
+import { CommandButton } from "./command-button";
 
 const MAX_SUGGESTIONS = 2;
 
@@ -30,20 +30,19 @@ export function Suggestions({ session, history, onSelect }: SuggestionsProps): R
           .slice(0, MAX_SUGGESTIONS)
           .map(({ command, runAt }) => ({ command, detail: formatRelativeTime(runAt) }));
   return suggestions.map(({ command, detail }) => (
-    <Pressable
+    <CommandButton
       key={command}
-      role="button"
-      aria-label={t("console.input.insert", { command })}
+      label={t("console.input.insert", { command })}
       onPress={() => onSelect(command)}
-      className="min-h-11 flex-row items-center gap-3 border-b border-border px-5 active:bg-muted"
+      className="min-h-11 flex-row items-center gap-3 border-b border-border px-5"
     >
-      <Text variant="mono" numberOfLines={1} className="flex-1 text-left text-[13px] text-muted-foreground">
+      <Text variant="mono" aria-hidden numberOfLines={1} className="flex-1 text-left text-[13px] text-muted-foreground">
         {text}
         <Text variant="mono" className="text-[13px]">
           {command.slice(text.length)}
         </Text>
       </Text>
       <Text variant="meta">{detail}</Text>
-    </Pressable>
+    </CommandButton>
   ));
 }

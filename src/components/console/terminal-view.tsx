@@ -9,6 +9,7 @@ import { WebViewHost, type WebViewHostHandle } from "@/components/ui/web-view-ho
 import type { TerminalCommand, TerminalEvent } from "@/core/console/terminal-messages";
 import type { TerminalSession } from "@/core/console/terminal-session";
 import { useCopyText } from "@/hooks/use-copy-text";
+import { useScaledFontSize } from "@/hooks/use-scaled-font-size";
 import { useStores } from "@/hooks/use-stores";
 import { cn } from "@/lib/cn";
 import { useTheme } from "@/theme/theme";
@@ -53,7 +54,7 @@ export function TerminalView({ terminal, onEvent, onPaste }: TerminalViewProps):
   const { scheme } = useTheme();
   const isFocused = useIsFocused();
   const copyText = useCopyText();
-  const { fontSize } = useStore(useStores().consoleSettings);
+  const fontSize = useScaledFontSize(useStore(useStores().consoleSettings).fontSize);
   const isLoading = useStore(terminal, ({ status, hasOutput }) => status === "connecting" && !hasOutput);
   const hostRef = useRef<WebViewHostHandle<TerminalCommand>>(null);
   const [pageLoadCount, setPageLoadCount] = useState(0);

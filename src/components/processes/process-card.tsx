@@ -20,6 +20,7 @@ import { toDisplayText } from "@/core/encoding/lossless-utf8";
 import type { NodeProcess, ProcessStatus } from "@/core/processes/node-process";
 import type { ProcessAction } from "@/core/processes/pm2-client";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { cn } from "@/lib/cn";
 import type { Tone } from "@/theme/tones";
 import { CpuSparkline } from "./cpu-sparkline";
@@ -27,7 +28,7 @@ import { getProcessTitle, type ProcessCommands } from "./use-process-commands";
 
 const NO_VALUE = "–";
 const METRIC_COLUMN_CLASSES = ["min-w-[20%] pr-2", "min-w-[28%] pr-2", "min-w-[31%] pr-2", ""];
-const ACTION_BUTTON_CLASS = "min-w-[30%] grow gap-1.5 px-1.5";
+const ACTION_BUTTON_CLASS = "min-w-[26%] grow gap-1.5 px-1.5";
 
 const STATUS_TONES: Record<ProcessStatus, Tone> = {
   online: "success",
@@ -50,6 +51,7 @@ const ACTION_ICONS: Record<ProcessAction, IconComponent> = {
 function ProcessMetrics({ process }: { process: NodeProcess }): ReactNode {
   const { t } = useTranslation();
   const { formatBytes, formatDuration, formatNumber } = useFormatters();
+  const isCompact = useIsCompact();
   const isOnline = process.status === "online";
   const metrics = [
     {
@@ -68,7 +70,7 @@ function ProcessMetrics({ process }: { process: NodeProcess }): ReactNode {
           accessible
           role="group"
           aria-label={`${label}: ${value || NO_VALUE}`}
-          className={cn("gap-0.5", METRIC_COLUMN_CLASSES[index])}
+          className={cn("gap-0.5", isCompact ? "w-1/2 pr-2" : METRIC_COLUMN_CLASSES[index])}
         >
           <Text variant="meta">{label}</Text>
           <Text variant="mono" className="text-[13px] leading-[18px]">
@@ -89,6 +91,7 @@ interface ProcessCardProps {
 
 export function ProcessCard({ process, cpuSamples, pendingAction, commands }: ProcessCardProps): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const name = getProcessTitle(process);
   const isInactive = process.status === "stopped" || process.status === "errored";
@@ -119,7 +122,7 @@ export function ProcessCard({ process, cpuSamples, pendingAction, commands }: Pr
             key={action}
             variant="secondary"
             className={ACTION_BUTTON_CLASS}
-            icon={ACTION_ICONS[action]}
+            icon={isCompact ? undefined : ACTION_ICONS[action]}
             label={t(`processes.actions.${action}`)}
             accessibilityLabel={getAccessibilityLabel(t(`processes.actions.${action}`))}
             isBusy={pendingAction === action}
@@ -130,7 +133,7 @@ export function ProcessCard({ process, cpuSamples, pendingAction, commands }: Pr
         <Button
           variant="secondary"
           className={ACTION_BUTTON_CLASS}
-          icon={ScrollText}
+          icon={isCompact ? undefined : ScrollText}
           label={t("processes.actions.logs")}
           accessibilityLabel={getAccessibilityLabel(t("processes.actions.logs"))}
           onPress={() => commands.openLogs(process)}
@@ -139,7 +142,7 @@ export function ProcessCard({ process, cpuSamples, pendingAction, commands }: Pr
       {isMenuOpen && (
         <ActionSheet
           title={name}
-          subtitle={toDisplayText(process.scriptPath ?? "")}
+          location={toDisplayText(process.scriptPath ?? "")}
           actions={menuActions.map((action) => ({
             label: t(`processes.actions.${action}`),
             icon: ACTION_ICONS[action],

@@ -67,7 +67,7 @@ export function ProcessList({ monitor, commands }: { monitor: ProcessMonitor; co
               icon={Save}
               label={t("processes.save.action")}
               description={t("processes.save.description")}
-              accessory={saveAction.isPending ? <ActivityIndicator color={colors.primary} /> : null}
+              accessory={saveAction.isPending ? <ActivityIndicator aria-hidden color={colors.primary} /> : null}
               onPress={saveAction.run}
             />
           </ListSection>

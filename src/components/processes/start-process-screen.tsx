@@ -2,6 +2,7 @@ import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { type ReactNode, useRef } from "react";
 import { Controller, useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { TextInputProps } from "react-native";
 import type { ShellScreenProps } from "@/components/console/shell-route";
 import { Button } from "@/components/ui/button";
 import { ErrorBanner } from "@/components/ui/error-views";
@@ -21,7 +22,7 @@ export function StartProcessScreen({ server, directory = "" }: ShellScreenProps)
   const { t } = useTranslation();
   const { getProcessMonitor } = useStores();
   const { askConfirmation } = useDialogs();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     defaultValues: { scriptPath: "", name: "", workingDirectory: directory },
     resolver: standardSchemaResolver(startRequestSchema),
   });
@@ -46,29 +47,37 @@ export function StartProcessScreen({ server, directory = "" }: ShellScreenProps)
     isLeaving.current = true;
     navigateBack();
   });
+  const submitForm = (): Promise<void> => handleSubmit((request) => startAction.run(request))();
+
+  function getReturnKeyProps(fieldIndex: number): TextInputProps {
+    const nextName = FIELD_NAMES.at(fieldIndex + 1);
+    if (!nextName) return { returnKeyType: "go", onSubmitEditing: submitForm };
+    return { returnKeyType: "next", submitBehavior: "submit", onSubmitEditing: () => setFocus(nextName) };
+  }
 
   return (
     <FormScreen
       title={t("processes.start.title")}
       subtitle={server.name}
       navigation="close"
+      alert={startAction.error !== undefined && <ErrorBanner error={startAction.error} />}
       footer={
         <Button
           className="flex-1"
           label={t("processes.actions.start")}
           isBusy={startAction.isPending}
-          onPress={handleSubmit((request) => startAction.run(request))}
+          onPress={submitForm}
         />
       }
     >
-      {startAction.error !== undefined && <ErrorBanner error={startAction.error} />}
-      {FIELD_NAMES.map((name) => (
+      {FIELD_NAMES.map((name, index) => (
         <Controller
           key={name}
           name={name}
           control={control}
           render={({ field: { ref, value, onChange }, fieldState: { error } }) => (
             <TextField
+              {...getReturnKeyProps(index)}
               ref={ref}
               kind="technical"
               label={t(`processes.start.${name}`)}

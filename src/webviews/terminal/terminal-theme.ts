@@ -7,15 +7,19 @@ const EXTRA_COLORS = {
   dark: { background: "#0b1418", black: "#17252b", white: "#cfdde1", brightWhite: "#ffffff", magenta: "#e0a3f5" },
 };
 
+/**
+ * Programs such as htop and tmux put black text on green, yellow and cyan, so these are bright in both schemes. As text
+ * on a light background, xterm.js darkens them to its minimumContrastRatio.
+ */
+const HIGHLIGHT_COLORS = {
+  light: { green: "#4cc97c", yellow: "#f5b02e", cyan: "#4cc7d6" },
+  dark: { green: COLORS.dark["success-text"], yellow: COLORS.dark["warning-text"], cyan: COLORS.dark["primary-text"] },
+};
+
 export function getTerminalTheme(scheme: ColorScheme): ITheme {
   const colors = COLORS[scheme];
-  const {
-    "destructive-text": red,
-    "success-text": green,
-    "warning-text": yellow,
-    "info-text": blue,
-    "primary-text": cyan,
-  } = colors;
+  const { "destructive-text": red, "info-text": blue } = colors;
+  const { green, yellow, cyan } = HIGHLIGHT_COLORS[scheme];
   return {
     ...EXTRA_COLORS[scheme],
     foreground: colors.foreground,
