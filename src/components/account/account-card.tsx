@@ -10,15 +10,18 @@ import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { useServerQuota } from "@/hooks/use-server-quota";
 import { useServices } from "@/hooks/use-services";
 import { useStores } from "@/hooks/use-stores";
+import { cn } from "@/lib/cn";
 
 export function AccountCard(): ReactNode {
   const { t } = useTranslation();
   const { backend } = useServices();
   const { account } = useStore(useStores().session);
   const { tier, serverCount, serverLimit } = useServerQuota();
+  const isCompact = useIsCompact();
   const isLimited = Number.isFinite(serverLimit);
   const lockedCount = serverCount - serverLimit;
 
@@ -28,18 +31,24 @@ export function AccountCard(): ReactNode {
     return t("account.usage", { serverCount, serverLimit });
   }
   const usage = formatUsage();
+  const tierBadge = <Badge label={t(`servers.tiers.${tier}`)} tone={tier === "free" ? "neutral" : "primary"} />;
 
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         <IconTile icon={User} size="avatar" tone={account ? "primary" : "neutral"} />
-        <View className="flex-1">
-          <Text variant="cardTitle" numberOfLines={2}>
+        <View className={cn("flex-1", isCompact && "gap-1")}>
+          <Text variant="cardTitle" numberOfLines={3}>
             {account?.email ?? (backend ? t("account.signedOut") : t("account.localOnly"))}
           </Text>
-          <Text variant="meta">{usage}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            {isCompact && tierBadge}
+            <Text variant="meta" className="shrink">
+              {usage}
+            </Text>
+          </View>
         </View>
-        <Badge label={t(`servers.tiers.${tier}`)} tone={tier === "free" ? "neutral" : "primary"} />
+        {!isCompact && tierBadge}
       </View>
       {isLimited && (
         <ProgressBar

@@ -15,6 +15,7 @@ import { formatFingerprint, formatKeyType } from "@/core/servers/fingerprint";
 import { CERTIFICATE_KEY_TYPE, getAddressKey, type KnownHost } from "@/core/servers/known-hosts";
 import { useDialogs } from "@/hooks/use-dialogs";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { useStores } from "@/hooks/use-stores";
 import { cn } from "@/lib/cn";
 import { SCREEN_GUTTER_PT } from "@/theme/tokens";
@@ -24,6 +25,7 @@ function TrustedHostCard({ knownHost }: { knownHost: KnownHost }): ReactNode {
   const { formatDate } = useFormatters();
   const { knownHosts } = useStores();
   const { askConfirmation, showError } = useDialogs();
+  const isCompact = useIsCompact();
   const host = getAddressKey(knownHost);
   const isCertificate = knownHost.keyType === CERTIFICATE_KEY_TYPE;
   const keyType = isCertificate ? t("account.trusted.certificate") : formatKeyType(knownHost.keyType);
@@ -38,6 +40,14 @@ function TrustedHostCard({ knownHost }: { knownHost: KnownHost }): ReactNode {
     if (isConfirmed) await knownHosts.forgetHost(knownHost).catch(showError);
   }
 
+  const forgetButton = (
+    <Button
+      variant="secondary"
+      label={t("account.trusted.forget")}
+      accessibilityLabel={t("account.trusted.forgetHost", { host })}
+      onPress={forgetHost}
+    />
+  );
   return (
     <Card className="mb-2 gap-2">
       <View className="flex-row items-center gap-3">
@@ -47,16 +57,12 @@ function TrustedHostCard({ knownHost }: { knownHost: KnownHost }): ReactNode {
             {t("connection.trust.trustedOn", { date: formatDate(knownHost.trustedAt), keyType })}
           </Text>
         </View>
-        <Button
-          variant="secondary"
-          label={t("account.trusted.forget")}
-          accessibilityLabel={t("account.trusted.forgetHost", { host })}
-          onPress={forgetHost}
-        />
+        {!isCompact && forgetButton}
       </View>
       <Text variant="mono" selectable>
         {formatFingerprint(knownHost)}
       </Text>
+      {isCompact && forgetButton}
     </Card>
   );
 }

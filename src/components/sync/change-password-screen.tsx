@@ -44,14 +44,18 @@ function NewPasswordStep({ title }: { title: string }): ReactNode {
     <Button className="flex-1" label={t("sync.changePassword.submit")} isBusy={change.isPending} onPress={submitForm} />
   );
   return (
-    <FormScreen title={title} navigation="close" footer={footer}>
+    <FormScreen
+      title={title}
+      navigation="close"
+      alert={change.error ? <ErrorBanner error={change.error} /> : null}
+      footer={footer}
+    >
       <StepIntro
         icon={LockKeyhole}
         heading={t("sync.changePassword.heading")}
         message={t("sync.changePassword.message")}
       />
       <NewPasswordFields form={form} label={t("sync.changePassword.label")} onSubmit={submitForm} />
-      {change.error ? <ErrorBanner error={change.error} /> : null}
     </FormScreen>
   );
 }

@@ -35,7 +35,7 @@ export function ConfirmKeyStep({
 
   const footer = <Button className="flex-1" label={submitLabel} isBusy={submit.isPending} onPress={submit.run} />;
   return (
-    <FormScreen {...headerProps} footer={footer}>
+    <FormScreen {...headerProps} alert={submit.error ? <ErrorBanner error={submit.error} /> : null} footer={footer}>
       <StepIntro icon={ShieldCheck} heading={t("sync.setUp.confirmHeading")} message={t("sync.setUp.confirmMessage")} />
       <TextField
         kind="technical"
@@ -47,7 +47,6 @@ export function ConfirmKeyStep({
         onChangeText={setLastGroup}
         onSubmitEditing={submit.run}
       />
-      {submit.error ? <ErrorBanner error={submit.error} /> : null}
     </FormScreen>
   );
 }

@@ -60,7 +60,8 @@ function ProgressRow({ progress }: { progress: SyncProgress }): ReactNode {
       icon={icon}
       label={t("sync.title")}
       description={isBehind && completedAt ? t("sync.lastSynced", { time: formatDateTime(completedAt) }) : undefined}
-      accessory={<Badge hasDot tone={tone} label={t(`sync.status.${progress}`)} />}
+      accessory={null}
+      badge={<Badge hasDot tone={tone} label={t(`sync.status.${progress}`)} />}
       onPress={sync.requestSync}
     />
   );

@@ -10,14 +10,16 @@ import { Button } from "@/components/ui/button";
 import { FormScreen } from "@/components/ui/form-screen";
 import { NO_LIGATURES } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
+import { useHasLargeText } from "@/components/ui/use-has-large-text";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useStores } from "@/hooks/use-stores";
 import { describeError } from "@/i18n/describe-error";
 import { waitForPaint } from "@/lib/wait-for-paint";
 import { useMergeConfirmation } from "./use-merge-confirmation";
 
-/** Two lines, so that the whole key is visible. */
-const RECOVERY_KEY_INPUT_STYLE: TextStyle = { ...NO_LIGATURES, height: 72, fontSize: 16, lineHeight: 24 };
+const RECOVERY_KEY_INPUT_STYLE: TextStyle = { ...NO_LIGATURES, fontSize: 16, lineHeight: 24 };
+/** The whole key is visible: it takes two lines, or four with large text. */
+const RECOVERY_KEY_INPUT_HEIGHTS_PT = { regular: 72, largeText: 216 };
 
 interface UnlockStepProps {
   secretKind: "password" | "recoveryKey";
@@ -34,6 +36,7 @@ export function UnlockStep({ secretKind, title, submitLabel, onUnlocked, ...intr
   const { vault, sync } = useStores();
   const confirmMerge = useMergeConfirmation();
   const [secret, setSecret] = useState("");
+  const keyInputHeight = RECOVERY_KEY_INPUT_HEIGHTS_PT[useHasLargeText() ? "largeText" : "regular"];
   const usesPassword = secretKind === "password";
 
   const unlock = useAsyncAction(async () => {
@@ -60,9 +63,26 @@ export function UnlockStep({ secretKind, title, submitLabel, onUnlocked, ...intr
       onPress={unlock.run}
     />
   );
+  const recoveryLink = (
+    <Button
+      variant="link"
+      label={usesPassword ? t("sync.recover.title") : t("sync.recover.lostBoth")}
+      onPress={() => router.replace(usesPassword ? "/sync/recover" : "/sync/reset")}
+    />
+  );
+  const alert = unlock.error ? (
+    <>
+      <Banner
+        tone="destructive"
+        title={t("sync.errors.unlock-failed.title")}
+        message={describeError(unlock.error, t).hint}
+      />
+      {recoveryLink}
+    </>
+  ) : null;
 
   return (
-    <FormScreen title={title} navigation="close" footer={footer}>
+    <FormScreen title={title} navigation="close" alert={alert} footer={footer}>
       <StepIntro icon={usesPassword ? Lock : KeyRound} {...introProps} />
       {usesPassword ? (
         <TextField {...inputProps} kind="secret" autoComplete="current-password" label={t("sync.password.label")} />
@@ -73,23 +93,12 @@ export function UnlockStep({ secretKind, title, submitLabel, onUnlocked, ...intr
           autoCapitalize="characters"
           multiline
           submitBehavior="blurAndSubmit"
-          style={RECOVERY_KEY_INPUT_STYLE}
+          style={[RECOVERY_KEY_INPUT_STYLE, { height: keyInputHeight }]}
           label={t("sync.recover.label")}
           hint={t("sync.recover.hint")}
         />
       )}
-      {unlock.error ? (
-        <Banner
-          tone="destructive"
-          title={t("sync.errors.unlock-failed.title")}
-          message={describeError(unlock.error, t).hint}
-        />
-      ) : null}
-      <Button
-        variant="link"
-        label={usesPassword ? t("sync.recover.title") : t("sync.recover.lostBoth")}
-        onPress={() => router.replace(usesPassword ? "/sync/recover" : "/sync/reset")}
-      />
+      {!alert && recoveryLink}
     </FormScreen>
   );
 }
