@@ -85,40 +85,35 @@ describe.each([
   test.each([
     ["writable", 0o755],
     ["read-only", 0o555],
-  ])("a save in a %s directory that is cut repeatedly loses neither version", async (_description, directoryMode) => {
-    const path = createFile(ORIGINAL_TEXT);
-    fs.chmodSync(directory, directoryMode);
-    const session = await openFile(path);
-    enterText(session, EDITED_TEXT);
+  ])(
+    "a save in a %s directory that is cut repeatedly loses and leaves nothing",
+    async (_description, directoryMode) => {
+      const path = createFile(ORIGINAL_TEXT);
+      fs.chmodSync(directory, directoryMode);
+      const session = await openFile(path);
+      enterText(session, EDITED_TEXT);
 
-    for (const byteCount of [1, 100, 300, 700, 1500, 5000, 60_000, EDITED_TEXT.length]) {
-      void device.link.failAfter("upload", byteCount, "refuse");
-      await expect(session.save()).rejects.toThrow();
-      device.link.restore();
+      for (const byteCount of [1, 100, 300, 700, 1500, 5000, 60_000, EDITED_TEXT.length]) {
+        void device.link.failAfter("upload", byteCount, "refuse");
+        await expect(session.save()).rejects.toThrow();
+        device.link.restore();
 
-      const textAfterReconnection = (await openFile(path)).getState().document.text;
-      expect({ byteCount, isOriginal: textAfterReconnection === ORIGINAL_TEXT }).toEqual({
-        byteCount,
-        isOriginal: true,
-      });
-    }
-    await session.save();
+        const textAfterReconnection = (await openFile(path)).getState().document.text;
+        expect({
+          byteCount,
+          isOriginal: textAfterReconnection === ORIGINAL_TEXT,
+          names: fs.readdirSync(directory),
+        }).toEqual({
+          byteCount,
+          isOriginal: true,
+          names: ["site.conf"],
+        });
+      }
+      await session.save();
 
-    expect(fs.readFileSync(path, "utf8")).toBe(EDITED_TEXT);
-  });
-
-  test("the next connection deletes the temporary file of an interrupted save", async () => {
-    const path = createFile(ORIGINAL_TEXT);
-    const session = await openFile(path);
-    enterText(session, EDITED_TEXT);
-    void device.link.failAfter("upload", EDITED_TEXT.length / 2, "refuse");
-    await expect(session.save()).rejects.toThrow();
-    device.link.restore();
-
-    await openFile(path);
-
-    expect(fs.readdirSync(directory)).toEqual(["site.conf"]);
-  });
+      expect(fs.readFileSync(path, "utf8")).toBe(EDITED_TEXT);
+    },
+  );
 
   test("a file whose download is cut does not open", async () => {
     const path = createFile(ORIGINAL_TEXT);

@@ -13,23 +13,24 @@ import { startOpenSsh } from "./support/ssh-servers";
 const SEED = Number(process.env.FAULT_SEED ?? 20_240_517);
 const FAULT_COUNT = 100;
 /** Each worker has its own server and link, so that their timeouts overlap. */
-const WORKER_COUNT = 5;
+const WORKER_COUNT = 10;
 const STALL_TIMEOUT_MS = 1000;
 /** On a loaded machine the short timeout also expires without a fault, which takes further retries. */
 const RETRY_DELAYS_MS = Array(50).fill(20);
 const TEST_TIMEOUT_MS = 600_000;
 // Above 8 MiB, SFTP writes on several channels, so a fault leaves holes.
-const CONTENT = randomBytes(9 * 1024 * 1024);
+const SFTP_FILE_BYTES = 9 * 1024 * 1024;
+const FTP_FILE_BYTES = 1024 * 1024;
 const OLD_CONTENT = randomBytes(100_000);
-const SHA256 = getSha256(CONTENT);
-const OLD_SHA256 = getSha256(OLD_CONTENT);
 
-const offsets = fc.sample(fc.noBias(fc.integer({ min: 1, max: CONTENT.length })), { seed: SEED, numRuns: FAULT_COUNT });
-const TRIALS = offsets.map((offset, index) => ({
-  offset,
-  direction: index % 2 === 0 ? "download" : "upload",
-  fault: index % 4 < 2 ? "cut" : "stall",
-}));
+function createTrials(fileSize) {
+  const offsets = fc.sample(fc.noBias(fc.integer({ min: 1, max: fileSize })), { seed: SEED, numRuns: FAULT_COUNT });
+  return offsets.map((offset, index) => ({
+    offset,
+    direction: index % 2 === 0 ? "download" : "upload",
+    fault: index % 4 < 2 ? "cut" : "stall",
+  }));
+}
 
 function getSha256(bytes) {
   return createHash("sha256").update(bytes).digest("hex");
@@ -54,19 +55,19 @@ function watchFile(filePath) {
   };
 }
 
-async function runDownloadTrial({ device, siteDirectory, remoteDirectory }, trial) {
-  writeFileSync(`${siteDirectory}/site.tar`, CONTENT);
-  const source = { path: `${remoteDirectory}/site.tar`, isDirectory: false, size: CONTENT.length };
+async function runDownloadTrial({ device, content, siteDirectory, remoteDirectory }, trial) {
+  writeFileSync(`${siteDirectory}/site.tar`, content);
+  const source = { path: `${remoteDirectory}/site.tar`, isDirectory: false, size: content.length };
 
   const [jobId] = await device.transfers.enqueueDownloads(SERVER_ID, [source]);
   const { state, error, localPath } = await device.waitForJob(jobId);
 
   expect({ ...trial, state, error }).toEqual({ ...trial, state: "done" });
-  expect({ ...trial, sha256: getSha256(readFileSync(localPath)) }).toEqual({ ...trial, sha256: SHA256 });
+  expect({ ...trial, sha256: getSha256(readFileSync(localPath)) }).toEqual({ ...trial, sha256: getSha256(content) });
   await device.localFiles.delete(localPath);
 }
 
-async function runUploadTrial({ device, siteDirectory, remoteDirectory, sourcePath }, trial) {
+async function runUploadTrial({ device, content, siteDirectory, remoteDirectory, sourcePath }, trial) {
   writeFileSync(`${siteDirectory}/site.tar`, OLD_CONTENT);
   const stopWatching = watchFile(`${siteDirectory}/site.tar`);
   const source = await device.localFiles.stat(sourcePath);
@@ -75,12 +76,12 @@ async function runUploadTrial({ device, siteDirectory, remoteDirectory, sourcePa
   const { state, error } = await device.waitForJob(jobId);
 
   const result = { ...trial, state, error, seenSha256s: stopWatching() };
-  expect(result).toEqual({ ...trial, state: "done", seenSha256s: [OLD_SHA256, SHA256] });
+  expect(result).toEqual({ ...trial, state: "done", seenSha256s: [OLD_CONTENT, content].map(getSha256) });
   await waitUntil(() => readdirSync(siteDirectory).length === 1);
 }
 
 /** Returns the number of faults that the link applied. */
-async function runTrials(startServer, trials) {
+async function runTrials(startServer, content, trials) {
   const server = await startServer();
   const link = await startLinkProxy({ targetPort: server.port, dataPorts: server.passivePorts });
   const endpoint = { ...server.connectOptions.endpoint, host: link.host, port: link.port };
@@ -94,10 +95,10 @@ async function runTrials(startServer, trials) {
   device.transfers.conflicts.subscribe(([prompt]) => prompt?.respond({ choice: "replace", appliesToAll: false }));
   const siteDirectory = `${server.account.homeDirectory}/site`;
   const remoteDirectory = endpoint.protocol === "sftp" ? siteDirectory : "/site";
-  const worker = { device, siteDirectory, remoteDirectory, sourcePath: `${deviceDirectory}/site.tar` };
+  const worker = { device, content, siteDirectory, remoteDirectory, sourcePath: `${deviceDirectory}/site.tar` };
   mkdirSync(siteDirectory);
   writeFileSync(`${siteDirectory}/site.tar`, "");
-  writeFileSync(worker.sourcePath, CONTENT);
+  writeFileSync(worker.sourcePath, content);
   server.account.grantOwnership(siteDirectory);
 
   let faultCount = 0;
@@ -117,16 +118,18 @@ async function runTrials(startServer, trials) {
 }
 
 test.each([
-  ["SFTP on OpenSSH", () => startOpenSsh()],
-  ["FTP on vsftpd", () => startFtpServer("vsftpd", "plain")],
-  ["FTPS on ProFTPD", () => startFtpServer("proftpd", "explicit")],
+  ["SFTP on OpenSSH", () => startOpenSsh(), SFTP_FILE_BYTES],
+  ["FTP on vsftpd", () => startFtpServer("vsftpd", "plain"), FTP_FILE_BYTES],
+  ["FTPS on ProFTPD", () => startFtpServer("proftpd", "explicit"), FTP_FILE_BYTES],
 ])(
   `%s delivers each file whole through ${FAULT_COUNT} cuts and stalls (FAULT_SEED=${SEED})`,
-  async (_name, startServer) => {
-    const workers = Array.from({ length: WORKER_COUNT }, (_, workerIndex) => {
-      const trials = TRIALS.filter((_trial, index) => index % WORKER_COUNT === workerIndex);
-      return runTrials(startServer, trials);
-    });
+  async (_name, startServer, fileSize) => {
+    const content = randomBytes(fileSize);
+    const trials = createTrials(fileSize);
+
+    const workers = Array.from({ length: WORKER_COUNT }, () =>
+      runTrials(startServer, content, trials.splice(0, FAULT_COUNT / WORKER_COUNT)),
+    );
     await Promise.allSettled(workers);
 
     expect(await Promise.all(workers)).toEqual(Array(WORKER_COUNT).fill(FAULT_COUNT / WORKER_COUNT));

@@ -99,6 +99,18 @@ describe("through a sibling", () => {
     expect(remote.startOffsets).toEqual([]);
   });
 
+  test("deletes a sibling whose name a cut link truncated, but no file of the user", async () => {
+    remote.files.addFile("/site/.site");
+    remote.createOverrides = (_client, failRequest) => ({
+      writeFile: (path) => remote.files.addFile(path.slice(0, -20)) && failRequest("cut"),
+    });
+    await expect(replaceFile()).rejects.toMatchObject({ code: "connection-lost" });
+
+    await recoverServer();
+
+    expect(fixture.listSiteNames()).toEqual([".site", "config.php"]);
+  });
+
   test("deletes the sibling by itself when the network returns", async () => {
     remote.interruptAt(OFFSET, "cut");
     await expect(replaceFile()).rejects.toMatchObject({ code: "connection-lost" });
