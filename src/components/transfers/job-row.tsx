@@ -15,12 +15,12 @@ import { IconButton } from "@/components/ui/button";
 import { type IconComponent, IconTile } from "@/components/ui/icon";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
-import { useHasLargeText } from "@/components/ui/use-has-large-text";
 import { getDoneFraction } from "@/core/background/transfer-totals";
 import { toDisplayText } from "@/core/encoding/lossless-utf8";
 import { getParentPath } from "@/core/remote/remote-path";
 import { isJobFinished, type TransferJob } from "@/core/transfers/transfer-job";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { useServices } from "@/hooks/use-services";
 import { useStores } from "@/hooks/use-stores";
 import { cn } from "@/lib/cn";
@@ -52,7 +52,7 @@ export function JobRow({ job, onOpenMenu }: { job: TransferJob; onOpenMenu(jobId
   const { summary, notice } = useJobDescription(job, progress);
   const { getPrimaryAction, getSwipeActions } = useJobActions();
   const { shareDownload } = useDownloadCommands();
-  const hasLargeText = useHasLargeText();
+  const isCompact = useIsCompact();
   const name = toDisplayText(job.name);
   const status = getJobStatus(job, progress, isOnline);
   const showsProgress = !isJobFinished(job) && (hasJobStarted(job) || status === "paused");
@@ -109,9 +109,9 @@ export function JobRow({ job, onOpenMenu }: { job: TransferJob; onOpenMenu(jobId
               )}
               {summary}
             </Text>
-            {hasLargeText && <View className="items-start">{statusBadge}</View>}
+            {isCompact && <View className="items-start">{statusBadge}</View>}
           </View>
-          {!hasLargeText && statusBadge}
+          {!isCompact && statusBadge}
         </View>
         {showsProgress && <JobProgress job={job} progress={progress} status={status} />}
         {notice && (
