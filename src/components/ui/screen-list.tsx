@@ -2,6 +2,9 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import { useIsFocused } from "expo-router";
 import { type ReactNode, type RefObject, useRef, useState } from "react";
 
+/** How far beyond the window rows stay mounted. FlashList's default differs between platforms. */
+const DRAW_DISTANCE_PT = 250;
+
 interface ScreenListProps<Item> extends FlashListProps<Item> {
   /** Records the scroll offset, which a list that mounts later with the same ref restores. */
   scrollOffsetRef?: RefObject<number>;
@@ -29,6 +32,7 @@ export function ScreenList<Item>({ data, scrollOffsetRef, ...props }: ScreenList
       onLoad={restoreScrollOffset}
       onScroll={({ nativeEvent }) => recordScrollOffset(nativeEvent.contentOffset.y)}
       data={shownData}
+      drawDistance={DRAW_DISTANCE_PT}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,4 +1,4 @@
-import { type ReactNode, type RefObject, useEffect, useRef, useState } from "react";
+import { createContext, type ReactNode, type RefObject, use, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, type PressableProps, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -17,6 +17,13 @@ let lastSwipedRowRef: RefObject<SwipeableMethods | null> | undefined;
 function closeOtherRow(rowRef: RefObject<SwipeableMethods | null>): void {
   if (lastSwipedRowRef !== rowRef) lastSwipedRowRef?.current?.close();
   lastSwipedRowRef = rowRef;
+}
+
+/** Carries a row's content past Swipeable, whose animated views are costly to render each time the row is recycled. */
+const ContentContext = createContext<ReactNode>(null);
+
+function RowContent(): ReactNode {
+  return use(ContentContext);
 }
 
 export interface SwipeAction extends MenuAction {
@@ -100,26 +107,20 @@ export function SwipeRow({
   }
 
   // Buttons mount only during a swipe, which keeps long lists light and hidden buttons out of the focus order.
+  const shownActions = isOpen ? actions : undefined;
+  const actionCount = actions.length;
   function renderActions(): ReactNode {
     return (
-      <View className="flex-row" style={{ width: actions.length * ACTION_WIDTH_PT }}>
-        {isOpen &&
-          actions.map((action) => (
-            <SwipeActionButton key={action.label} action={action} onPress={() => selectAction(action)} />
-          ))}
+      <View className="flex-row" style={{ width: actionCount * ACTION_WIDTH_PT }}>
+        {shownActions?.map((action) => (
+          <SwipeActionButton key={action.label} action={action} onPress={() => selectAction(action)} />
+        ))}
       </View>
     );
   }
 
-  return (
-    <Swipeable
-      ref={swipeableRef}
-      enabled={actions.length > 0}
-      overshootRight={false}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={handleSwipeStart}
-      onSwipeableClose={() => setOpenItemKey(undefined)}
-    >
+  const content = (
+    <>
       <Pressable
         role="button"
         {...pressableProps}
@@ -135,6 +136,21 @@ export function SwipeRow({
         {children}
       </Pressable>
       {accessory}
-    </Swipeable>
+    </>
+  );
+
+  return (
+    <ContentContext value={content}>
+      <Swipeable
+        ref={swipeableRef}
+        enabled={actionCount > 0}
+        overshootRight={false}
+        renderRightActions={renderActions}
+        onSwipeableOpenStartDrag={handleSwipeStart}
+        onSwipeableClose={() => setOpenItemKey(undefined)}
+      >
+        <RowContent />
+      </Swipeable>
+    </ContentContext>
   );
 }
