@@ -12,7 +12,7 @@ import { createTemporaryDirectory, removeDirectory } from "./temporary-directory
 import { SERVER_ID, startTransferDevice, type TransferDevice } from "./transfer-device";
 import { waitUntil } from "./wait-until";
 
-export const SITE_DIRECTORY = "/site";
+const SITE_DIRECTORY = "/site";
 
 /** A device and an in-memory server. Relative paths are in SITE_DIRECTORY, the downloads or the upload sources. */
 export interface TransferFixture extends TransferDevice {
