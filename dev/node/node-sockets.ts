@@ -6,6 +6,9 @@ import { ignoreRejection } from "@/core/async/ignore-rejection";
 import { RemoteError } from "@/core/remote/remote-error";
 import { type Socket, type SocketFactory, type TlsOptions, UntrustedCertificateError } from "@/core/remote/socket";
 
+// With the default of 16 KiB, Node pauses the socket after each TLS record. Its type definitions omit this option.
+const TLS_BUFFER_OPTIONS = { highWaterMark: 1024 * 1024 };
+
 class NodeSocket implements Socket {
   readonly localAddress: string;
   readonly remoteAddress: string;
@@ -44,6 +47,7 @@ class NodeSocket implements Socket {
     const stream = tls.connect({
       socket: this.stream,
       secureContext: this.secureContext,
+      ...TLS_BUFFER_OPTIONS,
       host: hostname,
       servername: net.isIP(hostname) ? undefined : hostname,
       session: sessionOwner instanceof NodeSocket ? sessionOwner.tlsSession : undefined,

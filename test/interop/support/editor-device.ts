@@ -40,6 +40,8 @@ export async function createEditorDevice(server: {
     link,
     openFile: (path) => openEditorSession({ services, stores }, { serverId, path }),
     async close() {
+      // Offline, the replacer stops reconnecting.
+      services.deviceStatus.setState({ isOnline: false });
       await stores.connections.disconnect(serverId);
       await link.close();
     },
