@@ -66,8 +66,8 @@ export function JobRow({ job, onOpenMenu }: { job: TransferJob; onOpenMenu(jobId
     badge && t(`transfers.status.${badge.status}`),
     notice?.text,
     statusText,
-    showsProgress && formatPercent(getDoneFraction(progress?.doneBytes ?? job.doneBytes, job.totalBytes)),
     t(`transfers.direction.${job.direction}`),
+    showsProgress && formatPercent(getDoneFraction(progress?.doneBytes ?? job.doneBytes, job.totalBytes)),
     toDisplayText(getParentPath(job.remotePath)),
   ]);
 
