@@ -28,7 +28,7 @@ export async function fillField(page: Page, name: string, value: string): Promis
   await page.getByRole("textbox", { name, exact: true }).fill(value);
 }
 
-export async function requestCode(page: Page): Promise<void> {
+async function requestCode(page: Page): Promise<void> {
   await openTab(page, "Account");
   await getButton(page, "Sign in").click();
   await fillField(page, "Email", EMAIL);

@@ -40,11 +40,11 @@ function decodePassword(passElement: Element | undefined): string | undefined {
   return encoding ? undefined : getOwnText(passElement);
 }
 
-function parseServer(server: Element, folderNames: string[], isFromWindows: boolean): SiteEntry {
+function parseServer(server: Element, groupNames: string[], isFromWindows: boolean): SiteEntry {
   const children = new Map(getChildElements(server).map((child) => [child.tagName, child]));
   const getValue = (tagName: string): string => getOwnText(children.get(tagName)).trim();
   const host = getValue("Host");
-  const label = { name: getValue("Name") || getOwnText(server).trim() || host, group: folderNames.join("/") || null };
+  const label = { name: getValue("Name") || getOwnText(server).trim() || host, group: groupNames.join("/") || null };
   const protocol = PROTOCOLS_BY_NUMBER[Number(getValue("Protocol"))];
   if (!protocol) return createSkippedEntry(label, "unsupported-protocol");
 
@@ -62,11 +62,11 @@ function parseServer(server: Element, folderNames: string[], isFromWindows: bool
   });
 }
 
-function parseFolder(folder: Element, folderNames: string[], isFromWindows: boolean): SiteEntry[] {
-  return getChildElements(folder).flatMap((child) => {
-    if (child.tagName === "Server") return parseServer(child, folderNames, isFromWindows);
+function parseGroupElement(element: Element, groupNames: string[], isFromWindows: boolean): SiteEntry[] {
+  return getChildElements(element).flatMap((child) => {
+    if (child.tagName === "Server") return parseServer(child, groupNames, isFromWindows);
     if (child.tagName !== "Folder") return [];
-    return parseFolder(child, [...folderNames, getOwnText(child).trim()], isFromWindows);
+    return parseGroupElement(child, [...groupNames, getOwnText(child).trim()], isFromWindows);
   });
 }
 
@@ -74,5 +74,5 @@ function parseFolder(folder: Element, folderNames: string[], isFromWindows: bool
 export function parseFileZilla(xml: string): SiteEntry[] {
   const root = new DOMParser({ onError: onErrorStopParsing }).parseFromString(xml, "text/xml").documentElement;
   const servers = root && findChild(root, "Servers");
-  return servers ? parseFolder(servers, [], root.getAttribute("platform") === "windows") : [];
+  return servers ? parseGroupElement(servers, [], root.getAttribute("platform") === "windows") : [];
 }

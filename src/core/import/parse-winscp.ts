@@ -62,8 +62,8 @@ function getProtocol({ FSProtocol, Ftps }: Session): Protocol | undefined {
 }
 
 function parseSession(path: string, session: Session): SiteEntry {
-  const folderNames = path.split("/");
-  const label = { name: folderNames.pop() ?? "", group: folderNames.join("/") || null };
+  const groupNames = path.split("/");
+  const label = { name: groupNames.pop() ?? "", group: groupNames.join("/") || null };
   if (path === "Default Settings") return createSkippedEntry(label, "default-settings");
   if (session.IsWorkspace === "1") return createSkippedEntry(label, "workspace");
   const protocol = getProtocol(session);

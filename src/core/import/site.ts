@@ -3,7 +3,7 @@ import { ANONYMOUS_USERNAME, HOST_PATTERN } from "@/core/servers/server-form";
 import { ImportError, type ImportErrorCode } from "./import-error";
 
 /** The servers share one storage row, which Android limits to about 2 MB. */
-export const MAX_SITE_COUNT = 2_000;
+const MAX_SITE_COUNT = 2_000;
 
 export interface JumpHost {
   host: string;
