@@ -1,6 +1,6 @@
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import SearchX from "lucide-react-native/icons/search-x";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, type RefObject, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl } from "react-native";
 import { ConnectionErrorPanel } from "@/components/connection/connection-error-panel";
@@ -22,6 +22,7 @@ const PRESORTED_SCREEN_COUNT = 10;
 interface EntryListProps {
   server: Server;
   listing: VisibleListing;
+  scrollOffsetRef: RefObject<number>;
   renderEntry(entry: BrowserEntry): ReactElement;
   onClearQuery(): void;
   onCreateDirectory(): void;
@@ -31,6 +32,7 @@ interface EntryListProps {
 export function EntryList({
   server,
   listing,
+  scrollOffsetRef,
   renderEntry,
   onClearQuery,
   onCreateDirectory,
@@ -86,6 +88,7 @@ export function EntryList({
       )}
       {sortedEntries.length > 0 && (
         <ScreenList
+          scrollOffsetRef={scrollOffsetRef}
           data={sortedEntries}
           onEndReached={sortMoreEntries}
           onEndReachedThreshold={PRESORTED_SCREEN_COUNT}
