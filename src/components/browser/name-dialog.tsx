@@ -1,14 +1,10 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 import { FormDialog } from "@/components/ui/form-dialog";
-import { TextField } from "@/components/ui/text-field";
+import { ANY_SCRIPT_KEYBOARD_TYPE, TextField } from "@/components/ui/text-field";
 import { toDisplayText } from "@/core/encoding/lossless-utf8";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { playHaptic } from "@/lib/feedback";
-
-// Names can be in any script. On iOS this keyboard has a space bar and no smart punctuation.
-const NAME_KEYBOARD_TYPE = Platform.OS === "ios" ? "email-address" : "default";
 
 interface NameDialogProps {
   title: string;
@@ -39,7 +35,7 @@ export function NameDialog({ fieldLabel, initialValue = "", onSubmit, ...dialogP
         kind="technical"
         autoFocus
         selectTextOnFocus
-        keyboardType={NAME_KEYBOARD_TYPE}
+        keyboardType={ANY_SCRIPT_KEYBOARD_TYPE}
         label={fieldLabel ?? t("browser.nameDialog.label")}
         value={text}
         onChangeText={setText}

@@ -6,7 +6,7 @@ import { TextInput, View } from "react-native";
 import { useStore } from "zustand";
 import { IconButton } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
-import { MAX_FONT_SCALE, NO_LIGATURES } from "@/components/ui/text";
+import { MAX_FONT_SCALE } from "@/components/ui/text";
 import { VERBATIM_INPUT_PROPS } from "@/components/ui/text-field";
 import type { CommandHistory } from "@/core/console/command-history";
 import type { ConsoleSession } from "@/core/console/console-session";
@@ -96,7 +96,6 @@ export function ConsoleControls({
               onInputFocus();
             }}
             onBlur={() => setIsFocused(false)}
-            style={NO_LIGATURES}
             className={cn(
               "min-h-11 min-w-0 flex-1 pr-2 text-[14px] text-foreground web:outline-none",
               isMasked ? "font-sans" : "font-mono",

@@ -3,7 +3,7 @@ import type { ComponentType, ReactNode } from "react";
 import { RouteServer } from "@/components/servers/route-server";
 import { toAbsolutePath } from "@/core/remote/remote-path";
 import type { Server } from "@/core/servers/server";
-import { decodePathParameter } from "@/lib/navigation";
+import { decodePathParameter } from "@/lib/path-parameter";
 
 export interface ShellScreenProps {
   server: Server;

@@ -25,7 +25,7 @@ export function Suggestions({ session, history, onSelect }: SuggestionsProps): R
 
   const suggestions =
     suggestedCommand && text === ""
-      ? [{ command: suggestedCommand, detail: t("console.input.currentFolder") }]
+      ? [{ command: suggestedCommand, detail: t("console.input.currentDirectory") }]
       : getSuggestions(entries, text)
           .slice(0, MAX_SUGGESTIONS)
           .map(({ command, runAt }) => ({ command, detail: formatRelativeTime(runAt) }));

@@ -5,11 +5,11 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { Button, IconButton } from "@/components/ui/button";
-import { MAX_FONT_SCALE, NO_LIGATURES, Text } from "@/components/ui/text";
-import { VERBATIM_INPUT_PROPS } from "@/components/ui/text-field";
+import { MAX_FONT_SCALE, Text } from "@/components/ui/text";
+import { ANY_SCRIPT_KEYBOARD_TYPE, VERBATIM_INPUT_PROPS } from "@/components/ui/text-field";
 import { useHasLargeText } from "@/components/ui/use-has-large-text";
-import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { useIsCompact } from "@/hooks/use-is-compact";
+import { useScreenBack } from "@/hooks/use-screen-back";
 import { cn } from "@/lib/cn";
 import { useTheme } from "@/theme/theme";
 import type { FindQuery, FindResult, PageAction } from "@/webviews/editor/messages";
@@ -38,13 +38,13 @@ function FindField({ label, children, ...inputProps }: TextInputProps & { label:
       <TextInput
         {...VERBATIM_INPUT_PROPS}
         {...inputProps}
+        keyboardType={ANY_SCRIPT_KEYBOARD_TYPE}
         aria-label={label}
         placeholder={label}
         submitBehavior="submit"
         placeholderTextColor={colors["muted-foreground"]}
         cursorColor={colors.primary}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={NO_LIGATURES}
         className="min-h-11 min-w-0 flex-1 px-3 font-mono text-[14px] text-foreground web:outline-none"
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
@@ -97,7 +97,7 @@ export function FindBar(props: FindControlsProps): ReactNode {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const closeFind = (): void => onChange(null);
-  useHardwareBack(true, closeFind);
+  useScreenBack(closeFind);
 
   const resultText = query.search !== "" && result && (
     <Text variant="meta" aria-live="polite" className={cn("pr-3", !result.matchCount && "text-destructive-text")}>

@@ -8,7 +8,6 @@ import { StepIntro } from "@/components/account/step-intro";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { FormScreen } from "@/components/ui/form-screen";
-import { NO_LIGATURES } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useHasLargeText } from "@/components/ui/use-has-large-text";
 import { useAsyncAction } from "@/hooks/use-async-action";
@@ -17,7 +16,7 @@ import { describeError } from "@/i18n/describe-error";
 import { waitForPaint } from "@/lib/wait-for-paint";
 import { useMergeConfirmation } from "./use-merge-confirmation";
 
-const RECOVERY_KEY_INPUT_STYLE: TextStyle = { ...NO_LIGATURES, fontSize: 16, lineHeight: 24 };
+const RECOVERY_KEY_INPUT_STYLE: TextStyle = { fontSize: 16, lineHeight: 24 };
 /** The whole key is visible: it takes two lines, or four with large text. */
 const RECOVERY_KEY_INPUT_HEIGHTS_PT = { regular: 72, largeText: 216 };
 

@@ -2,11 +2,11 @@ import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { type ReactNode, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, type TextInputProps, View } from "react-native";
+import { Platform, TextInput, type TextInputProps, View } from "react-native";
 import { cn } from "@/lib/cn";
 import { useTheme } from "@/theme/theme";
 import { IconButton } from "./button";
-import { MAX_FONT_SCALE, NO_LIGATURES, Text } from "./text";
+import { MAX_FONT_SCALE, Text } from "./text";
 
 /** Keeps the keyboard from changing what is typed. On iOS, "ascii-capable" is what disables smart punctuation. */
 export const VERBATIM_INPUT_PROPS: TextInputProps = {
@@ -17,6 +17,9 @@ export const VERBATIM_INPUT_PROPS: TextInputProps = {
   smartInsertDelete: false,
   keyboardType: "ascii-capable",
 };
+
+/** For verbatim text in any script. On iOS this keyboard has a space bar and no smart punctuation. */
+export const ANY_SCRIPT_KEYBOARD_TYPE = Platform.OS === "ios" ? "email-address" : "default";
 
 export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -70,7 +73,6 @@ export function TextField({
           cursorColor={colors.primary}
           secureTextEntry={kind === "secret" && !isRevealed}
           textAlignVertical={inputProps.multiline ? "top" : "center"}
-          style={NO_LIGATURES}
           className={cn(
             "min-h-11 min-w-0 flex-1 px-3 py-2.5 text-[14px] text-foreground web:outline-none",
             kind === "text" ? "font-sans" : "font-mono",

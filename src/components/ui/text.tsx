@@ -1,12 +1,9 @@
 import { cva, type VariantProps } from "class-variance-authority";
 import type { ComponentProps, ReactNode } from "react";
-import { Text as NativeText, type TextStyle } from "react-native";
+import { Text as NativeText } from "react-native";
 import { cn } from "@/lib/cn";
 
 export const MAX_FONT_SCALE = 2;
-
-/** JetBrains Mono would otherwise draw "->" and "--" as single glyphs. */
-export const NO_LIGATURES: TextStyle = { fontVariant: ["no-contextual", "no-common-ligatures"] };
 
 const textVariants = cva("font-sans text-foreground", {
   variants: {
@@ -32,7 +29,6 @@ export function Text({ variant, className, ...props }: TextProps): ReactNode {
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={cn(textVariants({ variant }), className)}
-      style={variant === "mono" ? NO_LIGATURES : undefined}
       {...props}
     />
   );
