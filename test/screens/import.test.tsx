@@ -1,6 +1,6 @@
 import { generateKeyPairSync } from "node:crypto";
-import { readFileSync } from "node:fs";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { existsSync, readFileSync } from "node:fs";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createPickedFile } from "../support/picked-file";
 import { renderApp } from "../support/render-app";
 import { addServer, addTrustedServer, createTestDevice } from "../support/test-device";
@@ -34,6 +34,20 @@ describe("Import", () => {
     for (const name of ["Will be added · 1", "Added, but locked · 4", "Already on this device · 1", "Skipped · 1"]) {
       expect(await screen.findByRole("heading", { name })).toBeOnTheScreen();
     }
+  });
+
+  test.each([
+    ["deletes the picker's copy of a file with passwords", true],
+    ["keeps a file that the picker did not copy", false],
+  ])("%s", async (_title, isTemporaryCopy) => {
+    const file = await createPickedFile(device, "WinSCP.ini", readFileSync("test/fixtures/import/WinSCP.ini"));
+    device.services.pickedEntries.push({ ...file, isTemporaryCopy });
+    renderApp(device, "/import");
+
+    await pressButton("Choose files");
+    await screen.findByText("WinSCP.ini");
+
+    await waitFor(() => expect(existsSync(file.path)).toBe(!isTemporaryCopy));
   });
 
   test("adds a Cyberduck bookmark to Servers", async () => {

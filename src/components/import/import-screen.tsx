@@ -13,10 +13,12 @@ import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { Text } from "@/components/ui/text";
 import type { BackupFile } from "@/core/backup/backup-file";
+import type { LocalEntry } from "@/core/files/local-files";
 import { type ImportPlan, planImport } from "@/core/import/import-plan";
 import { readImportFiles } from "@/core/import/read-import-files";
 import type { VaultPayload } from "@/core/sync/vault-payload";
 import { useAsyncAction } from "@/hooks/use-async-action";
+import { usePickedFiles } from "@/hooks/use-picked-files";
 import { useServices } from "@/hooks/use-services";
 import { useStores } from "@/hooks/use-stores";
 import { ImportPreview } from "./import-preview";
@@ -31,7 +33,8 @@ const SOURCES = [
 
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
-  const { filePicker, localFiles } = useServices();
+  const { localFiles } = useServices();
+  const withPickedFiles = usePickedFiles();
   const stores = useStores();
   const [unlockRequest, setUnlockRequest] = useState<UnlockRequest>();
   const [preview, setPreview] = useState<{ fileNames: string[]; plan: ImportPlan }>();
@@ -42,15 +45,16 @@ export function ImportScreen(): ReactNode {
     return payload;
   }
 
+  async function previewFiles(files: LocalEntry[]): Promise<void> {
+    const content = await readImportFiles(localFiles, files, unlockBackup);
+    if (content) setPreview({ fileNames: files.map((file) => file.name), plan: await planImport(stores, content) });
+  }
+
   const {
     run: chooseFiles,
     isPending,
     error,
-  } = useAsyncAction(async () => {
-    const files = await filePicker.pickFiles({ allowsMultiple: true });
-    const content = files.length > 0 && (await readImportFiles(localFiles, files, unlockBackup));
-    if (content) setPreview({ fileNames: files.map((file) => file.name), plan: await planImport(stores, content) });
-  });
+  } = useAsyncAction(() => withPickedFiles({ allowsMultiple: true }, previewFiles));
 
   if (preview) return <ImportPreview {...preview} onBack={() => setPreview(undefined)} />;
   return (

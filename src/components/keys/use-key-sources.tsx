@@ -5,9 +5,11 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { MenuAction } from "@/components/ui/action-sheet";
 import { readLocalFile } from "@/core/files/local-file-content";
+import type { LocalEntry } from "@/core/files/local-files";
 import { KeyError } from "@/core/keys/key-error";
 import { MAX_KEY_FILE_BYTES } from "@/core/keys/key-limits";
 import { useDialogs } from "@/hooks/use-dialogs";
+import { usePickedFiles } from "@/hooks/use-picked-files";
 import { useServices } from "@/hooks/use-services";
 import { KeyDialog } from "./key-dialog";
 import { SavedKeyDialog } from "./saved-key-dialog";
@@ -21,14 +23,13 @@ interface KeySources {
 /** The ways to choose an existing private key. */
 export function useKeySources(onSelect: (privateKey: string) => void): KeySources {
   const { t } = useTranslation();
-  const { keys, filePicker, localFiles } = useServices();
+  const { keys, localFiles } = useServices();
+  const withPickedFiles = usePickedFiles();
   const { showError } = useDialogs();
   const [dialogText, setDialogText] = useState<string>();
   const [isSavedKeyListOpen, setIsSavedKeyListOpen] = useState(false);
 
-  async function pickKeyFile(): Promise<void> {
-    const [file] = await filePicker.pickFiles({ allowsMultiple: false });
-    if (!file) return;
+  async function importKeyFile([file]: LocalEntry[]): Promise<void> {
     if (file.size > MAX_KEY_FILE_BYTES) throw new KeyError("unknown-format", `size=${file.size}`);
     const text = new TextDecoder().decode(await readLocalFile(localFiles, file));
     await keys.importPrivateKey(text, "").then(onSelect, (error) => {
@@ -46,7 +47,11 @@ export function useKeySources(onSelect: (privateKey: string) => void): KeySource
   return {
     actions: [
       { label: t("keys.paste"), icon: ClipboardPaste, onSelect: () => setDialogText("") },
-      { label: t("keys.pickFile"), icon: FileKey, onSelect: () => pickKeyFile().catch(showError) },
+      {
+        label: t("keys.pickFile"),
+        icon: FileKey,
+        onSelect: () => withPickedFiles({ allowsMultiple: false }, importKeyFile).catch(showError),
+      },
       { label: t("keys.saved.title"), icon: ServerIcon, onSelect: () => setIsSavedKeyListOpen(true) },
     ],
     dialog: renderDialog(),
