@@ -87,3 +87,20 @@ test("returning to the foreground replaces a connection that died in the backgro
 
   expect(await stores.connections.getClient(SERVER_ID)).not.toBe(staleClient);
 });
+
+test("editing the host evicts the server's cached listings", async () => {
+  await stores.directories.refresh(SERVER_ID, "/home");
+
+  await stores.servers.editServer(SERVER_ID, { host: "web2.example.com" });
+
+  expect(stores.directories.getState().size).toBe(0);
+});
+
+test("a connected server disconnects when older servers push it over the limit", async () => {
+  await stores.connections.getClient(SERVER_ID);
+  const createOlderServer = () => ({ ...stores.servers.getServer(SERVER_ID), id: crypto.randomUUID(), createdAt: 1 });
+
+  await stores.servers.update((servers) => [...servers, createOlderServer(), createOlderServer()]);
+
+  expect(stores.connections.getState()[SERVER_ID]).toBe("disconnected");
+});

@@ -59,14 +59,21 @@ export async function loadBaseStores(services: Services): Promise<BaseStores> {
     credential: createPromptQueue(),
   };
   const connector = createServerConnector({ connectRemote, servers, credentials, knownHosts, loginPrompts });
+  const getLockedIds = (): Set<string> => getLockedServerIds(servers.getState(), entitlement.getState().tier);
   const connections = createConnectionPool(async (serverId, onClose) => {
-    const lockedServerIds = getLockedServerIds(servers.getState(), entitlement.getState().tier);
-    if (lockedServerIds.has(serverId)) throw new RemoteError("server-locked");
+    if (getLockedIds().has(serverId)) throw new RemoteError("server-locked");
     return connector.connectSavedServer(serverId, onClose);
   });
+  const directories = createDirectoryCache(connections);
 
+  function disconnectLockedServers(): void {
+    for (const serverId of getLockedIds()) void connections.disconnect(serverId);
+  }
+
+  entitlement.subscribe(disconnectLockedServers);
+  servers.subscribe(disconnectLockedServers);
   servers.subscribe((nextServers, previousServers) =>
-    closeOutdatedConnections(connections, previousServers, nextServers),
+    closeOutdatedConnections({ connections, directories }, previousServers, nextServers),
   );
   deviceStatus.subscribe((status, previousStatus) => {
     const hasResumed = status.isForeground && !previousStatus.isForeground;
@@ -84,6 +91,6 @@ export async function loadBaseStores(services: Services): Promise<BaseStores> {
     loginPrompts,
     connector,
     connections,
-    directories: createDirectoryCache(connections),
+    directories,
   };
 }

@@ -25,6 +25,10 @@ export function useListing(serverId: string, path: string, query = ""): VisibleL
   const { entries, error } = useStore(directories, (listings) => listings.get(getListingKey(serverId, path))) ?? {};
   useEffect(() => {
     void directories.refresh(serverId, path);
+    return directories.subscribe((listings) => {
+      const isEvicted = !listings.has(getListingKey(serverId, path));
+      if (isEvicted) void directories.refresh(serverId, path);
+    });
   }, [directories, serverId, path]);
 
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);

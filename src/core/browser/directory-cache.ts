@@ -17,6 +17,7 @@ export interface DirectoryCache extends ReadonlyStore<ReadonlyMap<string, Listin
   refresh(serverId: string, path: string): Promise<void>;
   /** Refreshes `path` if it is cached. Call it after changing the directory's content. */
   invalidate(serverId: string, path: string): void;
+  evictServer(serverId: string): void;
 }
 
 export function getListingKey(serverId: string, path: string): string {
@@ -57,6 +58,10 @@ export function createDirectoryCache(connections: ConnectionPool): DirectoryCach
   return {
     ...store,
     refresh,
+    evictServer(serverId) {
+      const keyPrefix = getListingKey(serverId, "");
+      setState(new Map([...store.getState()].filter(([key]) => !key.startsWith(keyPrefix))), true);
+    },
     invalidate(serverId, path) {
       if (store.getState().has(getListingKey(serverId, path))) void refresh(serverId, path);
     },

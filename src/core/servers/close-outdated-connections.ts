@@ -1,3 +1,4 @@
+import type { DirectoryCache } from "@/core/browser/directory-cache";
 import type { ConnectionPool } from "@/core/remote/connection-pool";
 import type { Server } from "./server";
 
@@ -22,7 +23,7 @@ function hasEndpointChanged(previousServer: Server, nextServer: Server | undefin
 
 /** Permits a new login to each edited server, and disconnects it if the edit changed how it is reached. */
 export function closeOutdatedConnections(
-  connections: ConnectionPool,
+  { connections, directories }: { connections: ConnectionPool; directories: DirectoryCache },
   previousServers: Server[],
   nextServers: Server[],
 ): void {
@@ -30,6 +31,9 @@ export function closeOutdatedConnections(
   for (const previousServer of previousServers) {
     const nextServer = nextServersById.get(previousServer.id);
     if (nextServer?.updatedAt !== previousServer.updatedAt) connections.allowRetry(previousServer.id);
-    if (hasEndpointChanged(previousServer, nextServer)) void connections.disconnect(previousServer.id);
+    if (hasEndpointChanged(previousServer, nextServer)) {
+      void connections.disconnect(previousServer.id);
+      directories.evictServer(previousServer.id);
+    }
   }
 }
