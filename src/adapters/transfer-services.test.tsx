@@ -100,7 +100,7 @@ if (Platform.OS === "android") {
     await foregroundService.showNotification({ ...CONTENT, fraction: 0 });
     await foregroundService.showNotification({ ...CONTENT, fraction: 1 });
 
-    expect(nativeFilesModule.holdWakeLock).toHaveBeenCalledTimes(2);
+    expect(nativeFilesModule.acquireWakeLock).toHaveBeenCalledTimes(2);
   });
 
   test("reports the service's timeout, but no other background event", async () => {

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { encodePathParameter } from "./navigation";
+import { encodePathParameter } from "./path-parameter";
 
 export function openServerEditor(serverId: string): void {
   router.push({ pathname: "/server-editor", params: { editedServerId: serverId } });

@@ -17,7 +17,7 @@ async function loadStores(services: Services): Promise<Stores> {
     loadAccountStores(services, sharedStores),
     loadConsoleStores(services, sharedStores),
     loadEditorStores(services, sharedStores),
-    loadLockStores(services, sharedStores),
+    loadLockStores(services),
   ]);
   return { ...sharedStores, ...accountStores, ...consoleStores, ...editorStores, ...lockStores };
 }

@@ -33,7 +33,7 @@ export function createForegroundService(): ForegroundService {
         autoCancel: false,
         progress: { max: PROGRESS_STEP_COUNT, current: Math.floor(fraction * PROGRESS_STEP_COUNT) },
       });
-      await nativeFilesModule.holdWakeLock(WAKE_LOCK_TIMEOUT_MS);
+      await nativeFilesModule.acquireWakeLock(WAKE_LOCK_TIMEOUT_MS);
     },
     stop: () => notifee.stopForegroundService(),
     addTimeoutListener: (listener) => timeoutListeners.push(listener),

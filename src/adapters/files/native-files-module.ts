@@ -27,7 +27,7 @@ interface NativeFilesModule {
   readDocument(descriptor: number, offset: number, length: number): Promise<Uint8Array>;
   closeDocument(descriptor: number): Promise<void>;
   /** Keeps the processor running with the screen off, until `timeoutMs` after the last call. */
-  holdWakeLock(timeoutMs: number): Promise<void>;
+  acquireWakeLock(timeoutMs: number): Promise<void>;
 }
 
 export const nativeFilesModule = requireNativeModule<NativeFilesModule>("NativeFiles");

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { RecoverScreen } from "@/components/sync/change-password-screen";
+import { RecoverScreen } from "@/components/sync/recover-screen";
 
 export default function RecoverRoute(): ReactNode {
   return <RecoverScreen />;

@@ -7,7 +7,6 @@ import { toDisplayText } from "@/core/encoding/lossless-utf8";
 import type { Server } from "@/core/servers/server";
 import { DetailsSheet } from "./details-sheet";
 import { DirectoryMenu } from "./directory-menu";
-import { useEntrySummary } from "./entry-row";
 import { GoToDialog } from "./go-to-dialog";
 import { ImagePreviewSheet } from "./image-preview-sheet";
 import { MoveSheet } from "./move-sheet";
@@ -16,6 +15,7 @@ import type { Overlay } from "./overlay";
 import { PermissionsDialog } from "./permissions-dialog";
 import { UploadMenu } from "./upload-menu";
 import type { DirectoryCommands } from "./use-directory-commands";
+import { useEntrySummary } from "./use-entry-summary";
 
 function EntryMenu({ entry, ...props }: { entry: BrowserEntry; actions: MenuAction[]; onClose(): void }): ReactNode {
   return <ActionSheet title={toDisplayText(entry.name)} subtitle={useEntrySummary(entry)} {...props} />;

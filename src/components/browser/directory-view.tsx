@@ -1,4 +1,3 @@
-import { useIsFocused } from "expo-router";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import FolderPlus from "lucide-react-native/icons/folder-plus";
 import Upload from "lucide-react-native/icons/upload";
@@ -12,9 +11,9 @@ import { StatusLine } from "@/components/ui/status-line";
 import type { BrowserEntry } from "@/core/browser/browser-entry";
 import { getOpenAction } from "@/core/browser/open-action";
 import type { Server } from "@/core/servers/server";
-import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { useIsCompact } from "@/hooks/use-is-compact";
 import { useIsTwoPane } from "@/hooks/use-is-two-pane";
+import { useScreenBack } from "@/hooks/use-screen-back";
 import { useStores } from "@/hooks/use-stores";
 import { openEditor } from "@/lib/server-routes";
 import { BrowserHeader } from "./browser-header";
@@ -65,8 +64,7 @@ export function DirectoryView({
   const isTwoPane = useIsTwoPane();
   const isCompact = useIsCompact();
   const isWide = !useIsCompact(WIDE_MIN_WIDTH_PT) && isTwoPane;
-  const handleBack = selection.paths ? selection.end : onBack;
-  useHardwareBack(useIsFocused() && handleBack !== undefined, () => handleBack?.());
+  useScreenBack(selection.paths ? selection.end : onBack);
   useOnRefocus(() => directories.refresh(server.id, path));
 
   function openEntry(entry: BrowserEntry): void {

@@ -20,8 +20,8 @@ import { type BrowserEntry, opensAsDirectory } from "@/core/browser/browser-entr
 import { type FileKind, getFileKind } from "@/core/browser/file-kind";
 import { formatOctalMode, formatSymbolicMode } from "@/core/browser/permissions";
 import { toDisplayText } from "@/core/encoding/lossless-utf8";
-import { useFormatters } from "@/hooks/use-formatters";
 import { cn } from "@/lib/cn";
+import { useEntrySummary } from "./use-entry-summary";
 
 const FILE_ICONS: Record<FileKind, IconComponent> = {
   image: Image,
@@ -37,15 +37,6 @@ const FILE_ICONS: Record<FileKind, IconComponent> = {
 function getEntryIcon(entry: BrowserEntry): IconComponent {
   if (entry.type === "symlink") return opensAsDirectory(entry) ? FolderSymlink : FileSymlink;
   return entry.type === "directory" ? Folder : FILE_ICONS[getFileKind(entry.name)];
-}
-
-export function useEntrySummary({ type, size, modifiedAt, linkText, linkTarget }: BrowserEntry): string {
-  const { t } = useTranslation();
-  const { formatBytes, formatDateTime } = useFormatters();
-  const parts = linkText
-    ? [`→ ${toDisplayText(linkText)}`, !linkTarget && t("browser.brokenLink")]
-    : [type === "file" && formatBytes(size), modifiedAt !== undefined && formatDateTime(modifiedAt)];
-  return parts.filter(Boolean).join(" · ");
 }
 
 interface EntryRowProps {

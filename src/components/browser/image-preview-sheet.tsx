@@ -20,7 +20,7 @@ import { toDisplayText } from "@/core/encoding/lossless-utf8";
 import { readFileContent } from "@/core/remote/file-content";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { useStores } from "@/hooks/use-stores";
-import { useEntrySummary } from "./entry-row";
+import { useEntrySummary } from "./use-entry-summary";
 
 interface RemoteImageProps {
   serverId: string;

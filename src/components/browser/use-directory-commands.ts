@@ -21,7 +21,7 @@ export interface DirectoryCommands {
   /** Resolves to false if the user declined. */
   confirmAndDelete(entries: BrowserEntry[]): Promise<boolean>;
   moveTo(entries: BrowserEntry[], destinationDirectory: string): void;
-  duplicate(file: BrowserEntry): void;
+  duplicateEntry(file: BrowserEntry): void;
 }
 
 function getDeletionKind(entries: BrowserEntry[]): "directory" | "link" | "file" {
@@ -67,7 +67,7 @@ export function useDirectoryCommands(serverId: string, path: string): DirectoryC
     applyChange,
     confirmAndDelete,
     moveTo: (entries, directory) => startOperation("move", (client) => moveEntries(client, entries, directory)),
-    duplicate: (file) =>
+    duplicateEntry: (file) =>
       startOperation("duplicate", (client) => duplicateFile(client, file.path, { serverId, localFiles, replacer })),
   };
 }

@@ -82,7 +82,7 @@ export function useEntryActions({ serverId, commands, showOverlay, startSelectio
       entry.type === "file" && {
         label: t("browser.actions.duplicate"),
         icon: CopyPlus,
-        onSelect: () => commands.duplicate(entry),
+        onSelect: () => commands.duplicateEntry(entry),
       },
       hasOwnMode && {
         label: t("browser.actions.permissions"),

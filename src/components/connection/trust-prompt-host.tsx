@@ -39,8 +39,8 @@ function TrustPrompt({ request, respond }: PendingPrompt<TrustRequest, boolean>)
   const { formatDate } = useFormatters();
   const { address, identity, previousHost } = request;
   const subject = identity.keyType === CERTIFICATE_KEY_TYPE ? "certificate" : "key";
-  const situation = previousHost ? "changed" : "new";
-  const title = t(`connection.trust.${subject}.${situation}Title`);
+  const identityStatus = previousHost ? "changed" : "new";
+  const title = t(`connection.trust.${subject}.${identityStatus}Title`);
   const keyType = formatKeyType(identity.keyType);
 
   return (
@@ -59,7 +59,7 @@ function TrustPrompt({ request, respond }: PendingPrompt<TrustRequest, boolean>)
           {title}
         </Text>
         <Text className="max-w-full text-center text-muted-foreground">
-          {t(`connection.trust.${subject}.${situation}Message`, { host: address.host })}
+          {t(`connection.trust.${subject}.${identityStatus}Message`, { host: address.host })}
         </Text>
       </View>
       {previousHost ? (

@@ -12,6 +12,7 @@ import { ScreenList } from "@/components/ui/screen-list";
 import { applyImportPlan, type ImportPlan } from "@/core/import/import-plan";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useDialogs } from "@/hooks/use-dialogs";
+import { useScreenBack } from "@/hooks/use-screen-back";
 import { useServerQuota } from "@/hooks/use-server-quota";
 import { useStores } from "@/hooks/use-stores";
 import { cn } from "@/lib/cn";
@@ -55,6 +56,8 @@ export function ImportPreview({ fileNames, plan, onBack }: ImportPreviewProps): 
       />
     );
   }
+
+  useScreenBack(onBack);
 
   const banners = (
     <>

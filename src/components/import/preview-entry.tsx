@@ -6,7 +6,7 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { PROTOCOL_BADGES } from "@/components/servers/server-card";
+import { PROTOCOL_BADGES } from "@/components/servers/protocol-badges";
 import { Badge } from "@/components/ui/badge";
 import { IconTile } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";

@@ -18,7 +18,7 @@ import { isPermanentFailure } from "@/core/processes/process-monitor";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useStores } from "@/hooks/use-stores";
 import { describeError } from "@/i18n/describe-error";
-import { encodePathParameter } from "@/lib/navigation";
+import { encodePathParameter } from "@/lib/path-parameter";
 import { ProcessList, ProcessListSkeleton } from "./process-list";
 import { useIsVisible } from "./use-is-visible";
 import { useProcessCommands } from "./use-process-commands";

@@ -18,7 +18,7 @@ export function AddressFields({ onSubmit }: { onSubmit(): void }): ReactNode {
   const [protocol, ftpsMode, host] = useWatch({ control: form.control, name: ["protocol", "ftpsMode", "host"] });
   const loginMethod = useWatch({ control: form.control, compute: getLoginMethod });
 
-  function distributeAddress(): void {
+  function parseHostField(): void {
     updateForm(form, applyHostAddress);
   }
 
@@ -55,8 +55,8 @@ export function AddressFields({ onSubmit }: { onSubmit(): void }): ReactNode {
           placeholder="example.com"
           keyboardType="url"
           className="flex-1"
-          onPaste={distributeAddress}
-          onBlur={distributeAddress}
+          onPaste={parseHostField}
+          onBlur={parseHostField}
         />
         <FormTextField
           name="port"

@@ -1,5 +1,4 @@
 import Globe from "lucide-react-native/icons/globe";
-import KeyRound from "lucide-react-native/icons/key-round";
 import Lock from "lucide-react-native/icons/lock";
 import LockOpen from "lucide-react-native/icons/lock-open";
 import ServerIcon from "lucide-react-native/icons/server";
@@ -17,12 +16,7 @@ import { useFormatters } from "@/hooks/use-formatters";
 import { useIsTwoPane } from "@/hooks/use-is-two-pane";
 import { useStores } from "@/hooks/use-stores";
 import { cn } from "@/lib/cn";
-
-export const PROTOCOL_BADGES = {
-  sftp: { label: "SFTP", tone: "primary", icon: KeyRound },
-  ftps: { label: "FTPS", tone: "info", icon: Lock },
-  ftp: { label: "FTP", tone: "neutral" },
-} as const;
+import { PROTOCOL_BADGES } from "./protocol-badges";
 
 interface ServerCardProps {
   server: Server;

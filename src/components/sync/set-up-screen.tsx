@@ -13,6 +13,7 @@ import { generateRecoveryKey } from "@/core/sync/recovery-key";
 import { hasSyncErrorCode } from "@/core/sync/sync-error";
 import { useDialogs } from "@/hooks/use-dialogs";
 import { useLeaveGuard } from "@/hooks/use-leave-guard";
+import { useScreenBack } from "@/hooks/use-screen-back";
 import { useServices } from "@/hooks/use-services";
 import { useStores } from "@/hooks/use-stores";
 import { waitForPaint } from "@/lib/wait-for-paint";
@@ -84,6 +85,7 @@ export function SetUpScreen({ replacesExisting }: { replacesExisting: boolean })
     navigation: stepIndex === 0 ? "close" : "back",
     onNavigate: stepIndex === 0 ? undefined : () => setStepIndex(stepIndex - 1),
   };
+  useScreenBack(headerProps.onNavigate);
 
   switch (STEPS[stepIndex]) {
     case "password":

@@ -20,7 +20,7 @@ const IDLE_STATES_BY_PRIORITY = [
   { state: "done", tone: "success" },
 ] as const;
 
-function isWorthShowing(job: TransferJob): boolean {
+function shouldShowJob(job: TransferJob): boolean {
   return job.state !== "done" || (!wasJobSkipped(job) && Date.now() - (job.finishedAt ?? 0) < RECENT_DURATION_MS);
 }
 
@@ -65,7 +65,7 @@ export function TransferSummary({ serverId }: { serverId: string }): ReactNode {
   const jobs = useStore(useStores().transfers.jobs).filter((job) => job.serverId === serverId);
   if (jobs.some(isJobActive)) return <ActiveSummary jobs={jobs} />;
 
-  const shownJobs = jobs.filter(isWorthShowing);
+  const shownJobs = jobs.filter(shouldShowJob);
   const idleState = IDLE_STATES_BY_PRIORITY.find(({ state }) => shownJobs.some((job) => job.state === state));
   if (!idleState) return null;
   const count = shownJobs.filter((job) => job.state === idleState.state).length;

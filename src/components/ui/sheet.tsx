@@ -13,6 +13,8 @@ import { MAX_CONTENT_WIDTH_PT } from "@/theme/tokens";
 import { useModalRegistration } from "./modal-background";
 
 const TOP_MARGIN_PT = 24;
+/** Without a direction, the sheet's pan gesture takes horizontal scrolling from its content on Android. */
+const PAN_THRESHOLDS_PT: [number, number] = [-5, 5];
 const TALL_SNAP_POINTS = ["90%"];
 
 /** The `onClose` of the enclosing Sheet. */
@@ -96,6 +98,8 @@ export function Sheet({ onClose, size = "content", ...contentProps }: SheetProps
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
+      activeOffsetY={PAN_THRESHOLDS_PT}
+      failOffsetX={PAN_THRESHOLDS_PT}
       enableDynamicSizing={size === "content"}
       snapPoints={size === "tall" ? TALL_SNAP_POINTS : undefined}
       topInset={top + TOP_MARGIN_PT}
