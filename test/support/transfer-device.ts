@@ -27,6 +27,8 @@ export interface TransferDevice extends TransferEngine {
   getJob(jobId: string): TransferJob | undefined;
   /** Waits until the queue is idle, and returns the job as it is then. */
   waitForJob(jobId: string): Promise<TransferJob | undefined>;
+  /** Changes the server and closes its connection, as the app does. */
+  editServer(changes: Partial<Server>): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -51,10 +53,13 @@ export async function startTransferDevice(options: TransferDeviceOptions): Promi
     invalidatedPaths,
     getJob,
     waitForJob: (jobId) => transfers.waitUntilIdle().then(() => getJob(jobId)),
+    editServer(changes) {
+      dependencies.servers.setState(([currentServer]) => [{ ...currentServer, ...changes }], true);
+      return dependencies.connections.disconnect(SERVER_ID);
+    },
     async stop() {
       dependencies.deviceStatus.setState({ isOnline: false });
-      await transfers.suspendJobs();
-      await dependencies.connections.disconnect(SERVER_ID);
+      await Promise.all([transfers.suspendJobs(), dependencies.connections.disconnect(SERVER_ID)]);
       await transfers.waitUntilIdle();
     },
   };

@@ -23,6 +23,13 @@ async function openAfterRestart() {
   return openEditorSession({ services, stores: await getStores(services) }, location);
 }
 
+async function switchToOtherHost() {
+  const { servers, knownHosts } = device.stores;
+  await servers.editServer(location.serverId, { host: "web2.example.com" });
+  await knownHosts.trustHost(servers.getServer(location.serverId), device.services.host.identity);
+  files.addFile(PATH, "content of web2");
+}
+
 describe("saving", () => {
   test("reconnects after a dropped connection", async () => {
     enterText(session, "mine");
@@ -31,6 +38,15 @@ describe("saving", () => {
     await session.save();
 
     expect(files.readText(PATH)).toBe("mine");
+  });
+
+  test("reports a conflict with the file of another host after the server was edited", async () => {
+    enterText(session, "mine");
+    await switchToOtherHost();
+
+    await session.save();
+
+    expect(session.getState().conflict).toEqual({ isDeleted: false, serverText: "content of web2" });
   });
 
   test("keeps text that was typed meanwhile as unsaved", async () => {
@@ -80,6 +96,14 @@ describe("after an external change that keeps the size and the date", () => {
     await session.save({ overwritesConflict: true });
 
     expect(files.readText(PATH)).toBe("mine");
+  });
+
+  test("overwriting asks again if the server's host was edited while the prompt was open", async () => {
+    await switchToOtherHost();
+
+    await session.save({ overwritesConflict: true });
+
+    expect(session.getState().conflict).toEqual({ isDeleted: false, serverText: "content of web2" });
   });
 
   test("the previous version of an overwrite is the external one", async () => {

@@ -4,6 +4,8 @@ import { ignoreRejection } from "@/core/async/ignore-rejection";
 import type { DirectoryCache } from "@/core/browser/directory-cache";
 import { ignoreErrorCodes } from "@/core/remote/remote-error";
 import { getParentPath } from "@/core/remote/remote-path";
+import { getRemoteAccount, hasAccountChanged, type RemoteAccount } from "@/core/servers/remote-account";
+import type { Server } from "@/core/servers/server";
 import type { ReadonlyStore } from "@/core/storage/persisted-store";
 import { type DraftStore, findDraftEntry } from "./draft-store";
 import { createDraftWriter } from "./draft-writer";
@@ -18,6 +20,7 @@ import { applyTextEdit, type TextEdit } from "./text-edit";
 import { getWritePermission } from "./write-permission";
 
 export interface EditorDependencies extends FileAccessDependencies {
+  servers: ReadonlyStore<Server[]>;
   directories: DirectoryCache;
   drafts: DraftStore;
   previousVersions: PreviousVersions;
@@ -51,7 +54,7 @@ export interface EditorSession extends ReadonlyStore<EditorState> {
 }
 
 export function createEditorSession(dependencies: EditorDependencies, location: FileLocation): EditorSession {
-  const { connections, directories, drafts, previousVersions } = dependencies;
+  const { connections, servers, directories, drafts, previousVersions } = dependencies;
   const { serverId, path } = location;
   const store = createStore<EditorState>(() => ({
     permission: "writable",
@@ -64,6 +67,7 @@ export function createEditorSession(dependencies: EditorDependencies, location: 
   const draftWriter = createDraftWriter(drafts, location, store);
   const runExclusively = pLimit(1);
   let access = createUserFileAccess(dependencies, location);
+  let lastSaveAccount: RemoteAccount | undefined;
 
   function replaceDocument(content: FileContent, savedText = content.text): void {
     const revision = (store.getState().document?.revision ?? 0) + 1;
@@ -110,7 +114,15 @@ export function createEditorSession(dependencies: EditorDependencies, location: 
 
   async function writeText({ text, savedText }: EditorDocument, overwritesConflict: boolean): Promise<boolean> {
     await draftWriter.flush();
-    const result = await saveFile(access, { text, savedText, overwritesConflict });
+    // The user's answer to a conflict does not apply to the file of another account.
+    const isOtherAccount =
+      lastSaveAccount && hasAccountChanged(servers.getState(), { serverId, account: lastSaveAccount });
+    lastSaveAccount = getRemoteAccount(servers.getState(), serverId);
+    const result = await saveFile(access, {
+      text,
+      savedText,
+      overwritesConflict: overwritesConflict && !isOtherAccount,
+    });
     setState({ conflict: result.conflict });
     if (result.conflict) return false;
 
@@ -171,7 +183,7 @@ export function createEditorSession(dependencies: EditorDependencies, location: 
     },
     async enableSudo(password) {
       connections.allowRetry(serverId);
-      const sudoAccess = createSudoFileAccess(connections, location, password);
+      const sudoAccess = createSudoFileAccess(dependencies, location, password);
       const loading = loadFile(sudoAccess);
       // Unsaved text can recreate a deleted file.
       const content = await (hasUnsavedChanges(store.getState()) ? ignoreErrorCodes(loading, "not-found") : loading);

@@ -28,22 +28,27 @@ export function isSameLocation(first: FileLocation, second: FileLocation): boole
   return first.serverId === second.serverId && first.path === second.path;
 }
 
-export function createUserFileAccess(
+/** An interrupted save can have left half a file, which must not be read as the file's content. */
+export function readAfterRecovery<T>(
   { connections, replacer }: FileAccessDependencies,
   { serverId, path }: FileLocation,
-): FileAccess {
-  /** An interrupted save can have left half a file, which must not be read as the file's content. */
-  function runAfterRecovery<T>(operation: (client: RemoteClient) => Promise<T>): Promise<T> {
-    return connections.runIdempotent(serverId, async (client) => {
-      await replacer.recoverServer(serverId, client);
-      return operation(client);
-    });
-  }
+  operation: (client: RemoteClient) => Promise<T>,
+): Promise<T> {
+  return connections.runIdempotent(serverId, async (client) => {
+    await replacer.recoverServer(serverId, client);
+    await replacer.verifyRestored(serverId, client, path);
+    return operation(client);
+  });
+}
 
+export function createUserFileAccess(dependencies: FileAccessDependencies, location: FileLocation): FileAccess {
+  const { connections, replacer } = dependencies;
+  const { serverId, path } = location;
   return {
-    getSize: async () => (await runAfterRecovery((client) => statRegularFile(client, path))).size,
+    getSize: async () =>
+      (await readAfterRecovery(dependencies, location, (client) => statRegularFile(client, path))).size,
     readRange: (offset, endOffset) =>
-      runAfterRecovery((client) => readFileContent(client, path, { offset, endOffset })),
+      readAfterRecovery(dependencies, location, (client) => readFileContent(client, path, { offset, endOffset })),
     async replaceContent(content, beforeCommit) {
       const client = await connections.getVerifiedClient(serverId);
       await replacer.replaceFile(serverId, client, path, content, { beforeCommit });

@@ -2,6 +2,7 @@ import pDefer from "p-defer";
 import { withTimeout } from "@/core/async/timeout";
 import { decodeLosslessUtf8 } from "@/core/encoding/lossless-utf8";
 import type { CommandChannel, RemoteShell } from "@/core/remote/remote-shell";
+import { COMMAND_NOT_FOUND_EXIT_CODE } from "@/core/remote/run-command";
 import { joinArguments } from "@/core/remote/shell-quoting";
 import { SudoError, type SudoErrorCode } from "./sudo-error";
 
@@ -9,7 +10,6 @@ const PROMPT_MARKER = "siteskiff-sudo-prompt";
 const START_MARKER = "siteskiff-sudo-start";
 /** Long enough to approve a second factor. */
 const AUTHENTICATION_TIMEOUT_MS = 60_000;
-const COMMAND_NOT_FOUND_EXIT_CODE = 127;
 
 export interface SudoScript {
   /** POSIX sh on one line, since a csh login shell rejects a quoted newline. */

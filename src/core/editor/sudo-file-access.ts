@@ -1,8 +1,8 @@
 import { decodeLosslessUtf8 } from "@/core/encoding/lossless-utf8";
-import type { ConnectionPool } from "@/core/remote/connection-pool";
 import type { RemoteClient } from "@/core/remote/remote-client";
 import { RemoteError, type RemoteErrorCode } from "@/core/remote/remote-error";
-import type { FileAccess, FileLocation } from "./file-access";
+import { getShell } from "@/core/remote/run-script";
+import { type FileAccess, type FileAccessDependencies, type FileLocation, readAfterRecovery } from "./file-access";
 import { computePosixChecksum } from "./posix-checksum";
 import { runSudoScript, type SudoScript } from "./run-sudo-script";
 
@@ -20,7 +20,8 @@ const READ_SCRIPT = `${REQUIRE_REGULAR_FILE}; exec < "$1"; tail -c "+$2" | head 
 /** Parameters: path, checksum, length. The content is on standard input. */
 const REPLACE_SCRIPT = [
   "set -e",
-  "umask 077",
+  // Gives a recreated file mode 0644. The directory from mktemp is private whatever the umask.
+  "umask 022",
   // The dot protects a name that ends in a newline from the command substitution.
   'target=$(readlink -f "$1" && echo .)',
   `target=\${target%??}`,
@@ -41,20 +42,22 @@ const REPLACE_SCRIPT = [
 
 /** `password` is undefined for an account that sudo does not ask for one. */
 export function createSudoFileAccess(
-  connections: ConnectionPool,
-  { serverId, path }: FileLocation,
+  dependencies: FileAccessDependencies,
+  location: FileLocation,
   password: string | undefined,
 ): FileAccess {
-  async function runScript({ shell }: RemoteClient, script: SudoScript): Promise<Uint8Array> {
-    if (!shell) throw new RemoteError("shell-unavailable");
-    const { exitCode, stdout, stderr } = await runSudoScript(shell, script, password);
+  const { connections } = dependencies;
+  const { serverId, path } = location;
+
+  async function runScript(client: RemoteClient, script: SudoScript): Promise<Uint8Array> {
+    const { exitCode, stdout, stderr } = await runSudoScript(getShell(client), script, password);
     if (exitCode === 0) return stdout;
     throw new RemoteError(ERROR_CODES.get(exitCode) ?? "operation-failed", { path, details: stderr });
   }
 
   function runReadOnlyScript(script: string, ...numbers: number[]): Promise<Uint8Array> {
     const args = [path, ...numbers.map(String)];
-    return connections.runIdempotent(serverId, (client) => runScript(client, { script, args }));
+    return readAfterRecovery(dependencies, location, (client) => runScript(client, { script, args }));
   }
 
   return {

@@ -1,3 +1,4 @@
+import { GROUP_AND_OTHER_WRITE_BITS } from "@/core/remote/file-mode";
 import type { RemoteClient, RemoteEntry } from "@/core/remote/remote-client";
 import { ignoreErrorCodes } from "@/core/remote/remote-error";
 import type { RemoteShell } from "@/core/remote/remote-shell";
@@ -6,7 +7,6 @@ import { joinArguments } from "@/core/remote/shell-quoting";
 
 const PROBE_TIMEOUT_MS = 5_000;
 const WRITE_BITS = 0o222;
-const GROUP_AND_OTHER_WRITE_BITS = 0o022;
 const ROOT_OWNERS: (string | undefined)[] = ["0", "root"];
 const WRITE_PERMISSIONS = ["writable", "read-only", "presumed-read-only", "requires-sudo"] as const;
 

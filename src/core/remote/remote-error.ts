@@ -17,6 +17,7 @@ export type RemoteErrorCode =
   | "sftp-unavailable"
   | "shell-unavailable"
   | "server-missing"
+  | "server-changed"
   | "server-locked"
   // File operations
   | "permission-denied"
@@ -27,6 +28,7 @@ export type RemoteErrorCode =
   | "disk-full"
   | "resume-refused"
   | "size-mismatch"
+  | "restore-failed"
   | "limit-exceeded"
   | "unsupported"
   | "operation-failed"

@@ -3,6 +3,7 @@ import { decodeLosslessUtf8 } from "@/core/encoding/lossless-utf8";
 import { RemoteError } from "./remote-error";
 import type { RemoteShell } from "./remote-shell";
 
+export const COMMAND_NOT_FOUND_EXIT_CODE = 127;
 const DEFAULT_TIMEOUT_MS = 30_000;
 const MAX_OUTPUT_BYTES = 16 * 1024 * 1024;
 

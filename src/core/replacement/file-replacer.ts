@@ -32,17 +32,19 @@ export interface FileReplacer {
    * It rejects only with a network error.
    */
   recoverServer(serverId: string, client: RemoteClient): Promise<void>;
+  /** Rejects with "restore-failed" if `path` is still the fragment that an interrupted replacement left. */
+  verifyRestored(serverId: string, client: RemoteClient, path: string): Promise<void>;
   /** Returns the servers for which `recoverServer` has work. */
   getServerIdsToRecover(): string[];
   /** Calls `listener` whenever a network error interrupts a write. */
   onInterruption(listener: (serverId: string) => void): void;
-  /** Drops the records and backups of a deleted server. */
+  /** Drops the records of a deleted server, and moves its unrestored originals to the download directory. */
   forgetServer(serverId: string): Promise<void>;
 }
 
 export async function loadFileReplacer(dependencies: JournalDependencies): Promise<FileReplacer> {
   const journal = await loadReplacementJournal(dependencies);
-  const { recoverServer, getServerIdsToRecover, forgetServer } = journal;
+  const { recoverServer, verifyRestored, getServerIdsToRecover, forgetServer } = journal;
   const writeInPlace = createInPlaceWriter(journal, dependencies.localFiles);
   const interruptionListeners: ((serverId: string) => void)[] = [];
 
@@ -70,6 +72,7 @@ export async function loadFileReplacer(dependencies: JournalDependencies): Promi
   return {
     onInterruption: (listener) => void interruptionListeners.push(listener),
     recoverServer,
+    verifyRestored,
     getServerIdsToRecover,
     forgetServer,
     writeFile,

@@ -3,6 +3,7 @@ import { readLocalFile, writeLocalFile } from "@/core/files/local-file-content";
 import type { LocalEntry, LocalFiles } from "@/core/files/local-files";
 import { readFileContent } from "@/core/remote/file-content";
 import type { RemoteClient, RemoteEntry, WriteFileOptions } from "@/core/remote/remote-client";
+import { claimDownloadPath } from "@/core/transfers/download-directory";
 import { trySetModifiedAt } from "./file-attributes";
 import { findEntry } from "./remote-lookup";
 import type { InPlaceRecord } from "./replacement-record";
@@ -92,18 +93,35 @@ async function isTargetDamaged(
   return isInterruptedWrite || isInterruptedRestore;
 }
 
-/** Puts the original back, unless the target is whole or another program has rewritten it since. */
+/** Returns the backup of the original, or null if the target is whole or another program has rewritten it since. */
+export async function findOriginalToRestore(
+  client: RemoteClient,
+  localFiles: LocalFiles,
+  record: InPlaceRecord,
+): Promise<LocalEntry | null> {
+  const paths = getBackupPaths(localFiles, record);
+  const original = await localFiles.stat(paths.original);
+  const newContentPrefix = await localFiles.stat(paths.newContentPrefix);
+  if (!record.hasBackup || !original || !newContentPrefix) return null;
+  return (await isTargetDamaged(client, localFiles, record, original, newContentPrefix)) ? original : null;
+}
+
 export async function restoreBackup(
   client: RemoteClient,
   localFiles: LocalFiles,
   record: InPlaceRecord,
 ): Promise<void> {
-  const paths = getBackupPaths(localFiles, record);
-  const original = await localFiles.stat(paths.original);
-  const newContentPrefix = await localFiles.stat(paths.newContentPrefix);
-  if (!record.hasBackup || !original || !newContentPrefix) return;
-  if (!(await isTargetDamaged(client, localFiles, record, original, newContentPrefix))) return;
+  const original = await findOriginalToRestore(client, localFiles, record);
+  if (!original) return;
   await withLocalSource(localFiles, original, (source) =>
     overwriteFile(client, record.targetPath, source, { modifiedAt: record.originalModifiedAt }),
   );
+}
+
+/** For a backup that can no longer be restored, which can be the only copy of the original. */
+export async function moveBackupToDownloads(localFiles: LocalFiles, record: InPlaceRecord): Promise<void> {
+  const { original } = getBackupPaths(localFiles, record);
+  if (!record.hasBackup || !(await localFiles.stat(original))) return;
+  const source = { remotePath: record.targetPath, isDirectory: false };
+  await claimDownloadPath(localFiles, source, (localPath) => localFiles.moveFile(original, localPath));
 }

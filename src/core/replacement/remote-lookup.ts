@@ -39,3 +39,14 @@ export async function resolveTarget(client: RemoteClient, path: string): Promise
   if (target.entry && target.entry.type !== "file") throw new RemoteError("already-exists", { path });
   return target;
 }
+
+/** Follows links, also in parent directories where the server can resolve them. */
+export async function isSameFile(client: RemoteClient, firstPath: string, secondPath: string): Promise<boolean> {
+  async function tryResolvePath(path: string): Promise<string> {
+    const request = client.resolvePath(path);
+    return (
+      (await ignoreErrorCodes(request, "not-found", "permission-denied", "unsupported", "operation-failed")) ?? path
+    );
+  }
+  return firstPath === secondPath || (await tryResolvePath(firstPath)) === (await tryResolvePath(secondPath));
+}

@@ -1,21 +1,28 @@
 import { ignoreRejection } from "@/core/async/ignore-rejection";
 import type { LocalFiles } from "@/core/files/local-files";
 import type { RemoteClient } from "@/core/remote/remote-client";
-import { hasErrorCode, isNetworkError } from "@/core/remote/remote-error";
+import { hasErrorCode, ignoreErrorCodes, isNetworkError, RemoteError } from "@/core/remote/remote-error";
+import { getRemoteAccount, hasAccountChanged, type RemoteAccount } from "@/core/servers/remote-account";
+import type { Server } from "@/core/servers/server";
 import type { KeyValueStorage } from "@/core/storage/key-value-storage";
 import { loadPagedCollection } from "@/core/storage/paged-collection";
-import { getBackupPaths, restoreBackup } from "./in-place-backup";
+import type { ReadonlyStore } from "@/core/storage/persisted-store";
+import { findOriginalToRestore, getBackupPaths, moveBackupToDownloads, restoreBackup } from "./in-place-backup";
+import { isSameFile } from "./remote-lookup";
 import { REPLACEMENT_RECORD_FORMAT, type ReplacementRecord } from "./replacement-record";
 import { deleteSibling, restoreAsideFile } from "./sibling-recovery";
 
 export interface JournalDependencies {
   storage: KeyValueStorage;
   localFiles: LocalFiles;
+  servers: ReadonlyStore<Server[]>;
   canJobResume(jobId: string): boolean;
 }
 
 /** A write-ahead log of replacements, so that each one can be undone after a lost link or a killed app. */
 export interface ReplacementJournal {
+  /** Returns the account for a new record. A record is undone only while its server logs in to that account. */
+  getAccount(serverId: string): RemoteAccount;
   getRecord(id: string): ReplacementRecord | undefined;
   storeRecord(record: ReplacementRecord): Promise<void>;
   /** Stores `record` for the duration of `operation`, and undoes it if that fails. */
@@ -23,6 +30,7 @@ export interface ReplacementJournal {
   /** Undoes `record`, even if its job could resume it. */
   discardRecord(client: RemoteClient, record: ReplacementRecord): Promise<void>;
   recoverServer(serverId: string, client: RemoteClient): Promise<void>;
+  verifyRestored(serverId: string, client: RemoteClient, path: string): Promise<void>;
   getServerIdsToRecover(): string[];
   forgetServer(serverId: string): Promise<void>;
 }
@@ -33,7 +41,7 @@ function isInterruption(error: unknown): boolean {
 }
 
 export async function loadReplacementJournal(dependencies: JournalDependencies): Promise<ReplacementJournal> {
-  const { storage, localFiles, canJobResume } = dependencies;
+  const { storage, localFiles, servers, canJobResume } = dependencies;
   const records = await loadPagedCollection(storage, REPLACEMENT_RECORD_FORMAT);
   const activeRecordIds = new Set<string>();
   const pendingUndos = new Map<string, Promise<void>>();
@@ -55,14 +63,24 @@ export async function loadReplacementJournal(dependencies: JournalDependencies):
     return record.jobId !== undefined && canJobResume(record.jobId);
   }
 
+  /** Omits the records of a server that now logs in to another account. They wait until it is changed back. */
   function getAbandonedRecords(): ReplacementRecord[] {
-    return records.getAll().filter((record) => !activeRecordIds.has(record.id) && !isResumable(record));
+    return records
+      .getAll()
+      .filter(
+        (record) =>
+          !activeRecordIds.has(record.id) && !isResumable(record) && !hasAccountChanged(servers.getState(), record),
+      );
+  }
+
+  function getAbandonedServerRecords(serverId: string): ReplacementRecord[] {
+    return getAbandonedRecords().filter((record) => record.serverId === serverId);
   }
 
   /** An original that could not be restored must not come back over a later, successful write. */
   function getSupersededRecords({ serverId, targetPath }: ReplacementRecord): ReplacementRecord[] {
-    return getAbandonedRecords().filter(
-      (record) => record.method === "in-place" && record.serverId === serverId && record.targetPath === targetPath,
+    return getAbandonedServerRecords(serverId).filter(
+      (record) => record.method === "in-place" && record.targetPath === targetPath,
     );
   }
 
@@ -89,6 +107,7 @@ export async function loadReplacementJournal(dependencies: JournalDependencies):
   }
 
   return {
+    getAccount: (serverId) => getRemoteAccount(servers.getState(), serverId),
     getRecord: records.get,
     storeRecord,
     discardRecord,
@@ -109,17 +128,27 @@ export async function loadReplacementJournal(dependencies: JournalDependencies):
       }
     },
     async recoverServer(serverId, client) {
-      const serverRecords = getAbandonedRecords().filter((record) => record.serverId === serverId);
+      const serverRecords = getAbandonedServerRecords(serverId);
       const siblingRecords = serverRecords.filter(({ method }) => method === "sibling");
       const inPlaceRecords = serverRecords.filter(({ method }) => method === "in-place");
       // One file can have several backups, of which the oldest is the original.
       for (const record of inPlaceRecords.reverse()) await discardRecord(client, record);
       await Promise.all(siblingRecords.map((record) => discardRecord(client, record)));
     },
+    async verifyRestored(serverId, client, path) {
+      for (const record of getAbandonedServerRecords(serverId)) {
+        if (record.method !== "in-place" || !(await isSameFile(client, record.targetPath, path))) continue;
+        // A target that the account can no longer read has been changed by someone else since.
+        const original = await ignoreErrorCodes(findOriginalToRestore(client, localFiles, record), "permission-denied");
+        if (original) throw new RemoteError("restore-failed", { path });
+      }
+    },
     getServerIdsToRecover: () => [...new Set(getAbandonedRecords().map((record) => record.serverId))],
     async forgetServer(serverId) {
-      const serverRecords = getAbandonedRecords().filter((record) => record.serverId === serverId);
-      await Promise.all(serverRecords.map(removeRecord));
+      for (const record of getAbandonedServerRecords(serverId)) {
+        if (record.method === "in-place") await moveBackupToDownloads(localFiles, record);
+        await removeRecord(record);
+      }
     },
   };
 }

@@ -1,11 +1,12 @@
 import * as z from "zod/mini";
 import { getBaseName, getParentPath, joinPath, splitExtension } from "@/core/remote/remote-path";
+import { remoteAccountSchema } from "@/core/servers/remote-account";
 import type { DocumentFormat } from "@/core/storage/stored-document";
 
 /** A longer suffix selects no handler of a web server, and could make the name exceed NAME_MAX. */
 const MAX_EXTENSION_LENGTH = 32;
 
-const recordShape = { id: z.uuid(), serverId: z.string(), targetPath: z.string() };
+const recordShape = { id: z.uuid(), serverId: z.string(), account: remoteAccountSchema, targetPath: z.string() };
 
 const siblingRecordSchema = z.object({
   ...recordShape,

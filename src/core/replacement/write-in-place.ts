@@ -23,6 +23,7 @@ export function createInPlaceWriter(journal: ReplacementJournal, localFiles: Loc
       id: crypto.randomUUID(),
       method: "in-place",
       serverId,
+      account: journal.getAccount(serverId),
       targetPath,
       newSize: source.size,
       originalModifiedAt: original.modifiedAt,

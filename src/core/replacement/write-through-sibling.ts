@@ -1,4 +1,5 @@
 import { writeFileContent } from "@/core/remote/file-content";
+import { OWNER_WRITE } from "@/core/remote/file-mode";
 import type { RemoteClient, RemoteEntry } from "@/core/remote/remote-client";
 import { hasErrorCode, RemoteError, throwIfAborted } from "@/core/remote/remote-error";
 import { getResumeOffset } from "./checkpoint";
@@ -9,7 +10,6 @@ import { getSiblingPath, type SiblingRecord } from "./replacement-record";
 import type { WriteRequest } from "./write-request";
 
 const MIN_PROBED_BYTES = 1024 * 1024;
-const OWNER_WRITE = 0o200;
 
 /**
  * An empty sibling reveals that the owner cannot be kept before a large file is sent in vain. Reopening it also makes
@@ -130,5 +130,9 @@ export async function writeThroughSibling(
   }
   resumption?.onCheckpoint({ partialFileId: undefined, contiguousAckedOffset: 0 });
   const id = crypto.randomUUID();
-  return writeAndCommit({ id, method: "sibling", serverId, targetPath: target.path, jobId: resumption?.jobId }, 0);
+  const account = journal.getAccount(serverId);
+  return writeAndCommit(
+    { id, method: "sibling", serverId, account, targetPath: target.path, jobId: resumption?.jobId },
+    0,
+  );
 }

@@ -9,6 +9,8 @@ type JobSubject = Pick<TransferJob, "direction" | "name" | "isDirectory" | "remo
   size: number;
 };
 
+export type JobServer = Pick<TransferJob, "serverId" | "account">;
+
 /** The fields of a job that has not run yet. */
 export const UNSTARTED_JOB = {
   doneBytes: 0,
@@ -20,14 +22,14 @@ export const UNSTARTED_JOB = {
   hasDestination: undefined,
 } satisfies Partial<TransferJob>;
 
-function createBatch(serverId: string, subjects: JobSubject[]): TransferJob[] {
+function createBatch(server: JobServer, subjects: JobSubject[]): TransferJob[] {
   const batchId = crypto.randomUUID();
   const createdAt = Date.now();
   return subjects.map(({ size, ...subject }) => ({
     ...subject,
     ...UNSTARTED_JOB,
+    ...server,
     id: crypto.randomUUID(),
-    serverId,
     batchId,
     state: "queued",
     attempts: 0,
@@ -37,19 +39,23 @@ function createBatch(serverId: string, subjects: JobSubject[]): TransferJob[] {
   }));
 }
 
-export function createDownloadJobs(serverId: string, sources: DownloadSource[], localFiles: LocalFiles): TransferJob[] {
+export function createDownloadJobs(
+  server: JobServer,
+  sources: DownloadSource[],
+  localFiles: LocalFiles,
+): TransferJob[] {
   const subjects = sources.map(({ path: remotePath, isDirectory, size }): JobSubject => {
     const name = toLocalName(getBaseName(remotePath));
     const localPath = localFiles.joinPath(localFiles.downloadDirectory, name);
     return { direction: "download", name, isDirectory, size, remotePath, localPath };
   });
-  return createBatch(serverId, subjects);
+  return createBatch(server, subjects);
 }
 
-export function createUploadJobs(serverId: string, sources: LocalEntry[], remoteDirectory: string): TransferJob[] {
+export function createUploadJobs(server: JobServer, sources: LocalEntry[], remoteDirectory: string): TransferJob[] {
   const subjects = sources.map(({ path: localPath, name, isDirectory, size }): JobSubject => {
     verifyUploadName(name);
     return { direction: "upload", name, isDirectory, size, remotePath: joinPath(remoteDirectory, name), localPath };
   });
-  return createBatch(serverId, subjects);
+  return createBatch(server, subjects);
 }

@@ -2,31 +2,16 @@ import pLimit from "p-limit";
 import { verifySize } from "@/core/files/file-copy";
 import type { RemoteEntry } from "@/core/remote/remote-client";
 import { ignoreErrorCodes } from "@/core/remote/remote-error";
-import { findAvailableName, getBaseName } from "@/core/remote/remote-path";
+import { claimDownloadPath } from "./download-directory";
 import { downloadBuffered, downloadStreamed } from "./download-file";
 import type { TransferItem } from "./job-manifest";
 import { type ChildItem, getRemotePath, type JobRun, type TransferSteps } from "./job-run";
-import { assignLocalNames, toLocalName } from "./local-names";
+import { assignLocalNames } from "./local-names";
 import { MAX_BUFFERED_FILE_BYTES, MAX_STREAMED_FILE_COUNT } from "./resource-limits";
 import { getWorkDirectory } from "./work-directory";
 
-/** Keeps two jobs from choosing the same name. */
-const claimExclusively = pLimit(1);
-
-/** Gives the job a name that the download directory lacks, and has `create` occupy it. */
-function claimDestination(run: JobRun, create: (localPath: string) => Promise<void>): Promise<void> {
-  const { localFiles } = run;
-  const getLocalPath = (name: string): string => localFiles.joinPath(localFiles.downloadDirectory, name);
-  return claimExclusively(async () => {
-    await localFiles.createDirectory(localFiles.downloadDirectory);
-    const name = await findAvailableName(
-      toLocalName(getBaseName(run.job.remotePath)),
-      async (candidate) => (await localFiles.stat(getLocalPath(candidate))) !== null,
-      run.job.isDirectory,
-    );
-    await create(getLocalPath(name));
-    run.updateJob({ name, localPath: getLocalPath(name) });
-  });
+async function claimDestination(run: JobRun, create: (localPath: string) => Promise<void>): Promise<void> {
+  run.updateJob(await claimDownloadPath(run.localFiles, run.job, create));
 }
 
 export function createDownloadSteps(run: JobRun): TransferSteps {

@@ -25,12 +25,15 @@ export interface JobScheduler extends Pick<TransferQueue, "progress" | "waitUnti
   /** Makes the pending retries for `serverId` due at once. */
   endBackoff(serverId: string): void;
   storeCheckpoints(): Promise<void>;
+  /** Resolves when the current runs of uploads, aborted ones included, have ended. */
+  waitForUploadRuns(): Promise<void>;
 }
 
 export async function startJobScheduler(dependencies: SchedulerDependencies): Promise<JobScheduler> {
   const { jobs, connections, deviceStatus, storage, localFiles, retryDelaysMs = RETRY_DELAYS_MS } = dependencies;
   /** Includes aborted runs whose requests are still in flight. */
   const runs = new Map<string, { status: RunStatus; abortController: AbortController }>();
+  const uploadRuns = new Set<Promise<void>>();
   const backoffs = new Map<string, { serverId: string; timer: ReturnType<typeof setTimeout> }>();
   const jobIdsWithWorkData = new Set(await listJobIdsWithWorkData(localFiles));
   const cleaningJobIds = new Set<string>();
@@ -120,7 +123,8 @@ export async function startJobScheduler(dependencies: SchedulerDependencies): Pr
     while (deviceStatus.getState().isOnline && runs.size < MAX_RUNNING_JOB_COUNT) {
       const nextJob = jobs.find(canStart);
       if (!nextJob) break;
-      void superviseRun(nextJob);
+      const run: Promise<void> = superviseRun(nextJob).finally(() => uploadRuns.delete(run));
+      if (nextJob.direction === "upload") uploadRuns.add(run);
     }
     // While jobs run, the monitor publishes, so that thousands of small jobs do not render thousands of times.
     if (runs.size === 0) publishAndStore();
@@ -153,6 +157,9 @@ export async function startJobScheduler(dependencies: SchedulerDependencies): Pr
     },
     async storeCheckpoints() {
       await Promise.all([jobs.flush(), ...[...runs.values()].map(({ status }) => status.manifest?.flush())]);
+    },
+    async waitForUploadRuns() {
+      await Promise.all(uploadRuns);
     },
     waitUntilIdle: () => (isIdle() ? Promise.resolve() : new Promise((resolve) => idleListeners.push(resolve))),
   };

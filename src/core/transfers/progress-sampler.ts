@@ -21,7 +21,9 @@ export function createProgressSampler(job: TransferJob, status: RunStatus): (now
   }
 
   return (now) => {
-    const { phase, resumedFromBytes } = status;
+    const { phase } = status;
+    // A run that is still connecting cannot know whether its partial file exists.
+    const resumedFromBytes = phase === "preparing" ? 0 : status.resumedFromBytes;
     const { doneBytes, doneFileCount } = { ...job, ...getRunTotals(status) };
     const progress = { phase, doneBytes, doneFileCount, resumedFromBytes };
     if (phase !== "transferring") {

@@ -2,8 +2,11 @@ import { rejectOnAbort } from "@/core/async/abort";
 import { ignoreRejection } from "@/core/async/ignore-rejection";
 import type { LocalFiles } from "@/core/files/local-files";
 import type { ConnectionPool } from "@/core/remote/connection-pool";
-import { throwIfAborted } from "@/core/remote/remote-error";
+import { RemoteError, throwIfAborted } from "@/core/remote/remote-error";
+import { hasAccountChanged } from "@/core/servers/remote-account";
+import type { Server } from "@/core/servers/server";
 import type { KeyValueStorage } from "@/core/storage/key-value-storage";
+import type { ReadonlyStore } from "@/core/storage/persisted-store";
 import { createDownloadSteps } from "./download-steps";
 import { loadJobManifest, ROOT_ITEM_ID } from "./job-manifest";
 import type { JobRun, RunStatus, TransferSteps } from "./job-run";
@@ -21,6 +24,7 @@ export interface RunDependencies extends UploadDependencies {
   storage: KeyValueStorage;
   localFiles: LocalFiles;
   connections: ConnectionPool;
+  servers: ReadonlyStore<Server[]>;
   jobs: JobStore;
 }
 
@@ -68,13 +72,18 @@ export async function runJob(
   abortController: AbortController,
   dependencies: RunDependencies,
 ): Promise<void> {
-  const { storage, localFiles, connections, jobs } = dependencies;
+  const { storage, localFiles, connections, servers, jobs } = dependencies;
   const { signal } = abortController;
   await localFiles.createDirectory(getWorkDirectory(localFiles, job.id));
   const manifest = await loadJobManifest(storage, job.id);
   status.manifest = manifest;
   status.resumedFromBytes = manifest.totals.doneBytes;
   throwIfAborted(signal);
+  // A later edit closes the connection, so the run cannot reach another account.
+  if (hasAccountChanged(servers.getState(), job)) {
+    const { protocolFamily, username, host, port } = job.account;
+    throw new RemoteError("server-changed", { details: `Queued for ${protocolFamily}://${username}@${host}:${port}` });
+  }
   const run: JobRun = {
     job,
     client: await rejectOnAbort(connections.getClient(job.serverId), signal),

@@ -1,7 +1,9 @@
+import { withTimeout } from "@/core/async/timeout";
 import type { DirectoryCache } from "@/core/browser/directory-cache";
+import { getRemoteAccount } from "@/core/servers/remote-account";
 import { findServer } from "@/core/servers/server-store";
 import { createConflictResolver } from "./conflict-resolver";
-import { createDownloadJobs, createUploadJobs, UNSTARTED_JOB } from "./create-jobs";
+import { createDownloadJobs, createUploadJobs, type JobServer, UNSTARTED_JOB } from "./create-jobs";
 import { createDirectoryInvalidator } from "./directory-invalidator";
 import { loadJobManifest } from "./job-manifest";
 import { type SchedulerDependencies, startJobScheduler } from "./job-scheduler";
@@ -9,6 +11,8 @@ import { isJobActive, isJobFinished, type TransferJob } from "./transfer-job";
 import type { FileFailure, TransferQueue } from "./transfer-queue";
 
 const MAX_LISTED_FAILURE_COUNT = 100;
+/** Fits in the background time that iOS has left after GRACE_PERIOD_MS. */
+const SUSPENSION_TIMEOUT_MS = 5_000;
 
 export interface QueueDependencies
   extends Omit<SchedulerDependencies, "conflictResolver" | "onDirectoryChange" | "onIdle"> {
@@ -84,6 +88,10 @@ export async function startTransferQueue(dependencies: QueueDependencies): Promi
     if (!isJobFinished(job) && !findServer(servers.getState(), job.serverId)) cancelJob(job);
   }
 
+  function getJobServer(serverId: string): JobServer {
+    return { serverId, account: getRemoteAccount(servers.getState(), serverId) };
+  }
+
   async function addJobs(serverId: string, newJobs: TransferJob[]): Promise<string[]> {
     newJobs.forEach(jobs.set);
     try {
@@ -117,9 +125,10 @@ export async function startTransferQueue(dependencies: QueueDependencies): Promi
     jobs: jobs.published,
     progress: scheduler.progress,
     conflicts: conflictResolver.prompts,
-    enqueueDownloads: async (serverId, sources) => addJobs(serverId, createDownloadJobs(serverId, sources, localFiles)),
+    enqueueDownloads: async (serverId, sources) =>
+      addJobs(serverId, createDownloadJobs(getJobServer(serverId), sources, localFiles)),
     enqueueUploads: async (serverId, sources, remoteDirectory) =>
-      addJobs(serverId, createUploadJobs(serverId, sources, remoteDirectory)),
+      addJobs(serverId, createUploadJobs(getJobServer(serverId), sources, remoteDirectory)),
     pauseJob: (jobId) => changeJob(jobId, pauseJob),
     resumeJob: (jobId) => changeJob(jobId, resumeJob),
     retryJob: (jobId) => changeJob(jobId, retryJob),
@@ -131,9 +140,11 @@ export async function startTransferQueue(dependencies: QueueDependencies): Promi
     cancelAll: () => changeAllJobs(cancelJob),
     clearFinishedJobs: () => changeAllJobs((job) => isJobFinished(job) && removeJob(job)),
     getFileFailures,
-    suspendJobs() {
+    async suspendJobs() {
       changeAllJobs((job) => pauseJob(job, true));
-      return scheduler.storeCheckpoints();
+      // An aborted upload that was writing in place is restoring the original.
+      const uploadsEnded = Promise.allSettled([withTimeout(scheduler.waitForUploadRuns(), SUSPENSION_TIMEOUT_MS)]);
+      await scheduler.storeCheckpoints().finally(() => uploadsEnded);
     },
     resumeSuspended: () => changeAllJobs(resumeSuspendedJob),
     waitUntilIdle: scheduler.waitUntilIdle,

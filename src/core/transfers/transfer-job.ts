@@ -1,10 +1,13 @@
 import * as z from "zod/mini";
+import { remoteAccountSchema } from "@/core/servers/remote-account";
 import { storedErrorSchema } from "./stored-error";
 
 /** Times are milliseconds since the epoch. */
 export const transferJobSchema = z.object({
   id: z.uuid(),
   serverId: z.string(),
+  /** The job runs only while its server still logs in to this account. */
+  account: remoteAccountSchema,
   direction: z.enum(["upload", "download"]),
   /** The destination's name, for example "logo (1).png" after Keep both. Pass it through `toDisplayText`. */
   name: z.string(),

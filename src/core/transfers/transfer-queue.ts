@@ -87,7 +87,10 @@ export interface TransferQueue {
   clearFinishedJobs(): void;
   /** Returns the first failures of a directory job; `failedFileCount` can be higher. */
   getFileFailures(jobId: string): Promise<FileFailure[]>;
-  /** Pauses all active jobs, and resolves when their offsets are stored. Call it before the system suspends the app. */
+  /**
+   * Pauses all active jobs. Resolves when their offsets are stored and the aborted uploads have ended or timed out.
+   * Call it before the system suspends the app.
+   */
   suspendJobs(): Promise<void>;
   /** Continues the jobs that `suspendJobs` paused, but not those that the user paused. */
   resumeSuspended(): void;
