@@ -27,8 +27,8 @@ export function addResultListener(context: BackgroundContext, listener: (result:
     const failedCount = endedJobs.filter((job) => job.state === "failed").length;
     const suspendedCount = endedJobs.filter((job) => job.isSuspended).length;
     // Each run of the background task suspends a long job again, which is no news.
-    const hasNews = doneCount + failedCount > 0 || (suspendedCount > 0 && !hasReportedSuspension);
-    if (!hasNews || isForeground(context)) return;
+    const shouldNotify = doneCount + failedCount > 0 || (suspendedCount > 0 && !hasReportedSuspension);
+    if (!shouldNotify || isForeground(context)) return;
     hasReportedSuspension = suspendedCount > 0;
     listener({ doneCount, failedCount, suspendedCount });
   });

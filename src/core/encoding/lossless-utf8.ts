@@ -5,7 +5,8 @@ import { toBuffer } from "./buffer";
 const ESCAPE_BASE = 0xdc00;
 const NON_ASCII = /[\u0080-\uffff]/;
 // The "u" flag would be simpler, but Babel rewrites it to a pattern that also consumes the preceding character.
-const ESCAPED_BYTE = /(?<![\ud800-\udbff])([\udc80-\udcff])/g;
+export const ESCAPED_BYTE = /(?<![\ud800-\udbff])[\udc80-\udcff]/;
+const CAPTURED_ESCAPED_BYTES = new RegExp(`(${ESCAPED_BYTE.source})`, "g");
 const CONTROL_CHARACTER = /[\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
 // One well-formed multi-byte sequence (Unicode table 3-7), or else one non-ASCII byte.
 const SEQUENCE_OR_INVALID_BYTE =
@@ -34,7 +35,7 @@ export function decodeLosslessUtf8(bytes: Uint8Array): string {
 
 export function encodeLosslessUtf8(text: string): Uint8Array {
   // The capture group puts the escaped bytes at odd indexes.
-  const parts = text.split(ESCAPED_BYTE);
+  const parts = text.split(CAPTURED_ESCAPED_BYTES);
   return Buffer.concat(
     parts.map((part, index) => (index % 2 === 1 ? Buffer.from([part.charCodeAt(0) - ESCAPE_BASE]) : Buffer.from(part))),
   );
@@ -42,5 +43,5 @@ export function encodeLosslessUtf8(text: string): Uint8Array {
 
 /** Replaces escaped bytes, control characters and bidirectional overrides in `text` with U+FFFD. For display only. */
 export function toDisplayText(text: string): string {
-  return text.replace(ESCAPED_BYTE, "\ufffd").replace(CONTROL_CHARACTER, "\ufffd");
+  return text.replace(CAPTURED_ESCAPED_BYTES, "\ufffd").replace(CONTROL_CHARACTER, "\ufffd");
 }

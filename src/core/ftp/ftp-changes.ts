@@ -1,3 +1,4 @@
+import { formatOctalMode } from "@/core/browser/permissions";
 import type { RemoteAttributes } from "@/core/remote/remote-client";
 import { RemoteError } from "@/core/remote/remote-error";
 import { diagnoseAccess, diagnoseCreation, findEntryType, withDiagnosis } from "./ftp-diagnosis";
@@ -66,7 +67,7 @@ export function deleteFtpDirectory(session: FtpSession, path: string): Promise<v
 }
 
 export function setFtpMode(session: FtpSession, path: string, mode: number): Promise<void> {
-  const octalMode = mode.toString(8).padStart(3, "0");
+  const octalMode = formatOctalMode(mode);
   const needsMff = session.quirks.tokenizesSiteCommands && /[\s"]/.test(path);
   return sendChange(
     session,

@@ -1,3 +1,5 @@
+import { verifySize } from "@/core/files/file-copy";
+import { OWNER_WRITE } from "@/core/remote/file-mode";
 import type { WriteFileOptions } from "@/core/remote/remote-client";
 import { ignoreErrorCodes, RemoteError } from "@/core/remote/remote-error";
 import type { DataStream } from "./data-stream";
@@ -9,7 +11,6 @@ import type { FtpSession } from "./ftp-session";
 import { statFtpPath } from "./ftp-stat";
 
 const CHUNK_BYTES = 256 * 1024;
-const OWNER_WRITE = 0o200;
 const READABLE_BY_ALL = 0o444;
 
 async function sendChunks(stream: DataStream, path: string, options: WriteFileOptions): Promise<void> {
@@ -50,11 +51,9 @@ async function applyMode(session: FtpSession, path: string, mode: number | undef
   await ignoreErrorCodes(setFtpMode(session, path, mode), "unsupported", "permission-denied", "operation-failed");
 }
 
-async function verifySize(session: FtpSession, path: string, expectedSize: number): Promise<void> {
+async function verifyStoredSize(session: FtpSession, path: string, expectedSize: number): Promise<void> {
   const size = (await probeSize(session, path)) ?? (await statFtpPath(session, path)).size;
-  if (size !== expectedSize) {
-    throw new RemoteError("size-mismatch", { path, details: `The server stored ${size} of ${expectedSize} bytes` });
-  }
+  verifySize(path, size, expectedSize);
 }
 
 export async function writeFtpFile(session: FtpSession, path: string, options: WriteFileOptions): Promise<void> {
@@ -66,5 +65,5 @@ export async function writeFtpFile(session: FtpSession, path: string, options: W
     await applyMode(session, path, mode | OWNER_WRITE);
   }
   await storeFile(session, path, options);
-  await Promise.all([verifySize(session, path, options.endOffset), applyMode(session, path, mode)]);
+  await Promise.all([verifyStoredSize(session, path, options.endOffset), applyMode(session, path, mode)]);
 }

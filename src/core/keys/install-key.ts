@@ -1,5 +1,6 @@
 import { toBuffer } from "@/core/encoding/buffer";
 import { readFileContent } from "@/core/remote/file-content";
+import { GROUP_AND_OTHER_WRITE_BITS } from "@/core/remote/file-mode";
 import type { RemoteClient } from "@/core/remote/remote-client";
 import { ignoreErrorCodes, RemoteError } from "@/core/remote/remote-error";
 import { joinPath } from "@/core/remote/remote-path";
@@ -10,7 +11,6 @@ import type { KeyService } from "./key-service";
 
 const SSH_DIRECTORY_MODE = 0o700;
 const AUTHORIZED_KEYS_MODE = 0o600;
-const GROUP_AND_OTHER_WRITE_BITS = 0o022;
 const MAX_AUTHORIZED_KEYS_BYTES = 4 * 1024 * 1024;
 
 /** sshd's StrictModes ignores keys that other users can write to. Any other mode is the owner's choice. */

@@ -1,7 +1,7 @@
 import type { RemoteClient } from "@/core/remote/remote-client";
 import { RemoteError } from "@/core/remote/remote-error";
 import type { RemoteShell } from "@/core/remote/remote-shell";
-import type { CommandResult } from "@/core/remote/run-command";
+import { COMMAND_NOT_FOUND_EXIT_CODE, type CommandResult } from "@/core/remote/run-command";
 import { getShell, runScript } from "@/core/remote/run-script";
 import { joinArguments, quoteArgument } from "@/core/remote/shell-quoting";
 import { findPm2 } from "./find-pm2";
@@ -12,7 +12,6 @@ import { resolveStartRequest, type StartRequest } from "./start-request";
 const ACTION_TIMEOUT_MS = 120_000;
 const LOG_LINE_COUNT = 200;
 const MAX_DETAILS_LENGTH = 2_000;
-const COMMAND_NOT_FOUND_EXIT_CODE = 127;
 const DIRECTORY_NOT_FOUND_EXIT_CODE = 80;
 const SCRIPT_NOT_FOUND_EXIT_CODE = 81;
 /** Each run of `pm2 logs` repeats the last lines, so it replaces the screen and the scrollback. */

@@ -19,7 +19,7 @@ export interface VaultKey {
 export type PasswordWrap = Pick<Vault, "salt" | "kdfParams" | "wrappedKeyByPassword">;
 export type VaultSecret = { password: string } | { recoveryKey: string };
 
-/** Binds a ciphertext to its place, so that the API server cannot move it to another account, field or version. */
+/** Binds a ciphertext to its context, so that the API server cannot move it to another account, field or version. */
 function getAdditionalData(userId: string, purpose: "password" | "recovery" | `payload/${number}`): string {
   return `siteskiff/vault/${ENCRYPTION_FORMAT_VERSION}/${userId}/${purpose}`;
 }

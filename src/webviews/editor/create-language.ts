@@ -1,7 +1,7 @@
 import { Language } from "@codemirror/language";
 import { type Input, Parser, type PartialParse, type TreeFragment } from "@lezer/common";
 import type { LanguageName } from "@/core/editor/languages";
-import { ESCAPED_BYTE } from "./file-format";
+import { ESCAPED_BYTE } from "@/core/encoding/lossless-utf8";
 import { LANGUAGE_FACTORIES } from "./language-support";
 
 function maskEscapedBytes(text: string): string {

@@ -1,7 +1,9 @@
 // CodeMirror's document has one kind of line break. This module keeps what it drops: each line's ending and the BOM.
+
 import { invertedEffects } from "@codemirror/commands";
 import { EditorState, type Extension, StateEffect, StateField, Text, type Transaction } from "@codemirror/state";
 import type { TextEdit } from "@/core/editor/text-edit";
+import { ESCAPED_BYTE } from "@/core/encoding/lossless-utf8";
 import type { PageStatus } from "./messages";
 
 const BYTE_ORDER_MARK = "\ufeff";
@@ -11,9 +13,6 @@ const LINE_ENDING_STYLES = [
   { name: "crlf", ending: "\r\n" },
   { name: "cr", ending: "\r" },
 ] as const;
-
-/** A byte that is not UTF-8, as core/encoding/lossless-utf8 represents it. */
-export const ESCAPED_BYTE = /(?<![\ud800-\udbff])[\udc80-\udcff]/;
 
 type FormatSummary = Pick<PageStatus, "encoding" | "lineEndings">;
 

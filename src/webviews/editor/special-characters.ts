@@ -1,5 +1,5 @@
 import { highlightSpecialChars } from "@codemirror/view";
-import { ESCAPED_BYTE } from "./file-format";
+import { ESCAPED_BYTE } from "@/core/encoding/lossless-utf8";
 
 /** Shows "E9" for a byte that is not UTF-8, and "U+200B" for an invisible character. */
 function renderSpecialCharacter(code: number): HTMLElement {
