@@ -43,11 +43,14 @@ test("a file that is uploaded over FTPS downloads with the same bytes", async ({
 
 test("a changed certificate blocks the connection", async ({ page, openBrowser, demoHost, stateDirectory }) => {
   await openBrowser(getFtpsSeedServer(demoHost));
+  // This directory has no link, whose pending lookup would reconnect before the user does.
+  await getRow(page, "logs").click();
+  await expect(getRow(page, "access.log")).toBeVisible();
   await demoHost.stop();
   rmSync(`${stateDirectory}/certificate.pem`);
   const reinstalledHost = await startDemoHost(stateDirectory, { ftpPort: demoHost.ftpPort });
 
-  await getRow(page, "assets").click();
+  await getButton(page, "Back").click();
 
   await expect(page.getByRole("heading", { name: "This server's certificate has changed" })).toBeVisible();
   await getButton(page, "Cancel").click();

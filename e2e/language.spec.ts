@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures";
+import { getRow } from "./support/gestures";
 
 const DEVICE_LANGUAGE_CASES = [
   { locale: "ja-JP", languageName: "Japanese", emptyTitle: "最初のサーバーを追加しましょう", tabName: "転送" },
@@ -42,7 +43,7 @@ test("the override in Account applies at once to an open directory and its sizes
   await page.getByRole("tab", { name: "Serveurs" }).click();
 
   await expect(page.getByRole("button", { name: "Envoyer" })).toBeVisible();
-  await expect(page.getByRole("button", { name: "hero.jpg" })).toContainText(/\d\sKo/);
+  await expect(getRow(page, "hero.jpg")).toContainText(/\d\sKo/);
 });
 
 test("the override in Account survives a restart", async ({ page, openApp }) => {

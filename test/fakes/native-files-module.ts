@@ -7,7 +7,7 @@ const FUNCTION_NAMES = [
   "openDocument",
   "readDocument",
   "closeDocument",
-  "holdWakeLock",
+  "acquireWakeLock",
 ];
 
 /** Replaces src/adapters/files/native-files-module.ts, whose native code cannot run in Jest. */
