@@ -23,7 +23,8 @@ export function ScreenList<Item>({ data, scrollOffsetRef, ...props }: ScreenList
   }
 
   function recordScrollOffset(offset: number): void {
-    if (scrollOffsetRef) scrollOffsetRef.current = offset;
+    // The last event of a scroll can arrive after the list has unmounted, and then reports 0.
+    if (scrollOffsetRef && listRef.current) scrollOffsetRef.current = offset;
   }
 
   return (
