@@ -1,10 +1,11 @@
 import { rmSync } from "node:fs";
 import { getFtpSeedServer, getSftpSeedServer } from "@dev/demo-host/demo-host";
-import { expectAccessible } from "./support/accessibility";
-import { expect, test } from "./support/fixtures";
-import { getButton, getRow, openRowMenu, selectMenuAction } from "./support/gestures";
-import { createFileZillaXml, pickFile } from "./support/import-files";
-import { createFile, getJobRow, showTransfers, uploadFiles } from "./support/transfers";
+import { expectAccessible } from "../support/accessibility";
+import { checkState } from "../support/check-state";
+import { expect, test } from "../support/fixtures";
+import { getButton, getRow, openRowMenu, selectMenuAction } from "../support/gestures";
+import { createFileZillaXml, pickFile } from "../support/import-files";
+import { createFile, getJobRow, showTransfers, uploadFiles } from "../support/transfers";
 
 test("the server editor, Import and Backup are accessible", async ({ page, openApp }) => {
   await openApp();
@@ -37,11 +38,11 @@ test("the server editor, Import and Backup are accessible", async ({ page, openA
 
 test("the Browser and its overlays are accessible", async ({ page, openBrowser }) => {
   await openBrowser();
-  await expectAccessible(page);
+  await checkState(page, "browser");
 
   await test.step("menu and permissions", async () => {
     await openRowMenu(getRow(page, "nginx.conf"));
-    await expectAccessible(page);
+    await checkState(page, "browser-entry-menu");
     await getButton(page, "Permissions").click();
     await expectAccessible(page);
     await getButton(page, "Cancel").click();

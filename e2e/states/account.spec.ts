@@ -1,7 +1,7 @@
-import { expectAccessible } from "./support/accessibility";
-import { createSeedServers, EMAIL, fillField, openTab, SYNC_PASSWORD } from "./support/account-flows";
-import { test } from "./support/api-fixtures";
-import { getButton } from "./support/gestures";
+import { expectAccessible } from "../support/accessibility";
+import { createSeedServers, EMAIL, fillField, openTab, SYNC_PASSWORD } from "../support/account-flows";
+import { test } from "../support/api-fixtures";
+import { getButton } from "../support/gestures";
 
 const SETTINGS_SCREEN_NAMES = ["Trusted servers", "Language", "Appearance"];
 

@@ -1,9 +1,9 @@
 import { writeFileSync } from "node:fs";
 import { startDemoProcesses, stopDemoProcesses } from "@dev/demo-host/demo-processes";
-import { expectAccessible } from "./support/accessibility";
-import { test } from "./support/fixtures";
-import { getButton, getRow } from "./support/gestures";
-import { getCommandInput, getTerminal, openConsole, submitCommand } from "./support/terminal";
+import { expectAccessible } from "../support/accessibility";
+import { test } from "../support/fixtures";
+import { getButton, getRow } from "../support/gestures";
+import { getCommandInput, getTerminal, openConsole, submitCommand } from "../support/terminal";
 
 test("the Editor and the Console are accessible", async ({ page, openBrowser, demoHost }) => {
   await openBrowser();
