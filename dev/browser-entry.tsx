@@ -9,7 +9,7 @@ import type { Services } from "@/services/services";
 import { getStores } from "@/stores/stores";
 import { createBrowserServices } from "./browser/browser-services";
 import { loadFonts } from "./browser/load-fonts";
-import { installSheetKeys } from "./browser/sheet-keys";
+import { installSheetFocusTrap } from "./browser/sheet-focus-trap";
 import { PREVIEW_CONFIG_FILE_NAME, type PreviewConfig } from "./preview-config";
 
 async function seedServers(services: Services, config: PreviewConfig): Promise<void> {
@@ -22,11 +22,11 @@ async function prepareServices(): Promise<Services> {
   const response = await fetch(`/${PREVIEW_CONFIG_FILE_NAME}`, { cache: "no-store" });
   const config: PreviewConfig = await response.json();
   const [services] = await Promise.all([createBrowserServices(config), loadFonts()]);
-  installSheetKeys(services);
   if (new URLSearchParams(location.search).has("seed")) await seedServers(services, config);
   return services;
 }
 
+installSheetFocusTrap();
 const pendingServices = prepareServices();
 
 function Preview(): ReactNode {

@@ -2,12 +2,14 @@ import { createStore, del, get, set } from "idb-keyval";
 import sodium from "libsodium-wrappers-sumo";
 import { createDeviceStatus } from "@/adapters/device-status";
 import { createCipher } from "@/core/crypto/cipher";
+import { createEscapeKey } from "@/core/device/escape-key";
 import type { KeyValueStorage } from "@/core/storage/key-value-storage";
 import type { Services } from "@/services/services";
 import type { PreviewConfig } from "../preview-config";
 import { createRpcPeer, type ProxiedServices } from "../rpc/rpc-peer";
 import { createBrowserAccountServices } from "./account-services";
 import { readBundledFile } from "./bundled-files";
+import { captureBrowserEscapeKey } from "./escape-key";
 import { browserFilePicker } from "./file-picker";
 import { IframeWebView } from "./iframe-web-view";
 import { browserLocalFiles } from "./local-files";
@@ -45,6 +47,7 @@ export async function createBrowserServices(config: PreviewConfig): Promise<Serv
     readBundledFile,
     filePicker: browserFilePicker,
     deviceStatus: createDeviceStatus(),
+    escapeKey: createEscapeKey(captureBrowserEscapeKey),
     WebView: IframeWebView,
     applyAppearance: (_appearance, scheme) => document.documentElement.classList.toggle("dark", scheme === "dark"),
     ...createBrowserAccountServices(config),

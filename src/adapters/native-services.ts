@@ -3,12 +3,14 @@ import { colorScheme } from "nativewind";
 import * as sodium from "react-native-libsodium";
 import QuickCrypto from "react-native-quick-crypto";
 import { createCipher } from "@/core/crypto/cipher";
+import { createEscapeKey } from "@/core/device/escape-key";
 import { createKeyService } from "@/core/keys/key-service";
 import { createConnectRemote } from "@/core/remote/connect-remote";
 import type { PlatformCrypto } from "@/core/ssh/ssh-platform";
 import type { Services } from "@/services/services";
 import { createNativeAccountServices } from "./account-services";
 import { createDeviceStatus } from "./device-status";
+import { captureNativeEscapeKey } from "./escape-key";
 import { readBundledFile } from "./files/bundled-files";
 import { nativeFilePicker } from "./files/file-picker";
 import { createNativeLocalFiles } from "./files/local-files";
@@ -30,6 +32,7 @@ export function createNativeServices(): Services {
     readBundledFile,
     filePicker: nativeFilePicker,
     deviceStatus: createDeviceStatus(),
+    escapeKey: createEscapeKey(captureNativeEscapeKey),
     WebView: NativeWebView,
     applyAppearance: (appearance) => colorScheme.set(appearance),
     ...createNativeAccountServices(),

@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 import type { Cipher } from "@/core/crypto/cipher";
 import type { DeviceStatus } from "@/core/device/device-status";
+import type { EscapeKey } from "@/core/device/escape-key";
 import type { FilePicker } from "@/core/files/file-picker";
 import type { LocalFiles } from "@/core/files/local-files";
 import type { KeyService } from "@/core/keys/key-service";
@@ -27,6 +28,7 @@ export interface Services extends AccountServices, LockServices, TransferService
   readBundledFile: ReadBundledFile;
   filePicker: FilePicker;
   deviceStatus: ReadonlyStore<DeviceStatus>;
+  escapeKey: EscapeKey;
   WebView: ComponentType<WebViewProps>;
   /** Makes NativeWind resolve its color variables for `scheme`, which results from the user's `appearance`. */
   applyAppearance(appearance: Appearance, scheme: ColorScheme): void;

@@ -4,11 +4,13 @@ import sodium from "libsodium-wrappers-sumo";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { createCipher } from "@/core/crypto/cipher";
 import type { DeviceStatus } from "@/core/device/device-status";
+import { createEscapeKey } from "@/core/device/escape-key";
 import type { LocalEntry } from "@/core/files/local-files";
 import type { Services } from "@/services/services";
 import { createNodeLocalFiles } from "../support/node-local-files";
 import { createTemporaryDirectory, removeDirectory } from "../support/temporary-directory";
 import { createFakeAccountServices } from "./account-services";
+import { createFakeKeyboard, type FakeKeyboard } from "./fake-keyboard";
 import { createFakeWebView, type FakePage } from "./fake-web-view";
 import { createFakeLockServices } from "./lock-services";
 import { createMemoryHost, type MemoryHost } from "./memory-host";
@@ -17,6 +19,7 @@ import { createFakeTransferServices } from "./transfer-services";
 
 interface FakeControls {
   host: MemoryHost;
+  keyboard: FakeKeyboard;
   deviceStatus: StoreApi<DeviceStatus>;
   /** What the next picker returns. */
   pickedEntries: LocalEntry[];
@@ -40,12 +43,14 @@ export async function createFakeServices(): Promise<FakeServices> {
   const rootDirectory = createTemporaryDirectory();
   temporaryDirectories.push(rootDirectory);
   const host = createMemoryHost();
+  const keyboard = createFakeKeyboard();
   const pickedEntries: LocalEntry[] = [];
   const webViewPages: FakePage[] = [];
   const takePickedEntries = async (): Promise<LocalEntry[]> => pickedEntries.splice(0);
 
   return {
     host,
+    keyboard,
     pickedEntries,
     webViewPages,
     connectRemote: host.connectRemote,
@@ -57,6 +62,7 @@ export async function createFakeServices(): Promise<FakeServices> {
     readBundledFile: async (fileName) => readFileSync(`assets/generated/${fileName}`, "utf8"),
     filePicker: { pickFiles: takePickedEntries, pickPhotos: takePickedEntries, pickDirectory: takePickedEntries },
     deviceStatus: createStore<DeviceStatus>(() => ({ isOnline: true, isForeground: true, languageTags: ["en-GB"] })),
+    escapeKey: createEscapeKey(keyboard.captureEscapeKey),
     WebView: createFakeWebView(webViewPages),
     applyAppearance: () => undefined,
     ...createFakeAccountServices(),
