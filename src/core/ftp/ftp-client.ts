@@ -1,3 +1,4 @@
+import { createKeyedLock } from "@/core/async/keyed-lock";
 import type { ConnectOptions } from "@/core/remote/connect-options";
 import type { RemoteClient } from "@/core/remote/remote-client";
 import type { SocketFactory } from "@/core/remote/socket";
@@ -21,6 +22,7 @@ const FTP_CONCURRENCY = 32;
 
 export async function connectFtp(sockets: SocketFactory, options: ConnectOptions): Promise<RemoteClient> {
   const session = await openFtpSession(sockets, options);
+  const withDestinationLock = createKeyedLock();
   return {
     concurrency: FTP_CONCURRENCY,
     // ProFTPD with "ShowSymlinks off" lists a link as its target.
@@ -32,7 +34,8 @@ export async function connectFtp(sockets: SocketFactory, options: ConnectOptions
     readLink: (path) => readFtpLink(session, path),
     resolvePath: (path) => resolveFtpPath(session, path),
     createDirectory: (path) => createFtpDirectory(session, path),
-    rename: (...paths) => renameExclusively(session, ...paths),
+    rename: (sourcePath, destinationPath) =>
+      withDestinationLock(destinationPath, () => renameExclusively(session, sourcePath, destinationPath)),
     renameOverwriting: (...paths) => renameOverwriting(session, ...paths),
     deleteFile: (path) => deleteFtpFile(session, path),
     deleteDirectory: (path) => deleteFtpDirectory(session, path),

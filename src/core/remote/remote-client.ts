@@ -75,7 +75,7 @@ export interface RemoteClient {
   resolvePath(path: string): Promise<string>;
   /** Rejects with "already-exists" if `path` exists. */
   createDirectory(path: string): Promise<void>;
-  /** Rejects with "already-exists" if `destinationPath` exists. */
+  /** Rejects with "already-exists" if `destinationPath` exists, or if an overlapping call takes it first. */
   rename(sourcePath: string, destinationPath: string): Promise<void>;
   /** Renames over `destinationPath` in one step, or rejects with "unsupported" and changes nothing. */
   renameOverwriting(sourcePath: string, destinationPath: string): Promise<void>;

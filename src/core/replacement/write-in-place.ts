@@ -1,3 +1,4 @@
+import { createKeyedLock } from "@/core/async/keyed-lock";
 import type { LocalFiles } from "@/core/files/local-files";
 import type { RemoteEntry } from "@/core/remote/remote-client";
 import { createBackup, overwriteFile } from "./in-place-backup";
@@ -9,7 +10,7 @@ type WriteInPlace = (request: WriteRequest, targetPath: string) => Promise<Remot
 
 /** Returns a function that overwrites a file itself, with a copy on the device until the result is verified. */
 export function createInPlaceWriter(journal: ReplacementJournal, localFiles: LocalFiles): WriteInPlace {
-  const pendingWrites = new Map<string, Promise<RemoteEntry>>();
+  const withFileLock = createKeyedLock();
 
   async function backUpAndOverwrite(request: WriteRequest, targetPath: string): Promise<RemoteEntry> {
     const { serverId, client, source, modifiedAt, signal } = request;
@@ -37,11 +38,6 @@ export function createInPlaceWriter(journal: ReplacementJournal, localFiles: Loc
   }
 
   // Two writes to one file would mix their bytes.
-  return async (request, targetPath) => {
-    const key = `${request.serverId}:${targetPath}`;
-    while (pendingWrites.has(key)) await Promise.allSettled([pendingWrites.get(key)]);
-    const write = backUpAndOverwrite(request, targetPath).finally(() => pendingWrites.delete(key));
-    pendingWrites.set(key, write);
-    return write;
-  };
+  return (request, targetPath) =>
+    withFileLock(`${request.serverId}:${targetPath}`, () => backUpAndOverwrite(request, targetPath));
 }

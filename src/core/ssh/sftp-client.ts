@@ -1,4 +1,5 @@
 import type { InputAttributes } from "ssh2";
+import { createKeyedLock } from "@/core/async/keyed-lock";
 import { NETWORK_TIMEOUT_MS } from "@/core/async/timeout";
 import type { ConnectOptions } from "@/core/remote/connect-options";
 import type { RemoteAttributes, RemoteClient } from "@/core/remote/remote-client";
@@ -52,6 +53,7 @@ export async function connectSftp(platform: SshPlatform, options: ConnectOptions
   const channels = createSftpChannelPool(connection);
   const downloadWindow = createFlowWindow();
   const uploadWindow = createFlowWindow();
+  const withDestinationLock = createKeyedLock();
 
   function withChannel<T>(operation: (channel: SftpChannel) => Promise<T>): Promise<T> {
     return channels.getPrimaryChannel().then(operation);
@@ -71,7 +73,10 @@ export async function connectSftp(platform: SshPlatform, options: ConnectOptions
     lstat: (path) => withChannel(async (channel) => toRemoteEntry(getBaseName(path), path, await channel.lstat(path))),
     readLink: (path) => withChannel((channel) => channel.readlink(path)),
     createDirectory: (path) => withChannel((channel) => createDirectory(channel, path)),
-    rename: (...paths) => withChannel((channel) => renameExclusively(channel, ...paths)),
+    rename: (sourcePath, destinationPath) =>
+      withDestinationLock(destinationPath, () =>
+        withChannel((channel) => renameExclusively(channel, sourcePath, destinationPath)),
+      ),
     renameOverwriting: (...paths) => withChannel((channel) => renameOverwriting(channel, ...paths)),
     deleteFile: (path) => withChannel((channel) => channel.unlink(path)),
     deleteDirectory: (path) => withChannel((channel) => channel.rmdir(path)),

@@ -42,6 +42,13 @@ describeEachTarget((createTestContext) => {
       expect(String(files.readContent(`${root}/b`))).toBe("second");
     });
 
+    test("two simultaneous renames to one name lose neither file", async () => {
+      await Promise.allSettled(["a", "b"].map((name) => client.rename(`${root}/${name}`, `${root}/c`)));
+
+      const contents = files.listNames(root).map((name) => String(files.readContent(`${root}/${name}`)));
+      expect(contents.sort()).toEqual(["first", "second"]);
+    });
+
     test("rename does not overwrite a broken link", async () => {
       files.addLink(`${root}/link`, "missing");
 
