@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { TOASTER_SELECTOR } from "./accessibility";
 
 const VIEWPORTS = [
   { width: 320, height: 568 },
@@ -42,7 +43,10 @@ export async function captureVariants(page: Page, outputDirectory: string, width
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
         await waitForLayout(page);
-        await page.screenshot({ path: `${outputDirectory}/${viewport.width}-${languageTag}-${colorScheme}.png` });
+        await page.screenshot({
+          path: `${outputDirectory}/${viewport.width}-${languageTag}-${colorScheme}.png`,
+          style: `${TOASTER_SELECTOR} { display: none }`,
+        });
       }
     }
   }
