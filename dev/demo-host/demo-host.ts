@@ -15,6 +15,13 @@ interface DemoPorts {
   ftpPort: number;
 }
 
+interface DemoHostOptions extends Partial<DemoPorts> {
+  /** Makes each SSH login keyboard-interactive: the password, then this code. */
+  oneTimeCode?: string;
+  /** The only cipher that SSH offers. */
+  sshCipher?: string;
+}
+
 export interface DemoHost extends DemoPorts {
   username: string;
   password: string;
@@ -30,12 +37,21 @@ export function buildDemoHost(): void {
 }
 
 /** Requires `buildDemoHost`. Secrets and files persist in `stateDirectory`. An omitted port selects a free one. */
-export async function startDemoHost(stateDirectory: string, ports: Partial<DemoPorts> = {}): Promise<DemoHost> {
+export async function startDemoHost(
+  stateDirectory: string,
+  { sshPort = 0, ftpPort = 0, oneTimeCode = "", sshCipher = "" }: DemoHostOptions = {},
+): Promise<DemoHost> {
   const homeDirectory = path.join(stateDirectory, "home");
   createSampleHome(homeDirectory);
   const child = spawn(
     getBinaryPath(BINARY_NAME),
-    [`-state-directory=${stateDirectory}`, `-ssh-port=${ports.sshPort ?? 0}`, `-ftp-port=${ports.ftpPort ?? 0}`],
+    [
+      `-state-directory=${stateDirectory}`,
+      `-ssh-port=${sshPort}`,
+      `-ftp-port=${ftpPort}`,
+      `-one-time-code=${oneTimeCode}`,
+      `-ssh-cipher=${sshCipher}`,
+    ],
     { stdio: ["pipe", "pipe", "inherit"] },
   );
   const exited = once(child, "exit");

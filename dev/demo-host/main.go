@@ -30,6 +30,9 @@ func run() error {
 	stateDirectory := flag.String("state-directory", "", "holds the generated secrets and the served directory, home")
 	sshPort := flag.Int("ssh-port", 0, "SSH port; 0 selects a free one")
 	ftpPort := flag.Int("ftp-port", 0, "FTP and explicit FTPS port; 0 selects a free one")
+	var policy sshPolicy
+	flag.StringVar(&policy.oneTimeCode, "one-time-code", "", "if set, an SSH login needs the password and then this code")
+	flag.StringVar(&policy.cipher, "ssh-cipher", "", "if set, the only cipher that SSH offers")
 	flag.Parse()
 
 	demoLogin, err := loadLogin(*stateDirectory)
@@ -37,7 +40,7 @@ func run() error {
 		return err
 	}
 	homeDirectory := filepath.Join(*stateDirectory, "home")
-	sshServer, err := newSSHServer(*stateDirectory, homeDirectory, demoLogin)
+	sshServer, err := newSSHServer(*stateDirectory, homeDirectory, demoLogin, policy)
 	if err != nil {
 		return err
 	}

@@ -11,7 +11,13 @@ import (
 	gossh "golang.org/x/crypto/ssh"
 )
 
-func newSSHServer(stateDirectory, homeDirectory string, demoLogin login) (*ssh.Server, error) {
+// sshPolicy makes the server stricter or older than its defaults.
+type sshPolicy struct {
+	oneTimeCode string
+	cipher      string
+}
+
+func newSSHServer(stateDirectory, homeDirectory string, demoLogin login, policy sshPolicy) (*ssh.Server, error) {
 	hostKey, err := loadSecret(filepath.Join(stateDirectory, "host_key"), generatePrivateKey)
 	if err != nil {
 		return nil, err
@@ -34,7 +40,28 @@ func newSSHServer(stateDirectory, homeDirectory string, demoLogin login) (*ssh.S
 			return ctx.User() == demoLogin.Username && isKnownKey
 		},
 	}
+	if policy.oneTimeCode != "" {
+		server.PasswordHandler, server.PublicKeyHandler = nil, nil
+		server.KeyboardInteractiveHandler = func(ctx ssh.Context, challenge gossh.KeyboardInteractiveChallenge) bool {
+			return demoLogin.matchesPassword(ctx.User(), askSecret(challenge, "Password: ")) &&
+				askSecret(challenge, "Verification code: ") == policy.oneTimeCode
+		}
+	}
+	if policy.cipher != "" {
+		server.ServerConfigCallback = func(ssh.Context) *gossh.ServerConfig {
+			return &gossh.ServerConfig{Config: gossh.Config{Ciphers: []string{policy.cipher}}}
+		}
+	}
 	return server, server.SetOption(ssh.HostKeyPEM(hostKey))
+}
+
+// askSecret returns the client's answer to prompt, or "" if it gave none.
+func askSecret(challenge gossh.KeyboardInteractiveChallenge, prompt string) string {
+	answers, err := challenge("", "", []string{prompt}, []bool{false})
+	if err != nil {
+		return ""
+	}
+	return answers[0]
 }
 
 // isAuthorizedKey reports whether .ssh/authorized_keys in homeDirectory lists key.
