@@ -1,23 +1,10 @@
 import { createHash, randomBytes } from "node:crypto";
 import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
-import { getSftpSeedServer } from "@dev/demo-host/demo-host";
-import { startLinkProxy } from "@test/support/link-proxy";
-import { test as base, expect } from "./support/fixtures";
 import { getButton, getRow, selectMenuAction, swipeLeft } from "./support/gestures";
+import { expect, test } from "./support/link-fixtures";
 import { createFile, getJobRow, getPercent, readSharedFile, showTransfers, uploadFiles } from "./support/transfers";
 
 const BACKUP_SIZE_BYTES = 50_000_000;
-
-const test = base.extend({
-  async link({ demoHost }, use) {
-    const link = await startLinkProxy({ targetPort: demoHost.sshPort });
-    await use(link);
-    await link.close();
-  },
-  async linkedServer({ demoHost, link }, use) {
-    await use(getSftpSeedServer({ ...demoHost, sshPort: link.port }));
-  },
-});
 
 function getSha256(content) {
   return createHash("sha256").update(content).digest("hex");
