@@ -4,6 +4,7 @@ import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
+import { useEscapeKey } from "@/hooks/use-escape-key";
 import { useStores } from "@/hooks/use-stores";
 import { useModalRegistration } from "./modal-background";
 import { Text } from "./text";
@@ -22,6 +23,7 @@ export function Dialog({ title, message, onClose, scrollRef, children }: DialogP
   const isLocked = useStore(useStores().appLock, (lock) => lock.isLocked);
   const { top, bottom } = useSafeAreaInsets();
   useModalRegistration("dialog");
+  useEscapeKey(true, onClose);
   // A dialog would take the focus and the keyboard from the lock screen. Its owner keeps the typed values.
   if (isLocked) return null;
 

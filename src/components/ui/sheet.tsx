@@ -8,6 +8,7 @@ import {
 import { createContext, type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useEscapeKey } from "@/hooks/use-escape-key";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { MAX_CONTENT_WIDTH_PT } from "@/theme/tokens";
 import { useModalRegistration } from "./modal-background";
@@ -80,6 +81,7 @@ export function Sheet({ onClose, size = "content", ...contentProps }: SheetProps
   const { width } = useWindowDimensions();
   useModalRegistration("sheet");
   useHardwareBack(true, onClose);
+  useEscapeKey(true, onClose);
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
