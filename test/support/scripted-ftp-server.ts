@@ -11,6 +11,8 @@ const HOST = "127.0.0.1";
 
 export interface CommandContext {
   argument: string;
+  /** The argument of the last CWD that this connection accepted. */
+  workingDirectory: string;
   /** Listens for one data connection and returns its port. */
   openDataPort(): Promise<number>;
   /** Sends reply 150 and returns the data connection. */
@@ -24,6 +26,7 @@ type CommandHandler = (context: CommandContext) => string | Promise<string>;
 
 /** An FTP server without files or TLS. A test overrides the handlers of the commands that it is about. */
 export interface ScriptedFtpServer {
+  port: number;
   /** By verb. "GREETING" answers a new connection. */
   handlers: Partial<Record<string, CommandHandler>>;
   receivedCommands: string[];
@@ -65,6 +68,7 @@ export async function startScriptedFtpServer(): Promise<ScriptedFtpServer> {
   function serveConnection(socket: net.Socket): void {
     let dataSocket: Promise<net.Socket>;
     const context: Omit<CommandContext, "argument"> = {
+      workingDirectory: "/",
       openDataPort: () =>
         new Promise((resolvePort) => {
           dataSocket = new Promise((resolveSocket) => resolvePort(listen(resolveSocket)));
@@ -82,7 +86,9 @@ export async function startScriptedFtpServer(): Promise<ScriptedFtpServer> {
     async function answerCommand(command: string): Promise<void> {
       const [verb] = command.split(" ");
       receivedCommands.push(command);
-      const reply = await handlers[verb]?.({ ...context, argument: command.slice(verb.length + 1) });
+      const argument = command.slice(verb.length + 1);
+      const reply = await handlers[verb]?.({ ...context, argument });
+      if (verb === "CWD" && reply?.startsWith("2")) context.workingDirectory = argument;
       socket.write(`${reply ?? "500 Unknown command"}\r\n`);
     }
 
@@ -95,6 +101,7 @@ export async function startScriptedFtpServer(): Promise<ScriptedFtpServer> {
 
   const port = await listen(serveConnection);
   return {
+    port,
     handlers,
     receivedCommands,
     async connect(overrides, endpoint) {

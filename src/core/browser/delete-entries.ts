@@ -13,15 +13,9 @@ export async function deleteEntries(client: RemoteClient, entries: RemoteEntry[]
     return ignoreErrorCodes(limitConcurrency(request), "not-found");
   }
 
-  /** Deleting as a file removes a link and fails on a real directory. */
-  async function tryDeleteAsLink(path: string): Promise<boolean> {
-    const deletion = limitConcurrency(() => client.deleteFile(path));
-    return (await ignoreErrorCodes(deletion, "operation-failed", "not-found", "unsupported")) !== null;
-  }
-
   async function deleteEntry({ type, path }: RemoteEntry): Promise<void> {
     if (type === "directory") {
-      if (client.canMistakeLinks && (await tryDeleteAsLink(path))) return;
+      if (await limitConcurrency(() => client.tryDeleteAsLink?.(path))) return;
       await deleteSiblings((await sendRequest(() => client.list(path))) ?? []);
       await sendRequest(() => client.deleteDirectory(path));
     } else {

@@ -1,11 +1,15 @@
 import { formatOctalMode } from "@/core/browser/permissions";
 import type { RemoteAttributes } from "@/core/remote/remote-client";
-import { RemoteError } from "@/core/remote/remote-error";
+import { ignoreErrorCodes, RemoteError } from "@/core/remote/remote-error";
 import { diagnoseAccess, diagnoseCreation, findEntryType, withDiagnosis } from "./ftp-diagnosis";
 import { listWithoutFacts } from "./ftp-list";
-import { type FtpSession, sendSequence } from "./ftp-session";
+import { isNegative } from "./ftp-reply";
+import { type FtpSession, sendCommand, sendSequence } from "./ftp-session";
 import { formatTimeValue } from "./ftp-time";
 import { requirePositive } from "./reply-error";
+
+// "550 Access is denied."
+const WINDOWS_ACCESS_DENIED = /^550[ -]Access is denied/;
 
 async function sendChange(session: FtpSession, path: string, ...commands: string[]): Promise<void> {
   requirePositive(await sendSequence(session, commands), path);
@@ -64,6 +68,20 @@ export function deleteFtpDirectory(session: FtpSession, path: string): Promise<v
     const isEmptyDirectory = type === "directory" && (await listWithoutFacts(session, path)).length === 0;
     return isEmptyDirectory ? "permission-denied" : "operation-failed";
   });
+}
+
+/**
+ * ProFTPD with "ShowSymlinks off" lists a link as a directory, and DELE removes it. Servers on Windows list a junction
+ * as a directory, and RMD removes it. Rejects if permission is denied, since `path` could then still be a link.
+ */
+export async function tryDeleteAsLink(session: FtpSession, path: string): Promise<boolean> {
+  const unlinking = sendChange(session, path, `DELE ${path}`);
+  if ((await ignoreErrorCodes(unlinking, "operation-failed", "not-found", "unsupported")) !== null) return true;
+  const reply = await sendCommand(session, `RMD ${path}`);
+  if (WINDOWS_ACCESS_DENIED.test(reply.text)) throw new RemoteError("permission-denied", { path, details: reply.text });
+  if (isNegative(reply)) return false;
+  session.pendingListings.clear();
+  return true;
 }
 
 export function setFtpMode(session: FtpSession, path: string, mode: number): Promise<void> {

@@ -1,5 +1,6 @@
 import { text } from "node:stream/consumers";
 import { startScriptedFtpServer } from "@test/support/scripted-ftp-server";
+import { deleteEntries } from "@/core/browser/delete-entries";
 import { readFileContent, writeFileContent } from "@/core/remote/file-content";
 import { MAX_LISTING_BYTES } from "./ftp-list";
 
@@ -128,6 +129,30 @@ describe("a listing", () => {
     };
 
     await expect(client.list("/")).rejects.toMatchObject({ code: "limit-exceeded" });
+  });
+});
+
+describe("recursive deletion of a junction, which IIS lists as a directory,", () => {
+  beforeEach(() => {
+    const listings = { "/": "01-09-24  05:21PM       <DIR>          uploads\r\n", "/uploads": IIS_LISTING };
+    handlers.CWD = () => "250 CWD command successful.";
+    handlers.LIST = ({ sendData, workingDirectory }) => sendData(listings[workingDirectory]);
+    handlers.DELE = ({ argument }) => (argument === "/uploads" ? "550 Access is denied. " : "250 OK");
+  });
+
+  test("keeps the files of its target", async () => {
+    handlers.RMD = () => "250 RMD command successful.";
+
+    await deleteEntries(client, await client.list("/"));
+
+    expect(server.receivedCommands).not.toContain("DELE /uploads/a");
+  });
+
+  test("keeps the files of its target if the junction may not be removed", async () => {
+    handlers.RMD = () => "550 Access is denied. ";
+
+    await expect(deleteEntries(client, await client.list("/"))).rejects.toMatchObject({ code: "permission-denied" });
+    expect(server.receivedCommands).not.toContain("DELE /uploads/a");
   });
 });
 

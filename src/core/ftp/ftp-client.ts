@@ -9,6 +9,7 @@ import {
   renameExclusively,
   renameOverwriting,
   setFtpAttributes,
+  tryDeleteAsLink,
 } from "./ftp-changes";
 import { diagnoseAccess, withDiagnosis } from "./ftp-diagnosis";
 import { listFtpDirectory } from "./ftp-list";
@@ -25,8 +26,6 @@ export async function connectFtp(sockets: SocketFactory, options: ConnectOptions
   const withDestinationLock = createKeyedLock();
   return {
     concurrency: FTP_CONCURRENCY,
-    // ProFTPD with "ShowSymlinks off" lists a link as its target.
-    canMistakeLinks: true,
     getHomeDirectory: async () => session.homeDirectory,
     list: (path) => withDiagnosis(listFtpDirectory(session, path), () => diagnoseAccess(session, path, "directory")),
     stat: (path) => statFtpPath(session, path),
@@ -39,6 +38,7 @@ export async function connectFtp(sockets: SocketFactory, options: ConnectOptions
     renameOverwriting: (...paths) => renameOverwriting(session, ...paths),
     deleteFile: (path) => deleteFtpFile(session, path),
     deleteDirectory: (path) => deleteFtpDirectory(session, path),
+    tryDeleteAsLink: (path) => tryDeleteAsLink(session, path),
     setAttributes: (path, attributes) => setFtpAttributes(session, path, attributes),
     readFile: (path, readOptions) => readFtpFile(session, path, readOptions),
     writeFile: (path, writeOptions) => writeFtpFile(session, path, writeOptions),

@@ -59,8 +59,6 @@ export interface RemoteClient {
   readonly concurrency: number;
   /** Present on SSH connections. */
   readonly shell?: RemoteShell;
-  /** Set if a link to a directory can be reported as a directory. */
-  readonly canMistakeLinks?: boolean;
 
   getHomeDirectory(): Promise<string>;
   /** Does not follow links among the entries. Omits names that `isValidEntryName` rejects. */
@@ -83,6 +81,11 @@ export interface RemoteClient {
   deleteFile(path: string): Promise<void>;
   /** The directory must be empty. */
   deleteDirectory(path: string): Promise<void>;
+  /**
+   * Present if the server can report a link to a directory as a directory. Deletes `path` if it is such a link or an
+   * empty directory, and reports whether it did.
+   */
+  tryDeleteAsLink?(path: string): Promise<boolean>;
   /** Follows links. Rejects with "unsupported" if the server cannot set one of `attributes`. */
   setAttributes(path: string, attributes: RemoteAttributes): Promise<void>;
   readFile(path: string, options: ReadFileOptions): Promise<void>;
