@@ -20,6 +20,7 @@ export async function duplicateFile(
   { serverId, localFiles, replacer }: DuplicateDependencies,
 ): Promise<void> {
   await replacer.recoverServer(serverId, client);
+  await replacer.verifyRestored(serverId, client, path);
   const { size, mode } = await statRegularFile(client, path);
   const localPath = localFiles.joinPath(localFiles.cacheDirectory, `duplicate-${crypto.randomUUID()}`);
   await localFiles.createDirectory(localFiles.cacheDirectory);

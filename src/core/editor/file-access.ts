@@ -1,7 +1,7 @@
 import type { ConnectionPool } from "@/core/remote/connection-pool";
 import { readFileContent } from "@/core/remote/file-content";
-import type { RemoteClient } from "@/core/remote/remote-client";
 import type { FileReplacer } from "@/core/replacement/file-replacer";
+import { readAfterRecovery } from "@/core/replacement/read-after-recovery";
 import { statRegularFile } from "@/core/replacement/remote-lookup";
 
 export interface FileLocation {
@@ -26,19 +26,6 @@ export interface FileAccessDependencies {
 
 export function isSameLocation(first: FileLocation, second: FileLocation): boolean {
   return first.serverId === second.serverId && first.path === second.path;
-}
-
-/** An interrupted save can have left half a file, which must not be read as the file's content. */
-export function readAfterRecovery<T>(
-  { connections, replacer }: FileAccessDependencies,
-  { serverId, path }: FileLocation,
-  operation: (client: RemoteClient) => Promise<T>,
-): Promise<T> {
-  return connections.runIdempotent(serverId, async (client) => {
-    await replacer.recoverServer(serverId, client);
-    await replacer.verifyRestored(serverId, client, path);
-    return operation(client);
-  });
 }
 
 export function createUserFileAccess(dependencies: FileAccessDependencies, location: FileLocation): FileAccess {

@@ -2,7 +2,8 @@ import { decodeLosslessUtf8 } from "@/core/encoding/lossless-utf8";
 import type { RemoteClient } from "@/core/remote/remote-client";
 import { RemoteError, type RemoteErrorCode } from "@/core/remote/remote-error";
 import { getShell } from "@/core/remote/run-script";
-import { type FileAccess, type FileAccessDependencies, type FileLocation, readAfterRecovery } from "./file-access";
+import { readAfterRecovery } from "@/core/replacement/read-after-recovery";
+import type { FileAccess, FileAccessDependencies, FileLocation } from "./file-access";
 import { computePosixChecksum } from "./posix-checksum";
 import { runSudoScript, type SudoScript } from "./run-sudo-script";
 

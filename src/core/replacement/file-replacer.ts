@@ -32,7 +32,10 @@ export interface FileReplacer {
    * It rejects only with a network error.
    */
   recoverServer(serverId: string, client: RemoteClient): Promise<void>;
-  /** Rejects with "restore-failed" if `path` is still the fragment that an interrupted replacement left. */
+  /**
+   * Waits while `path` is being overwritten in place, then rejects with "restore-failed" if it is the fragment that an
+   * interrupted replacement left. It sends nothing unless the server has an unrestored original.
+   */
   verifyRestored(serverId: string, client: RemoteClient, path: string): Promise<void>;
   /** Returns the servers for which `recoverServer` has work. */
   getServerIdsToRecover(): string[];

@@ -1,3 +1,4 @@
+import pDefer from "p-defer";
 import { ignoreRejection } from "@/core/async/ignore-rejection";
 import type { LocalFiles } from "@/core/files/local-files";
 import type { RemoteClient } from "@/core/remote/remote-client";
@@ -43,7 +44,7 @@ function isInterruption(error: unknown): boolean {
 export async function loadReplacementJournal(dependencies: JournalDependencies): Promise<ReplacementJournal> {
   const { storage, localFiles, servers, canJobResume } = dependencies;
   const records = await loadPagedCollection(storage, REPLACEMENT_RECORD_FORMAT);
-  const activeRecordIds = new Set<string>();
+  const pendingWrites = new Map<string, Promise<void>>();
   const pendingUndos = new Map<string, Promise<void>>();
 
   function storeRecord(record: ReplacementRecord): Promise<void> {
@@ -58,8 +59,9 @@ export async function loadReplacementJournal(dependencies: JournalDependencies):
     ignoreRejection(records.flush());
   }
 
+  /** A sibling that is being deleted is not: an FTP server could recreate it with zeros before the resumed offset. */
   function isResumable(record: ReplacementRecord): boolean {
-    if (record.method !== "sibling" || record.hasAsideFile) return false;
+    if (record.method !== "sibling" || record.hasAsideFile || pendingUndos.has(record.id)) return false;
     return record.jobId !== undefined && canJobResume(record.jobId);
   }
 
@@ -69,7 +71,7 @@ export async function loadReplacementJournal(dependencies: JournalDependencies):
       .getAll()
       .filter(
         (record) =>
-          !activeRecordIds.has(record.id) && !isResumable(record) && !hasAccountChanged(servers.getState(), record),
+          !pendingWrites.has(record.id) && !isResumable(record) && !hasAccountChanged(servers.getState(), record),
       );
   }
 
@@ -106,43 +108,68 @@ export async function loadReplacementJournal(dependencies: JournalDependencies):
     return undo;
   }
 
+  async function withRecord<T>(
+    client: RemoteClient,
+    record: ReplacementRecord,
+    operation: () => Promise<T>,
+  ): Promise<T> {
+    const completion = pDefer<void>();
+    pendingWrites.set(record.id, completion.promise);
+    try {
+      await storeRecord(record);
+      const result = await operation();
+      await Promise.all([record, ...getSupersededRecords(record)].map(removeRecord));
+      return result;
+    } catch (error) {
+      const latestRecord = records.get(record.id) ?? record;
+      const keepsRecord = isNetworkError(error) || (isInterruption(error) && isResumable(latestRecord));
+      if (!keepsRecord) await discardRecord(client, latestRecord);
+      throw error;
+    } finally {
+      pendingWrites.delete(record.id);
+      completion.resolve();
+    }
+  }
+
+  async function recoverServer(serverId: string, client: RemoteClient): Promise<void> {
+    const inPlaceRecords = getAbandonedServerRecords(serverId).filter(({ method }) => method === "in-place");
+    // One file can have several backups, of which the oldest is the original.
+    for (const record of inPlaceRecords.reverse()) await discardRecord(client, record);
+    const siblingRecords = getAbandonedServerRecords(serverId).filter(({ method }) => method === "sibling");
+    await Promise.all(siblingRecords.map((record) => discardRecord(client, record)));
+  }
+
+  /** Returns the end of the write that is overwriting `path` in place, if there is one. */
+  function findPendingOverwrite(serverId: string, path: string): Promise<void> | undefined {
+    for (const [recordId, completion] of pendingWrites) {
+      const record = records.get(recordId);
+      if (record?.method !== "in-place" || !record.hasBackup) continue;
+      if (record.serverId === serverId && record.targetPath === path) return completion;
+    }
+    return undefined;
+  }
+
+  async function verifyRestored(serverId: string, client: RemoteClient, path: string): Promise<void> {
+    for (let write = findPendingOverwrite(serverId, path); write; write = findPendingOverwrite(serverId, path)) {
+      await write;
+      await recoverServer(serverId, client);
+    }
+    for (const record of getAbandonedServerRecords(serverId)) {
+      if (record.method !== "in-place" || !(await isSameFile(client, record.targetPath, path))) continue;
+      // A target that the account can no longer read has been changed by someone else since.
+      const original = await ignoreErrorCodes(findOriginalToRestore(client, localFiles, record), "permission-denied");
+      if (original) throw new RemoteError("restore-failed", { path });
+    }
+  }
+
   return {
     getAccount: (serverId) => getRemoteAccount(servers.getState(), serverId),
     getRecord: records.get,
     storeRecord,
     discardRecord,
-    async withRecord(client, record, operation) {
-      activeRecordIds.add(record.id);
-      try {
-        await storeRecord(record);
-        const result = await operation();
-        await Promise.all([record, ...getSupersededRecords(record)].map(removeRecord));
-        return result;
-      } catch (error) {
-        const latestRecord = records.get(record.id) ?? record;
-        const keepsRecord = isNetworkError(error) || (isInterruption(error) && isResumable(latestRecord));
-        if (!keepsRecord) await discardRecord(client, latestRecord);
-        throw error;
-      } finally {
-        activeRecordIds.delete(record.id);
-      }
-    },
-    async recoverServer(serverId, client) {
-      const serverRecords = getAbandonedServerRecords(serverId);
-      const siblingRecords = serverRecords.filter(({ method }) => method === "sibling");
-      const inPlaceRecords = serverRecords.filter(({ method }) => method === "in-place");
-      // One file can have several backups, of which the oldest is the original.
-      for (const record of inPlaceRecords.reverse()) await discardRecord(client, record);
-      await Promise.all(siblingRecords.map((record) => discardRecord(client, record)));
-    },
-    async verifyRestored(serverId, client, path) {
-      for (const record of getAbandonedServerRecords(serverId)) {
-        if (record.method !== "in-place" || !(await isSameFile(client, record.targetPath, path))) continue;
-        // A target that the account can no longer read has been changed by someone else since.
-        const original = await ignoreErrorCodes(findOriginalToRestore(client, localFiles, record), "permission-denied");
-        if (original) throw new RemoteError("restore-failed", { path });
-      }
-    },
+    withRecord,
+    recoverServer,
+    verifyRestored,
     getServerIdsToRecover: () => [...new Set(getAbandonedRecords().map((record) => record.serverId))],
     async forgetServer(serverId) {
       for (const record of getAbandonedServerRecords(serverId)) {

@@ -2,6 +2,7 @@ import { mkdirSync, writeFileSync } from "node:fs";
 import { SERVER_ID } from "@test/support/transfer-device";
 import { createTransferFixture } from "@test/support/transfer-fixture";
 import { waitUntil } from "@test/support/wait-until";
+import { duplicateFile } from "@/core/browser/duplicate-file";
 import { createUserFileAccess } from "@/core/editor/file-access";
 import { loadFile } from "@/core/editor/load-file";
 import { RemoteError } from "@/core/remote/remote-error";
@@ -67,6 +68,45 @@ describe("the Editor", () => {
     jest.spyOn(fixture.localFiles, "delete").mockRejectedValue(new Error("EIO"));
 
     expect(await loadText()).toBe("deployed since");
+  });
+});
+
+describe("a download", () => {
+  async function runDownload(name) {
+    const [jobId] = await fixture.startDownloads(name);
+    return fixture.waitForJob(jobId);
+  }
+
+  test("refuses the fragment", async () => {
+    expect(await runDownload("config.php")).toMatchObject({ state: "failed", error: { code: "restore-failed" } });
+    expect(fixture.listLocalFiles("downloadDirectory")).toEqual([]);
+  });
+
+  test("of a directory reports a link to the fragment and fetches the rest", async () => {
+    files.addLink("/site/www/config.php", PATH);
+    files.addFile("/site/www/index.php", "other");
+
+    expect(await runDownload("www")).toMatchObject({ failedFileCount: 1, error: { code: "restore-failed" } });
+    expect(fixture.listLocalFiles("downloadDirectory")).toEqual(["www/index.php"]);
+  });
+
+  test("restores and fetches the original on Retry once the disk has space", async () => {
+    const { id } = await runDownload("config.php");
+    isDiskFull = false;
+
+    fixture.transfers.retryJob(id);
+    await fixture.waitForJob(id);
+
+    expect(fixture.readDownload("config.php").toString()).toBe("original");
+  });
+});
+
+test("Duplicate refuses the fragment", async () => {
+  files.getNode("/site").mode = 0o755;
+  const client = await fixture.connections.getClient(SERVER_ID);
+
+  await expect(duplicateFile(client, PATH, { ...fixture, serverId: SERVER_ID })).rejects.toMatchObject({
+    code: "restore-failed",
   });
 });
 

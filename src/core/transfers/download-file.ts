@@ -1,7 +1,8 @@
+import { rejectOnAbort } from "@/core/async/abort";
 import { copyToLocalFile, verifySize, withLocalSource } from "@/core/files/file-copy";
 import { writeLocalFile } from "@/core/files/local-file-content";
 import { readFileContent } from "@/core/remote/file-content";
-import { hasErrorCode, RemoteError, throwIfAborted } from "@/core/remote/remote-error";
+import { hasErrorCode, RemoteError } from "@/core/remote/remote-error";
 import { getResumeOffset } from "@/core/replacement/checkpoint";
 import { statRegularFile } from "@/core/replacement/remote-lookup";
 import { getRemotePath, isSameVersion, type JobRun, restartItem, rewindItem, setSourceVersion } from "./job-run";
@@ -10,11 +11,16 @@ import { limitBufferedAccess } from "./resource-limits";
 const MINUTE_MS = 60_000;
 const COMPARED_BYTES = 64 * 1024;
 
+function verifyRestored({ job, client, replacer, signal }: JobRun, remotePath: string): Promise<void> {
+  return rejectOnAbort(replacer.verifyRestored(job.serverId, client, remotePath), signal);
+}
+
 /** Downloads a small file in one read. Returns false, having written nothing, if its listed size is outdated. */
 export async function downloadBuffered(run: JobRun, itemId: string, partialPath: string): Promise<boolean> {
   const { client, localFiles, manifest, signal } = run;
   const { size, modifiedAt = 0 } = manifest.getItem(itemId);
   const remotePath = getRemotePath(run, itemId);
+  await verifyRestored(run, remotePath);
   // The extra byte reveals a file that has grown.
   const content = await readFileContent(client, remotePath, { endOffset: size + 1, signal });
   if (content.length !== size) return false;
@@ -71,10 +77,11 @@ export async function downloadStreamed(run: JobRun, itemId: string, partialPath:
   const remotePath = getRemotePath(run, itemId);
 
   async function copyCurrentVersion(): Promise<"unchanged" | "grown" | "changed"> {
-    throwIfAborted(run.signal);
+    await verifyRestored(run, remotePath);
     const source = await statRegularFile(run.client, remotePath);
     setSourceVersion(run, itemId, source);
     const copiedSize = await copyRemainder(run, itemId, partialPath);
+    await verifyRestored(run, remotePath);
     const sourceAfterCopy = await run.client.stat(remotePath);
     if (!isSameVersion(source, sourceAfterCopy)) return sourceAfterCopy.size > source.size ? "grown" : "changed";
     verifySize(remotePath, copiedSize, source.size);

@@ -1,6 +1,7 @@
 import type { LocalFiles } from "@/core/files/local-files";
 import type { RemoteClient } from "@/core/remote/remote-client";
 import { joinPath } from "@/core/remote/remote-path";
+import type { FileReplacer } from "@/core/replacement/file-replacer";
 import { type JobManifest, ROOT_ITEM_ID, type TransferItem } from "./job-manifest";
 import type { RestartReason, TransferJob } from "./transfer-job";
 import type { TransferProgress } from "./transfer-queue";
@@ -17,6 +18,7 @@ export interface JobRun {
   /** As it was before this run, plus the changes made through `updateJob`. */
   job: TransferJob;
   client: RemoteClient;
+  replacer: FileReplacer;
   localFiles: LocalFiles;
   manifest: JobManifest;
   status: RunStatus;

@@ -18,6 +18,7 @@ function isFileError(error: unknown): boolean {
     "invalid-name",
     "size-mismatch",
     "resume-refused",
+    "restore-failed",
     "unsupported",
     "operation-failed",
   );

@@ -3,6 +3,7 @@ import { ignoreRejection } from "@/core/async/ignore-rejection";
 import type { LocalFiles } from "@/core/files/local-files";
 import type { ConnectionPool } from "@/core/remote/connection-pool";
 import { RemoteError, throwIfAborted } from "@/core/remote/remote-error";
+import type { FileReplacer } from "@/core/replacement/file-replacer";
 import { hasAccountChanged } from "@/core/servers/remote-account";
 import type { Server } from "@/core/servers/server";
 import type { KeyValueStorage } from "@/core/storage/key-value-storage";
@@ -26,6 +27,7 @@ export interface RunDependencies extends UploadDependencies {
   connections: ConnectionPool;
   servers: ReadonlyStore<Server[]>;
   jobs: JobStore;
+  replacer: FileReplacer;
 }
 
 function resetManifest({ job, manifest, status }: JobRun, state: "pending" | "skipped"): void {
@@ -55,7 +57,7 @@ async function prepareManifest(run: JobRun, steps: TransferSteps, jobs: JobStore
 async function executeRun(run: JobRun, dependencies: RunDependencies): Promise<void> {
   const { job, manifest } = run;
   const steps = job.direction === "upload" ? createUploadSteps(run, dependencies) : createDownloadSteps(run);
-  await dependencies.replacer.recoverServer(job.serverId, run.client);
+  await run.replacer.recoverServer(job.serverId, run.client);
   await prepareManifest(run, steps, dependencies.jobs);
   await scanDirectories(run, steps);
   if (job.isDirectory) run.updateJob(manifest.totals);
@@ -72,7 +74,7 @@ export async function runJob(
   abortController: AbortController,
   dependencies: RunDependencies,
 ): Promise<void> {
-  const { storage, localFiles, connections, servers, jobs } = dependencies;
+  const { storage, localFiles, connections, servers, jobs, replacer } = dependencies;
   const { signal } = abortController;
   await localFiles.createDirectory(getWorkDirectory(localFiles, job.id));
   const manifest = await loadJobManifest(storage, job.id);
@@ -87,6 +89,7 @@ export async function runJob(
   const run: JobRun = {
     job,
     client: await rejectOnAbort(connections.getClient(job.serverId), signal),
+    replacer,
     localFiles,
     manifest,
     status,

@@ -4,14 +4,12 @@ import { createMemorySource, type FileSource, withLocalSource } from "@/core/fil
 import { readLocalFile } from "@/core/files/local-file-content";
 import { type LocalEntry, LocalFileError, type LocalFiles } from "@/core/files/local-files";
 import { hasErrorCode, RemoteError, throwIfAborted } from "@/core/remote/remote-error";
-import type { FileReplacer } from "@/core/replacement/file-replacer";
 import type { Resumption, WriteRequest } from "@/core/replacement/write-request";
 import { getRemotePath, isSameVersion, type JobRun, restartItem, rewindItem, setSourceVersion } from "./job-run";
 import { limitBufferedAccess, MAX_BUFFERED_FILE_BYTES } from "./resource-limits";
 import type { TransferJob } from "./transfer-job";
 
 interface UploadOptions extends Pick<WriteRequest, "disposition"> {
-  replacer: FileReplacer;
   limitStreams: LimitFunction;
 }
 
@@ -58,7 +56,7 @@ export async function uploadFile(run: JobRun, itemId: string, options: UploadOpt
 
   async function writeSource(source: FileSource): Promise<void> {
     throwIfAborted(signal);
-    await options.replacer.writeFile({
+    await run.replacer.writeFile({
       serverId: run.job.serverId,
       client,
       path,

@@ -1,23 +1,19 @@
-import pLimit from "p-limit";
 import type { LocalEntry } from "@/core/files/local-files";
 import type { RemoteEntry } from "@/core/remote/remote-client";
-import { hasErrorCode, ignoreErrorCodes, RemoteError } from "@/core/remote/remote-error";
-import { getBaseName, getParentPath, isValidEntryName } from "@/core/remote/remote-path";
-import type { FileReplacer } from "@/core/replacement/file-replacer";
+import { ignoreErrorCodes, RemoteError } from "@/core/remote/remote-error";
+import { getBaseName, isValidEntryName } from "@/core/remote/remote-path";
 import { findAvailablePath, findEntry } from "@/core/replacement/remote-lookup";
 import type { ConflictResolver } from "./conflict-resolver";
 import { ROOT_ITEM_ID, type TransferItem } from "./job-manifest";
 import { type ChildItem, getRemotePath, isSameVersion, type JobRun, type TransferSteps } from "./job-run";
-import { MAX_STREAMED_FILE_COUNT } from "./resource-limits";
-import { getLocalEntry, uploadFile } from "./upload-file";
+import { createRemoteDestination, type DestinationDependencies, retryIfNameTaken } from "./remote-destination";
+import { getLocalEntry } from "./upload-file";
 
 /** Servers keep modification times in whole seconds. */
 const REMOTE_TIME_RESOLUTION_MS = 1000;
 
-export interface UploadDependencies {
-  replacer: FileReplacer;
+export interface UploadDependencies extends DestinationDependencies {
   conflictResolver: ConflictResolver;
-  onDirectoryChange(serverId: string, path: string): void;
 }
 
 /** An Android document provider can put anything in a display name. */
@@ -36,12 +32,7 @@ function isOwnUpload({ job, manifest }: JobRun, source: LocalEntry, existing: Re
 
 export function createUploadSteps(run: JobRun, dependencies: UploadDependencies): TransferSteps {
   const { client, localFiles } = run;
-  const uploadOptions = { replacer: dependencies.replacer, limitStreams: pLimit(MAX_STREAMED_FILE_COUNT) };
-  const createdDirectories = new Set<string>();
-
-  function reportNewEntry(path: string): void {
-    dependencies.onDirectoryChange(run.job.serverId, getParentPath(path));
-  }
+  const destination = createRemoteDestination(run, dependencies);
 
   /** Checks the job's own name on the server, and changes it after Keep both. */
   async function resolveConflict(): Promise<"create" | "replace" | "skipped" | "done"> {
@@ -66,39 +57,20 @@ export function createUploadSteps(run: JobRun, dependencies: UploadDependencies)
   async function uploadSingleFile(): Promise<"done" | "skipped"> {
     const disposition = await resolveConflict();
     if (disposition === "done" || disposition === "skipped") return disposition;
-    await uploadFile(run, ROOT_ITEM_ID, { ...uploadOptions, disposition });
+    await destination.uploadItem(ROOT_ITEM_ID, disposition);
     return "done";
   }
 
-  async function uploadItem(itemId: string): Promise<"done" | "skipped"> {
-    if (run.job.isDirectory) {
-      const isInNewDirectory = createdDirectories.has(getParentPath(getRemotePath(run, itemId)));
-      await uploadFile(run, itemId, {
-        ...uploadOptions,
-        disposition: isInNewDirectory ? "create-unchecked" : "replace",
-      });
-      return "done";
-    }
-    try {
-      return await uploadSingleFile();
-    } catch (error) {
-      // The name was taken during the upload, which is a new conflict.
-      if (!hasErrorCode(error, "already-exists")) throw error;
-      return uploadSingleFile();
-    }
+  async function claimDirectory(): Promise<"done" | "skipped"> {
+    const disposition = await resolveConflict();
+    if (disposition === "create") await destination.createDirectory(run.job.remotePath);
+    return disposition === "skipped" ? "skipped" : "done";
   }
 
   async function expandDirectory(directory: TransferItem): Promise<ChildItem[]> {
-    const path = getRemotePath(run, directory.id);
     const entries = await localFiles.list(directory.localPath);
     for (const { name } of entries) verifyUploadName(name);
-    try {
-      await client.createDirectory(path);
-      createdDirectories.add(path);
-      reportNewEntry(path);
-    } catch (error) {
-      if (!hasErrorCode(error, "already-exists") || (await client.stat(path)).type !== "directory") throw error;
-    }
+    await destination.ensureDirectory(getRemotePath(run, directory.id));
     return entries.map(({ name, path: localPath, isDirectory, size, modifiedAt }) => ({
       remoteName: name,
       localPath,
@@ -112,11 +84,11 @@ export function createUploadSteps(run: JobRun, dependencies: UploadDependencies)
   return {
     expandDirectory,
     hasDestinationDirectory: async () => (await findEntry(client, run.job.remotePath)) !== null,
-    chooseDestinationDirectory: async () => ((await resolveConflict()) === "skipped" ? "skipped" : "done"),
+    chooseDestinationDirectory: () => retryIfNameTaken(claimDirectory),
     async transferFile({ id }) {
-      const state = await uploadItem(id);
-      if (state === "done") reportNewEntry(getRemotePath(run, id));
-      return state;
+      if (id === ROOT_ITEM_ID) return retryIfNameTaken(uploadSingleFile);
+      await destination.uploadChild(id);
+      return "done";
     },
   };
 }
