@@ -74,5 +74,7 @@ export function encodeMessage(message: unknown, exportFunction: (value: AnyFunct
 }
 
 export function decodeMessage(json: string, importFunction: (functionId: number) => AnyFunction): unknown {
+  // A reviver takes hundreds of milliseconds for a large listing, which has no tagged value.
+  if (!json.includes('"$type"')) return JSON.parse(json);
   return JSON.parse(json, (_key, value) => (value?.$type ? restoreValue(value, importFunction) : value));
 }
