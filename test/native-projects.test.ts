@@ -1,5 +1,5 @@
 import { execFileSync } from "node:child_process";
-import { cpSync, existsSync, readFileSync, symlinkSync } from "node:fs";
+import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync } from "node:fs";
 import path from "node:path";
 import { XML } from "expo/config-plugins";
 import { parse as parsePlist } from "plist";
@@ -8,6 +8,7 @@ import { dependencies } from "../package.json";
 import { createTemporaryDirectory, removeDirectory } from "./support/temporary-directory";
 
 const PROJECT_FILES = ["app.json", "package.json", "assets", "modules", "plugins", "src/locales"];
+const LOCAL_MODULE_CLASSES = ["EscapeKeyModule", "NativeFilesModule", "StoreBillingModule"];
 // iOS names Simplified Chinese by its script, and Android's libraries by its region.
 const IOS_LOCALES = LANGUAGES.map((language) => (language === "zh" ? "zh-Hans" : language));
 const ANDROID_LOCALES = LANGUAGES.map((language) => (language === "zh" ? "zh-CN" : language));
@@ -31,7 +32,8 @@ function runNodeScript(scriptPath, ...args) {
 
 /** Gradle merges the libraries' manifests into the app's, which can remove their permissions. */
 async function getMergedPermissions() {
-  const libraryManifests = [...Object.keys(dependencies).map((name) => `node_modules/${name}`), "modules/native-files"]
+  const packageDirectories = Object.keys(dependencies).map((name) => `node_modules/${name}`);
+  const libraryManifests = [...packageDirectories, ...readdirSync("modules").map((name) => `modules/${name}`)]
     .map((directory) => `${directory}/android/src/main/AndroidManifest.xml`)
     .filter((manifestPath) => existsSync(manifestPath))
     .map((manifestPath) => parseManifest(readFileSync(manifestPath, "utf8")));
@@ -53,10 +55,13 @@ beforeAll(async () => {
 
 afterAll(() => removeDirectory(projectDirectory));
 
-test.each(["apple", "android"])("autolinking finds the local module for %s", (platform) => {
-  const scriptPath = "node_modules/expo/bin/autolinking";
+test.each([
+  ["apple", LOCAL_MODULE_CLASSES],
+  ["android", [...LOCAL_MODULE_CLASSES, "EscapeKeyPackage"]],
+])("autolinking finds the classes of the local modules for %s", (platform, expectedClassNames) => {
+  const output = runNodeScript("node_modules/expo/bin/autolinking", "resolve", "--platform", platform, "--json");
 
-  expect(runNodeScript(scriptPath, "resolve", "--platform", platform, "--json")).toContain("NativeFilesModule");
+  expect(output.match(/\w+/g)).toEqual(expect.arrayContaining(expectedClassNames));
 });
 
 describe("Android", () => {
@@ -79,6 +84,7 @@ describe("Android", () => {
       "USE_FINGERPRINT",
       "VIBRATE",
       "WAKE_LOCK",
+      "com.android.vending.BILLING",
     ]);
   });
 
@@ -90,13 +96,34 @@ describe("Android", () => {
     });
   });
 
-  test("resizes the activity without recreating it", () => {
-    const attributes = manifest.application[0].activity[0].$;
+  test("is resizable", () => {
+    expect(manifest.application[0].activity[0].$["android:resizeableActivity"]).toBe("true");
+  });
 
-    expect(attributes["android:resizeableActivity"]).toBe("true");
-    expect(attributes["android:configChanges"].split("|")).toEqual(
-      expect.arrayContaining(["orientation", "screenSize", "screenLayout", "smallestScreenSize"]),
-    );
+  test.each([
+    ["it is resized", ["orientation", "screenSize", "screenLayout", "smallestScreenSize"]],
+    ["a keyboard is attached", ["keyboard", "keyboardHidden", "navigation"]],
+    ["the language changes", ["locale"]],
+  ])("keeps the activity when %s", (_description, expectedChanges) => {
+    const configChanges = manifest.application[0].activity[0].$["android:configChanges"];
+
+    expect(configChanges.split("|")).toEqual(expect.arrayContaining(expectedChanges));
+  });
+
+  test("installs on a Chromebook without a touchscreen", () => {
+    expect(manifest["uses-feature"]).toEqual([
+      { $: { "android:name": "android.hardware.touchscreen", "android:required": "false" } },
+    ]);
+  });
+
+  test.each([
+    ["expo.modules.updates.ENABLED", "false"],
+    ["android.webkit.WebView.MetricsOptOut", "true"],
+    ["android.webkit.WebView.EnableSafeBrowsing", "false"],
+  ])("contacts no vendor's host: %s is %s", (name, value) => {
+    expect(manifest.application[0]["meta-data"]).toContainEqual({
+      $: { "android:name": name, "android:value": value },
+    });
   });
 
   test("offers each language in the system's per-app language setting", async () => {
@@ -104,10 +131,6 @@ describe("Android", () => {
 
     expect(manifest.application[0].$["android:localeConfig"]).toBe("@xml/locales_config");
     expect(localeConfig["locale-config"].locale.map(({ $ }) => $["android:name"])).toEqual(ANDROID_LOCALES);
-  });
-
-  test("changes the language without recreating the activity", () => {
-    expect(manifest.application[0].activity[0].$["android:configChanges"].split("|")).toContain("locale");
   });
 
   test("has no iOS usage texts, which lint rejects as translations without a default", () => {
@@ -170,8 +193,15 @@ describe("iOS", () => {
     expect(infoPlist).toMatchObject({ UIFileSharingEnabled: true, LSSupportsOpeningDocumentsInPlace: true });
   });
 
+  test("declares only the background mode in use", () => {
+    expect(infoPlist.UIBackgroundModes).toEqual(["processing"]);
+  });
+
+  test("declares the encryption that it bundles", () => {
+    expect(infoPlist.ITSAppUsesNonExemptEncryption).toBe(true);
+  });
+
   test("may run the background task", () => {
-    expect(infoPlist.UIBackgroundModes).toContain("processing");
     expect(infoPlist.BGTaskSchedulerPermittedIdentifiers).toEqual(["com.expo.modules.backgroundtask.processing"]);
   });
 
@@ -190,5 +220,39 @@ describe("iOS", () => {
     expect(readGeneratedFile(`ios/Siteskiff/${infoPlist.UILaunchStoryboardName}.storyboard`)).toContain(
       "SplashScreenLogo",
     );
+  });
+});
+
+describe("the iOS privacy manifest", () => {
+  let privacyManifest;
+  beforeAll(() => {
+    privacyManifest = parsePlist(readGeneratedFile("ios/Siteskiff/PrivacyInfo.xcprivacy"));
+  });
+
+  test("is a resource of the app", () => {
+    expect(readGeneratedFile("ios/Siteskiff.xcodeproj/project.pbxproj")).toContain(
+      "PrivacyInfo.xcprivacy in Resources",
+    );
+  });
+
+  test("declares no tracking", () => {
+    expect(privacyManifest).toMatchObject({ NSPrivacyTracking: false, NSPrivacyTrackingDomains: [] });
+  });
+
+  test("declares the data that the API stores in readable form", () => {
+    expect(privacyManifest.NSPrivacyCollectedDataTypes.map((entry) => entry.NSPrivacyCollectedDataType)).toEqual([
+      "NSPrivacyCollectedDataTypeEmailAddress",
+      "NSPrivacyCollectedDataTypeUserID",
+      "NSPrivacyCollectedDataTypePurchaseHistory",
+    ]);
+  });
+
+  test("gives a reason for each restricted API in use", () => {
+    expect(privacyManifest.NSPrivacyAccessedAPITypes.map((entry) => entry.NSPrivacyAccessedAPIType)).toEqual([
+      "NSPrivacyAccessedAPICategoryUserDefaults",
+      "NSPrivacyAccessedAPICategoryFileTimestamp",
+      "NSPrivacyAccessedAPICategoryDiskSpace",
+      "NSPrivacyAccessedAPICategorySystemBootTime",
+    ]);
   });
 });
