@@ -45,24 +45,100 @@ test("a device with documents of format 1 is still signed in and unlocked", asyn
   expect(user.vault).toMatchObject(deviceFixture.storage.sync.data.pendingPasswordWrap);
 });
 
+describe("the token is revoked", () => {
+  beforeEach(() => signIn(phone));
+
+  async function signOutDuringOutage() {
+    phone.services.backend.isReachable = false;
+    await phone.stores.session.signOut();
+    await flushPromises();
+    phone.services.backend.isReachable = true;
+  }
+
+  async function getValidTokens() {
+    await flushPromises();
+    return [...api.usersByToken.keys()];
+  }
+
+  test("on signing out", async () => {
+    await phone.stores.session.signOut();
+
+    expect(await getValidTokens()).toEqual([]);
+  });
+
+  test("when the network returns after signing out offline", async () => {
+    phone.services.deviceStatus.setState({ isOnline: false });
+    await signOutDuringOutage();
+
+    phone.services.deviceStatus.setState({ isOnline: true });
+
+    expect(await getValidTokens()).toEqual([]);
+  });
+
+  test("at the next start after signing out during an outage", async () => {
+    await signOutDuringOutage();
+
+    await restartDevice(phone);
+
+    expect(await getValidTokens()).toEqual([]);
+  });
+
+  test("at the next start after a keychain failure during the sign-out", async () => {
+    jest.spyOn(phone.services.secureStorage, "setItem").mockRejectedValueOnce(new Error("errSecIO"));
+    await phone.stores.session.signOut();
+
+    await restartDevice(phone);
+
+    expect(await getValidTokens()).toEqual([]);
+  });
+
+  test("after an iOS reinstall", async () => {
+    await restartDevice(phone, { storage: createMemoryStorage() });
+
+    expect(await getValidTokens()).toEqual([]);
+  });
+
+  test("for each earlier session, and not for the current one", async () => {
+    await signOutDuringOutage();
+    await signIn(phone);
+    await signOutDuringOutage();
+    await signIn(phone);
+    const currentToken = (await getValidTokens()).at(-1);
+
+    await restartDevice(phone);
+
+    expect(await getValidTokens()).toEqual([currentToken]);
+  });
+
+  test("no more than once if the API has already revoked it", async () => {
+    await signOutDuringOutage();
+    api.revokeTokens(() => true);
+
+    await restartDevice(phone);
+    await flushPromises();
+
+    expect(getSecureKeys(phone)).not.toContain("pending-revocations");
+  });
+});
+
 describe("with sync set up", () => {
   beforeEach(() => setUpSync(phone));
 
-  test("signing out revokes the token", async () => {
+  test("signing out leaves only the credentials in secure storage", async () => {
     await phone.stores.session.signOut();
     await flushPromises();
 
-    expect(api.usersByToken.size).toBe(0);
+    expect(getSecureKeys(phone)).toEqual([`credential.${serverId}`]);
   });
 
-  test("signing out offline removes the token and the data key, and keeps the credentials", async () => {
+  test("signing out offline removes the data key, and keeps the token only to revoke it", async () => {
     phone.services.backend.isReachable = false;
 
     await phone.stores.session.signOut();
     await flushPromises();
 
     expect(phone.stores.session.getState()).toEqual({});
-    expect(getSecureKeys(phone)).toEqual([`credential.${serverId}`]);
+    expect(getSecureKeys(phone)).toEqual([`credential.${serverId}`, "pending-revocations"]);
   });
 
   test("a session revoked from another device expires and loses its data key", async () => {

@@ -2,11 +2,12 @@ import * as z from "zod/mini";
 import { shallow } from "zustand/vanilla/shallow";
 import { ApiError, hasApiErrorCode } from "@/core/api/api-error";
 import type { Account, Backend, SessionApi } from "@/core/api/backend";
-import { ignoreRejection } from "@/core/async/ignore-rejection";
+import type { DeviceStatus } from "@/core/device/device-status";
 import type { Language } from "@/core/settings/languages";
 import type { KeyValueStorage } from "@/core/storage/key-value-storage";
 import { loadPersistedStore, type ReadonlyStore } from "@/core/storage/persisted-store";
 import { type DocumentFormat, readDocument, writeDocument } from "@/core/storage/stored-document";
+import { startRevocationQueue } from "./revocation-queue";
 import { TIERS } from "./tiers";
 
 interface SessionState {
@@ -43,7 +44,7 @@ const TOKEN_FORMAT: DocumentFormat<{ userId: string; token: string }> = {
 export interface Session extends ReadonlyStore<SessionState> {
   requestCode(email: string, language: Language): Promise<void>;
   signIn(email: string, code: string): Promise<void>;
-  /** Works offline. */
+  /** Works offline. The token is revoked once the API is reachable. */
   signOut(): Promise<void>;
   signOutOtherDevices(): Promise<void>;
   deleteAccount(): Promise<void>;
@@ -58,10 +59,15 @@ interface SessionDependencies {
   backend: Backend | null;
   storage: KeyValueStorage;
   secureStorage: KeyValueStorage;
+  deviceStatus: ReadonlyStore<DeviceStatus>;
 }
 
-export async function loadSession({ backend, storage, secureStorage }: SessionDependencies): Promise<Session> {
+export async function loadSession(dependencies: SessionDependencies): Promise<Session> {
+  const { backend, storage, secureStorage } = dependencies;
   const { update, ...store } = await loadPersistedStore(storage, SESSION_FORMAT, {});
+  const revocations = startRevocationQueue(dependencies, (token) =>
+    getBackend().createSessionApi(token).revokeSession(),
+  );
   // Stops a late 401 for an earlier session from ending the current one.
   let endedSessionCount = 0;
 
@@ -70,9 +76,21 @@ export async function loadSession({ backend, storage, secureStorage }: SessionDe
     return backend;
   }
 
-  async function endSession(expiredEmail?: string): Promise<void> {
+  function clearAccount(expiredEmail?: string): Promise<void> {
     endedSessionCount += 1;
-    await update(() => ({ expiredEmail }));
+    return update(() => ({ expiredEmail }));
+  }
+
+  /** For a token that the API no longer accepts. */
+  async function discardSession(expiredEmail?: string): Promise<void> {
+    await clearAccount(expiredEmail);
+    await secureStorage.removeItem(TOKEN_FORMAT.key);
+  }
+
+  async function moveTokenToRevocationQueue(): Promise<void> {
+    const storedToken = await readDocument(secureStorage, TOKEN_FORMAT);
+    if (!storedToken) return;
+    await revocations.enqueueToken(storedToken.token);
     await secureStorage.removeItem(TOKEN_FORMAT.key);
   }
 
@@ -87,13 +105,13 @@ export async function loadSession({ backend, storage, secureStorage }: SessionDe
       return await operation(getBackend().createSessionApi(storedToken.token), account.id);
     } catch (error) {
       const isCurrentSession = endedSessionCount === initialEndedSessionCount;
-      if (hasApiErrorCode(error, "unauthorized") && isCurrentSession) await endSession(account.email);
+      if (hasApiErrorCode(error, "unauthorized") && isCurrentSession) await discardSession(account.email);
       throw error;
     }
   }
 
-  // On iOS, the token of an earlier installation is still in the keychain.
-  if (!store.getState().account) ignoreRejection(secureStorage.removeItem(TOKEN_FORMAT.key));
+  // A token remains after an interrupted sign-out and, on iOS, after an uninstall.
+  if (!store.getState().account) await Promise.allSettled([moveTokenToRevocationQueue()]);
 
   return {
     ...store,
@@ -105,15 +123,14 @@ export async function loadSession({ backend, storage, secureStorage }: SessionDe
       await update(() => ({ account }));
     },
     async signOut() {
-      const [api] = await Promise.allSettled([authorize(async (sessionApi) => sessionApi)]);
-      await endSession();
-      // If the request fails, the token stays valid until it expires, but no copy of it remains.
-      if (api.status === "fulfilled") ignoreRejection(api.value.revokeSession());
+      await clearAccount();
+      // If secure storage fails, the next start repeats this.
+      await Promise.allSettled([moveTokenToRevocationQueue()]);
     },
     signOutOtherDevices: () => authorize((api) => api.revokeOtherSessions()),
     async deleteAccount() {
       await authorize((api) => api.deleteAccount());
-      await endSession();
+      await discardSession();
     },
     updateAccount: (userId, changes) =>
       update((state) => {
