@@ -46,9 +46,10 @@ function describeApiError({ code, message, retryAfterSeconds }: ApiError, t: TFu
 
 export function describeError(error: unknown, t: TFunction): ErrorDescription {
   if (error instanceof RemoteError) {
+    const path = toDisplayText(error.path ?? "/");
     return {
-      title: t(`errors.remote.${error.code}.title`, { path: toDisplayText(error.path ?? "/") }),
-      hint: t(`errors.remote.${error.code}.hint`),
+      title: t(`errors.remote.${error.code}.title`, { path }),
+      hint: t(`errors.remote.${error.code}.hint`, { path }),
       details: error.details,
     };
   }

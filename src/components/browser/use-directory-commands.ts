@@ -21,7 +21,8 @@ export interface DirectoryCommands {
   /** Resolves to false if the user declined. */
   confirmAndDelete(entries: BrowserEntry[]): Promise<boolean>;
   moveTo(entries: BrowserEntry[], destinationDirectory: string): void;
-  duplicateEntry(file: BrowserEntry): void;
+  /** Copies a file at once, and a directory as a transfer job. */
+  duplicateEntry(entry: BrowserEntry): void;
 }
 
 function getDeletionKind(entries: BrowserEntry[]): "directory" | "link" | "file" {
@@ -32,7 +33,7 @@ function getDeletionKind(entries: BrowserEntry[]): "directory" | "link" | "file"
 export function useDirectoryCommands(serverId: string, path: string): DirectoryCommands {
   const { t } = useTranslation();
   const { localFiles } = useServices();
-  const { connections, directories, replacer } = useStores();
+  const { connections, directories, replacer, transfers } = useStores();
   const { askConfirmation, showError } = useDialogs();
   const [pendingOperation, setPendingOperation] = useState<LongOperation>();
 
@@ -62,12 +63,19 @@ export function useDirectoryCommands(serverId: string, path: string): DirectoryC
     return isConfirmed;
   }
 
+  function duplicateEntry({ type, path }: BrowserEntry): void {
+    if (type === "directory") {
+      transfers.enqueueDuplicate(serverId, path).then(() => showToast(t("browser.duplicate.started")), showError);
+    } else {
+      startOperation("duplicate", (client) => duplicateFile(client, path, { serverId, localFiles, replacer }));
+    }
+  }
+
   return {
     pendingOperation,
     applyChange,
     confirmAndDelete,
     moveTo: (entries, directory) => startOperation("move", (client) => moveEntries(client, entries, directory)),
-    duplicateEntry: (file) =>
-      startOperation("duplicate", (client) => duplicateFile(client, file.path, { serverId, localFiles, replacer })),
+    duplicateEntry,
   };
 }

@@ -1,11 +1,9 @@
 import { copyToLocalFile, verifySize, withLocalSource } from "@/core/files/file-copy";
 import type { LocalFiles } from "@/core/files/local-files";
+import { getCopyMode } from "@/core/remote/file-mode";
 import type { RemoteClient } from "@/core/remote/remote-client";
 import type { FileReplacer } from "@/core/replacement/file-replacer";
 import { findAvailablePath, statRegularFile } from "@/core/replacement/remote-lookup";
-
-/** As with cp, a copy does not inherit setuid or setgid: it belongs to the account, which can be root. */
-const COPIED_MODE_MASK = 0o777;
 
 interface DuplicateDependencies {
   serverId: string;
@@ -21,7 +19,8 @@ export async function duplicateFile(
 ): Promise<void> {
   await replacer.recoverServer(serverId, client);
   await replacer.verifyRestored(serverId, client, path);
-  const { size, mode } = await statRegularFile(client, path);
+  const original = await statRegularFile(client, path);
+  const { size } = original;
   const localPath = localFiles.joinPath(localFiles.cacheDirectory, `duplicate-${crypto.randomUUID()}`);
   await localFiles.createDirectory(localFiles.cacheDirectory);
   try {
@@ -40,7 +39,7 @@ export async function duplicateFile(
         path: copyPath,
         source,
         disposition: "create",
-        mode: mode && mode & COPIED_MODE_MASK,
+        mode: getCopyMode(original),
       }),
     );
   } finally {

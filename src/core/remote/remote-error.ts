@@ -29,6 +29,8 @@ export type RemoteErrorCode =
   | "resume-refused"
   | "size-mismatch"
   | "restore-failed"
+  | "rollback-failed"
+  | "link-not-copied"
   | "limit-exceeded"
   | "unsupported"
   | "operation-failed"

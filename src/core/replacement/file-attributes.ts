@@ -1,7 +1,12 @@
 import type { RemoteAttributes, RemoteClient, RemoteEntry } from "@/core/remote/remote-client";
 import { ignoreErrorCodes, RemoteError } from "@/core/remote/remote-error";
 
-async function trySetAttributes(client: RemoteClient, path: string, attributes: RemoteAttributes): Promise<void> {
+/** Ignores a server's refusal. */
+export async function trySetAttributes(
+  client: RemoteClient,
+  path: string,
+  attributes: RemoteAttributes,
+): Promise<void> {
   await ignoreErrorCodes(
     client.setAttributes(path, attributes),
     "unsupported",

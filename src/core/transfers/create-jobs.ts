@@ -5,7 +5,10 @@ import type { TransferJob } from "./transfer-job";
 import type { DownloadSource } from "./transfer-queue";
 import { verifyUploadName } from "./upload-steps";
 
-type JobSubject = Pick<TransferJob, "direction" | "name" | "isDirectory" | "remotePath" | "localPath"> & {
+type JobSubject = Pick<
+  TransferJob,
+  "direction" | "name" | "isDirectory" | "remotePath" | "originalPath" | "localPath"
+> & {
   size: number;
 };
 
@@ -58,4 +61,13 @@ export function createUploadJobs(server: JobServer, sources: LocalEntry[], remot
     return { direction: "upload", name, isDirectory, size, remotePath: joinPath(remoteDirectory, name), localPath };
   });
   return createBatch(server, subjects);
+}
+
+/** The job's first run chooses its final `name` and `remotePath`. */
+export function createDuplicateJob(server: JobServer, originalPath: string): TransferJob {
+  const name = getBaseName(originalPath);
+  const [job] = createBatch(server, [
+    { direction: "duplicate", name, isDirectory: true, size: 0, remotePath: originalPath, originalPath, localPath: "" },
+  ]);
+  return job;
 }

@@ -1,14 +1,12 @@
 import pLimit from "p-limit";
-import { verifySize } from "@/core/files/file-copy";
 import type { RemoteEntry } from "@/core/remote/remote-client";
 import { ignoreErrorCodes } from "@/core/remote/remote-error";
 import { claimDownloadPath } from "./download-directory";
-import { downloadBuffered, downloadStreamed } from "./download-file";
+import { downloadFile } from "./download-file";
 import type { TransferItem } from "./job-manifest";
-import { type ChildItem, getRemotePath, type JobRun, type TransferSteps } from "./job-run";
+import { type ChildItem, getRemoteSourcePath, type JobRun, type TransferSteps } from "./job-run";
 import { assignLocalNames } from "./local-names";
-import { MAX_BUFFERED_FILE_BYTES, MAX_STREAMED_FILE_COUNT } from "./resource-limits";
-import { getWorkDirectory } from "./work-directory";
+import { MAX_STREAMED_FILE_COUNT } from "./resource-limits";
 
 async function claimDestination(run: JobRun, create: (localPath: string) => Promise<void>): Promise<void> {
   run.updateJob(await claimDownloadPath(run.localFiles, run.job, create));
@@ -28,7 +26,7 @@ export function createDownloadSteps(run: JobRun): TransferSteps {
   }
 
   async function expandDirectory(directory: TransferItem): Promise<ChildItem[]> {
-    const entries = await Promise.all((await client.list(getRemotePath(run, directory.id))).map(followFileLink));
+    const entries = await Promise.all((await client.list(getRemoteSourcePath(run, directory.id))).map(followFileLink));
     const localNames = await assignLocalNames(entries.map(({ name }) => name));
     await localFiles.createDirectory(directory.localPath);
     return entries.map(({ name, type, size, modifiedAt }, index) => ({
@@ -41,17 +39,9 @@ export function createDownloadSteps(run: JobRun): TransferSteps {
     }));
   }
 
-  async function transferFile({ id, localPath, ...file }: TransferItem): Promise<"done"> {
-    const { partialFileId = crypto.randomUUID() } = file;
-    const partialPath = localFiles.joinPath(getWorkDirectory(localFiles, run.job.id), partialFileId);
-    manifest.updateItem(id, { partialFileId });
-    const canBuffer = run.job.isDirectory && file.size <= MAX_BUFFERED_FILE_BYTES;
-    const isDownloaded = canBuffer && (await downloadBuffered(run, id, partialPath));
-    if (!isDownloaded) await limitStreams(() => downloadStreamed(run, id, partialPath));
-
-    const { size, modifiedAt } = manifest.getItem(id);
-    verifySize(getRemotePath(run, id), (await localFiles.stat(partialPath))?.size, size);
-    if (modifiedAt !== undefined) await localFiles.setModifiedAt(partialPath, modifiedAt);
+  async function transferFile({ id, localPath }: TransferItem): Promise<"done"> {
+    const partialPath = await downloadFile(run, id, limitStreams);
+    const { size } = manifest.getItem(id);
     if (!run.job.isDirectory) await claimDestination(run, (path) => localFiles.moveFile(partialPath, path));
     // The app can be killed after it has moved a file and before it has recorded that.
     else if ((await localFiles.stat(localPath))?.size !== size) await localFiles.moveFile(partialPath, localPath);

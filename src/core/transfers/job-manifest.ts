@@ -15,6 +15,9 @@ const transferItemSchema = z.object({
   /** With `modifiedAt`, the version of the source that the partial file belongs to. */
   size: z.number(),
   modifiedAt: z.optional(z.number()),
+  /** Only a duplicate records the source's mode, and whether it is a link. */
+  mode: z.optional(z.int()),
+  isLink: z.optional(z.boolean()),
   /** A directory is done when its children are in the manifest. */
   state: z.enum(["pending", "done", "skipped", "failed"]),
   error: z.optional(storedErrorSchema),

@@ -28,11 +28,9 @@ export interface JobRun {
 }
 
 /** A directory's child, before it has an id. */
-export type ChildItem = Pick<TransferItem, "localPath" | "isDirectory" | "size" | "modifiedAt" | "state"> & {
-  remoteName: string;
-};
+export type ChildItem = Omit<TransferItem, "id" | "contiguousAckedOffset"> & { remoteName: string };
 
-/** The steps of a run that differ between an upload and a download. */
+/** The steps of a run that depend on its direction. */
 export interface TransferSteps {
   /** Reports whether the directory that an earlier run chose still exists. */
   hasDestinationDirectory(): Promise<boolean>;
@@ -42,8 +40,17 @@ export interface TransferSteps {
   transferFile(file: TransferItem): Promise<"done" | "skipped">;
 }
 
+function getItemPath(rootPath: string, itemId: string): string {
+  return itemId === ROOT_ITEM_ID ? rootPath : joinPath(rootPath, itemId);
+}
+
 export function getRemotePath({ job }: JobRun, itemId: string): string {
-  return itemId === ROOT_ITEM_ID ? job.remotePath : joinPath(job.remotePath, itemId);
+  return getItemPath(job.remotePath, itemId);
+}
+
+/** Returns the path that a download or a duplicate reads the item from. */
+export function getRemoteSourcePath({ job }: JobRun, itemId: string): string {
+  return getItemPath(job.originalPath ?? job.remotePath, itemId);
 }
 
 export function isSameVersion(first: FileVersion, second: FileVersion): boolean {

@@ -19,6 +19,7 @@ function isFileError(error: unknown): boolean {
     "size-mismatch",
     "resume-refused",
     "restore-failed",
+    "link-not-copied",
     "unsupported",
     "operation-failed",
   );

@@ -9,6 +9,7 @@ import type { Server } from "@/core/servers/server";
 import type { KeyValueStorage } from "@/core/storage/key-value-storage";
 import type { ReadonlyStore } from "@/core/storage/persisted-store";
 import { createDownloadSteps } from "./download-steps";
+import { createDuplicateSteps } from "./duplicate-steps";
 import { loadJobManifest, ROOT_ITEM_ID } from "./job-manifest";
 import type { JobRun, RunStatus, TransferSteps } from "./job-run";
 import type { JobStore } from "./job-store";
@@ -20,6 +21,8 @@ import { getWorkDirectory } from "./work-directory";
 
 /** A killed app repeats at most this much of its work. */
 const CHECKPOINT_INTERVAL_MS = 1000;
+
+const STEP_FACTORIES = { upload: createUploadSteps, download: createDownloadSteps, duplicate: createDuplicateSteps };
 
 export interface RunDependencies extends UploadDependencies {
   storage: KeyValueStorage;
@@ -56,7 +59,7 @@ async function prepareManifest(run: JobRun, steps: TransferSteps, jobs: JobStore
 
 async function executeRun(run: JobRun, dependencies: RunDependencies): Promise<void> {
   const { job, manifest } = run;
-  const steps = job.direction === "upload" ? createUploadSteps(run, dependencies) : createDownloadSteps(run);
+  const steps = STEP_FACTORIES[job.direction](run, dependencies);
   await run.replacer.recoverServer(job.serverId, run.client);
   await prepareManifest(run, steps, dependencies.jobs);
   await scanDirectories(run, steps);

@@ -3,7 +3,7 @@ import type { DirectoryCache } from "@/core/browser/directory-cache";
 import { getRemoteAccount } from "@/core/servers/remote-account";
 import { findServer } from "@/core/servers/server-store";
 import { createConflictResolver } from "./conflict-resolver";
-import { createDownloadJobs, createUploadJobs, type JobServer, UNSTARTED_JOB } from "./create-jobs";
+import { createDownloadJobs, createDuplicateJob, createUploadJobs, type JobServer, UNSTARTED_JOB } from "./create-jobs";
 import { createDirectoryInvalidator } from "./directory-invalidator";
 import { loadJobManifest } from "./job-manifest";
 import { type SchedulerDependencies, startJobScheduler } from "./job-scheduler";
@@ -129,6 +129,10 @@ export async function startTransferQueue(dependencies: QueueDependencies): Promi
       addJobs(serverId, createDownloadJobs(getJobServer(serverId), sources, localFiles)),
     enqueueUploads: async (serverId, sources, remoteDirectory) =>
       addJobs(serverId, createUploadJobs(getJobServer(serverId), sources, remoteDirectory)),
+    async enqueueDuplicate(serverId, directory) {
+      const [jobId] = await addJobs(serverId, [createDuplicateJob(getJobServer(serverId), directory)]);
+      return jobId;
+    },
     pauseJob: (jobId) => changeJob(jobId, pauseJob),
     resumeJob: (jobId) => changeJob(jobId, resumeJob),
     retryJob: (jobId) => changeJob(jobId, retryJob),

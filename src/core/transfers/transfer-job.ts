@@ -8,12 +8,15 @@ export const transferJobSchema = z.object({
   serverId: z.string(),
   /** The job runs only while its server still logs in to this account. */
   account: remoteAccountSchema,
-  direction: z.enum(["upload", "download"]),
+  /** A "duplicate" copies a directory within its server. */
+  direction: z.enum(["upload", "download", "duplicate"]),
   /** The destination's name, for example "logo (1).png" after Keep both. Pass it through `toDisplayText`. */
   name: z.string(),
   isDirectory: z.boolean(),
   remotePath: z.string(),
-  /** For a download, final only when the job is done. */
+  /** The directory that a duplicate copies to `remotePath`. */
+  originalPath: z.optional(z.string()),
+  /** For a download, final only when the job is done. Empty for a duplicate. */
   localPath: z.string(),
   /** For a directory, 0 until it has been scanned. */
   totalBytes: z.number(),

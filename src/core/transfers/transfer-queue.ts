@@ -68,6 +68,8 @@ export interface TransferQueue {
   /** Resolves with the job ids once the jobs are stored. Downloads go to `localFiles.downloadDirectory`. */
   enqueueDownloads(serverId: string, sources: DownloadSource[]): Promise<string[]>;
   enqueueUploads(serverId: string, sources: LocalEntry[], remoteDirectory: string): Promise<string[]>;
+  /** Queues a copy of `directory` to "name (1)" beside it, and resolves with the job's id. */
+  enqueueDuplicate(serverId: string, directory: string): Promise<string>;
   /** For a queued or running job. */
   pauseJob(jobId: string): void;
   /** For a paused job. */

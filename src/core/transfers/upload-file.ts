@@ -47,7 +47,7 @@ function createResumption(run: JobRun, itemId: string): Resumption {
 /** Uploads one file. A source that changes during the upload is sent once more, and is never published half changed. */
 export async function uploadFile(run: JobRun, itemId: string, options: UploadOptions): Promise<void> {
   const { client, localFiles, manifest, signal } = run;
-  const { localPath } = manifest.getItem(itemId);
+  const { localPath, mode } = manifest.getItem(itemId);
   const path = getRemotePath(run, itemId);
 
   async function hasSourceChanged(): Promise<boolean> {
@@ -62,6 +62,7 @@ export async function uploadFile(run: JobRun, itemId: string, options: UploadOpt
       path,
       source,
       disposition: options.disposition,
+      mode,
       modifiedAt: manifest.getItem(itemId).modifiedAt,
       resumption: createResumption(run, itemId),
       signal,
