@@ -16,7 +16,6 @@ const MIB = 1024 * 1024;
 const OLD_CONTENT = randomBytes(MIB);
 const NEW_CONTENT = randomBytes(4 * MIB);
 
-let pidDirectory;
 let server;
 let link;
 let storage;
@@ -24,14 +23,10 @@ let device;
 let deviceDirectory;
 let siteDirectory;
 beforeAll(async () => {
-  pidDirectory = createTemporaryDirectory();
-  server = await startOpenSsh({ configLines: [`PidFile ${pidDirectory}/sshd.pid`] });
+  server = await startOpenSsh();
   link = await startLinkProxy({ targetPort: server.port });
 });
-afterAll(async () => {
-  await Promise.all([link.close(), server.stop()]);
-  removeDirectory(pidDirectory);
-});
+afterAll(() => Promise.all([link.close(), server.stop()]));
 
 beforeEach(async () => {
   const endpoint = { ...server.connectOptions.endpoint, port: link.port };
@@ -100,9 +95,7 @@ describe("replacing another user's file", () => {
 });
 
 test("a replacement that fills the server's disk fails with that cause and leaves only the old file", async () => {
-  // The small file system exists only in the daemon's mount namespace.
-  const daemonPid = fs.readFileSync(`${pidDirectory}/sshd.pid`, "utf8").trim();
-  execFileSync("nsenter", ["-m", "-t", daemonPid, "mount", "-t", "tmpfs", "-o", "size=3m", "tmpfs", siteDirectory]);
+  server.runInMountNamespace("mount", "-t", "tmpfs", "-o", "size=3m", "tmpfs", siteDirectory);
   const client = await device.connections.getClient(SERVER_ID);
   const path = `${siteDirectory}/site.db`;
   await writeFileContent(client, path, OLD_CONTENT);

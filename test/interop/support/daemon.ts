@@ -1,4 +1,4 @@
-import { spawn } from "node:child_process";
+import { execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
 import net from "node:net";
 import { setTimeout as delay } from "node:timers/promises";
@@ -8,6 +8,8 @@ const POLL_INTERVAL_MS = 25;
 export interface Daemon {
   /** Everything that the daemon has printed. */
   getLog(): string;
+  /** Runs `command` with the daemon's own mounts, and returns its output. */
+  runInMountNamespace(...command: string[]): string;
   stop(): Promise<void>;
 }
 
@@ -55,6 +57,8 @@ export async function startDaemon(
   }
   return {
     getLog: () => log,
+    runInMountNamespace: (...command) =>
+      execFileSync("nsenter", ["--mount", `--target=${child.pid}`, ...command], { encoding: "utf8" }),
     async stop() {
       child.kill();
       await exited;

@@ -1,13 +1,11 @@
 import { once } from "node:events";
 import net from "node:net";
-import { connectRemote } from "@dev/node/node-services";
 import type { ConnectOptions } from "@/core/remote/connect-options";
-import type { RemoteClient } from "@/core/remote/remote-client";
 import { CERTIFICATE_KEY_TYPE } from "@/core/servers/known-hosts";
 import { DEFAULT_SERVER_SETTINGS } from "@/core/servers/server";
 import { type Certificate, generateCertificate } from "../../support/certificate";
-import { createTemporaryDirectory, removeDirectory } from "../../support/temporary-directory";
-import { type Daemon, startDaemon } from "./daemon";
+import { createTemporaryDirectory } from "../../support/temporary-directory";
+import { startDaemon } from "./daemon";
 import {
   type FtpDaemonName,
   type FtpDaemonSettings,
@@ -15,6 +13,7 @@ import {
   prepareDaemonCommand,
   type TlsMode,
 } from "./ftp-daemon-configs";
+import { createTestServer, type TestServer } from "./test-server";
 import { createUnixAccount } from "./unix-account";
 
 // Below Linux's ephemeral range, so that no outgoing connection takes one of these ports.
@@ -34,13 +33,11 @@ export const FTP_SERVER_VARIANTS: [FtpDaemonName, TlsMode][] = [
   ["pure-ftpd", "explicit"],
 ];
 
-/** The account is confined to its home, so the remote path "/" is `account.homeDirectory`. */
-export interface FtpServer extends Daemon, Certificate, FtpDaemonSettings {
-  /** Logs in with the account's password and has the certificate pinned. */
-  connectOptions: ConnectOptions;
-  /** `stop` closes the client. */
-  connect(overrides?: Partial<ConnectOptions>): Promise<RemoteClient>;
-}
+/**
+ * The account is confined to its home, so the remote path "/" is `account.homeDirectory`. `connectOptions` has the
+ * account's password and the certificate's pin.
+ */
+export type FtpServer = TestServer & Certificate & FtpDaemonSettings;
 
 type FtpServerOptions = Partial<Pick<FtpDaemonSettings, "host" | "maxConnections" | "configLines">>;
 
@@ -81,7 +78,6 @@ export async function startFtpServer(
   };
   const command = account.wrapCommand(prepareDaemonCommand(daemonName, settings));
   const daemon = await startDaemon("unshare", command, port, getDaemonEnvironment(), host);
-  const clients: RemoteClient[] = [];
   const connectOptions: ConnectOptions = {
     endpoint: {
       ...DEFAULT_SERVER_SETTINGS,
@@ -96,20 +92,6 @@ export async function startFtpServer(
     answerChallenge: () => Promise.reject(new Error("FTP has no keyboard-interactive challenge")),
   };
 
-  return {
-    ...settings,
-    connectOptions,
-    getLog: daemon.getLog,
-    async connect(overrides) {
-      const client = await connectRemote({ ...connectOptions, ...overrides });
-      clients.push(client);
-      return client;
-    },
-    async stop() {
-      await Promise.all(clients.map((client) => client.close()));
-      await daemon.stop();
-      lock.close();
-      removeDirectory(stateDirectory);
-    },
-  };
+  const server = createTestServer(daemon, stateDirectory, connectOptions);
+  return { ...settings, ...server, stop: () => server.stop().finally(() => lock.close()) };
 }

@@ -1,24 +1,19 @@
 import { execFileSync } from "node:child_process";
 import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
-import { connectRemote } from "@dev/node/node-services";
 import type { ConnectOptions } from "@/core/remote/connect-options";
-import type { RemoteClient } from "@/core/remote/remote-client";
 import { DEFAULT_SERVER_SETTINGS } from "@/core/servers/server";
-import { createTemporaryDirectory, removeDirectory } from "../../support/temporary-directory";
-import { type Daemon, findFreePort, startDaemon } from "./daemon";
+import { createTemporaryDirectory } from "../../support/temporary-directory";
+import { findFreePort, startDaemon } from "./daemon";
+import { createTestServer, type TestServer } from "./test-server";
 import { createUnixAccount, type UnixAccount } from "./unix-account";
 
-export interface SshServer extends Daemon {
+/** `connectOptions` logs in with the key at `privateKeyPath` and trusts any host key. */
+export interface SshServer extends TestServer {
   port: number;
   account: UnixAccount;
-  stateDirectory: string;
   /** An Ed25519 key that the account accepts. */
   privateKeyPath: string;
-  /** Logs in with that key and trusts any host key. */
-  connectOptions: ConnectOptions;
-  /** `stop` closes the client. */
-  connect(overrides?: Partial<ConnectOptions>): Promise<RemoteClient>;
 }
 
 interface SshServerOptions {
@@ -52,7 +47,6 @@ async function startSshServer(
     account.wrapCommand(prepareCommand(stateDirectory, port), options.mounts),
     port,
   );
-  const clients: RemoteClient[] = [];
   const connectOptions: ConnectOptions = {
     endpoint: { ...DEFAULT_SERVER_SETTINGS, host: "127.0.0.1", port, username: account.username },
     credential: { privateKey },
@@ -60,24 +54,7 @@ async function startSshServer(
     answerChallenge: () => Promise.reject(new Error("Unexpected keyboard-interactive challenge")),
   };
 
-  return {
-    port,
-    account,
-    stateDirectory,
-    privateKeyPath,
-    connectOptions,
-    getLog: daemon.getLog,
-    async connect(overrides) {
-      const client = await connectRemote({ ...connectOptions, ...overrides });
-      clients.push(client);
-      return client;
-    },
-    async stop() {
-      await Promise.all(clients.map((client) => client.close()));
-      await daemon.stop();
-      removeDirectory(stateDirectory);
-    },
-  };
+  return { ...createTestServer(daemon, stateDirectory, connectOptions), port, account, privateKeyPath };
 }
 
 export function startOpenSsh(options: SshServerOptions = {}): Promise<SshServer> {
