@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import fs from "node:fs";
 import { enterText } from "../support/editor-session";
 import { createTemporaryDirectory, removeDirectory } from "../support/temporary-directory";
@@ -5,18 +6,27 @@ import { waitUntil } from "../support/wait-until";
 import { createEditorDevice } from "./support/editor-device";
 import { startOpenSsh } from "./support/ssh-servers";
 
+/** Exceeds the SSH channel's window, so this process must run again before the script has read all of it. */
+const LONG_TEXT = "edited\n".repeat(500_000);
+
 let server;
 let device;
 let directory;
-let sudoLogPath;
+let configDirectory;
+
+function installBusyBox(binaryDirectory) {
+  fs.mkdirSync(binaryDirectory);
+  execFileSync("busybox", ["--install", "-s", binaryDirectory]);
+  return binaryDirectory;
+}
 
 /** The daemon sees its own /etc/sudoers, in which `rule` applies to every user. */
-function useSudoServer(rule, loginShell) {
-  let configDirectory;
+function useSudoServer(rule, { loginShell, tools = "GNU" } = {}) {
   beforeAll(async () => {
     configDirectory = createTemporaryDirectory();
-    sudoLogPath = `${configDirectory}/sudo.log`;
-    const sudoers = `Defaults !fqdn, !syslog, !lecture, loglinelen=0, logfile=${sudoLogPath}\nALL ALL=(root) ${rule}\n`;
+    const searchPath = tools === "BusyBox" ? installBusyBox(`${configDirectory}/bin`) : "/usr/bin:/bin";
+    const settings = `!fqdn, !syslog, !lecture, loglinelen=0, logfile=${configDirectory}/sudo.log`;
+    const sudoers = `Defaults ${settings}, secure_path="${searchPath}"\nALL ALL=(root) ${rule}\n`;
     fs.writeFileSync(`${configDirectory}/sudoers`, sudoers, { mode: 0o440 });
     server = await startOpenSsh({ loginShell, mounts: { "/etc/sudoers": `${configDirectory}/sudoers` } });
     fs.writeFileSync(`${server.account.homeDirectory}/.bashrc`, "echo Welcome\n");
@@ -50,6 +60,19 @@ async function saveWithSudo(path, text, password) {
   expect(await session.save()).toBe(true);
 }
 
+/** Writes `externalText` to `path` while a save is sending its content, and returns the resulting conflict. */
+async function saveDuringExternalChange(path, externalText, password) {
+  const session = await openWithSudo(path, password);
+  enterText(session, LONG_TEXT);
+  // The staging directory appears before the script reads any content.
+  const watcher = fs.watch(directory, () => {
+    watcher.close();
+    fs.writeFileSync(path, externalText);
+  });
+  await session.save();
+  return session.getState().conflict;
+}
+
 describe("when sudo asks for a password", () => {
   useSudoServer("ALL");
 
@@ -65,9 +88,15 @@ describe("when sudo asks for a password", () => {
   test("puts the password on no command line", async () => {
     await saveWithSudo(createRootFile(), "edited\n", server.account.password);
 
-    const sudoLog = fs.readFileSync(sudoLogPath, "utf8");
+    const sudoLog = fs.readFileSync(`${configDirectory}/sudo.log`, "utf8");
     expect(sudoLog).toContain("cksum");
     expect(sudoLog).not.toContain(server.account.password);
+  });
+
+  test("detects a change that keeps the size and is made while the new content is being sent", async () => {
+    const conflict = await saveDuringExternalChange(createRootFile(), "external\n", server.account.password);
+
+    expect(conflict?.serverText).toBe("external\n");
   });
 
   test("reports that a password is required", async () => {
@@ -91,8 +120,8 @@ describe("when sudo asks for a password", () => {
   });
 });
 
-describe("when sudo asks for no password", () => {
-  useSudoServer("NOPASSWD: ALL");
+describe.each(["GNU", "BusyBox"])("with %s tools, when sudo asks for no password", (tools) => {
+  useSudoServer("NOPASSWD: ALL", { tools });
 
   test.each([["edited\n"], [""]])("a password that was given anyway does not join the content %j", async (text) => {
     const path = createRootFile();
@@ -134,6 +163,65 @@ describe("when sudo asks for no password", () => {
     expect(session.getState().conflict.serverText).toBe("external\n");
   });
 
+  test("detects a change that is made while the new content is being sent", async () => {
+    const path = createRootFile();
+
+    const conflict = await saveDuringExternalChange(path, "external change\n");
+
+    expect(conflict?.serverText).toBe("external change\n");
+  });
+
+  test("Overwrite recreates a deleted file with mode 0644", async () => {
+    const path = createRootFile();
+    const session = await openWithSudo(path);
+    enterText(session, "edited\n");
+    fs.rmSync(path);
+
+    await session.save({ overwritesConflict: true });
+
+    expect(fs.statSync(path)).toMatchObject({ size: 7, mode: fs.constants.S_IFREG | 0o644 });
+  });
+
+  describe("a bind-mounted file", () => {
+    let path;
+    let session;
+    beforeEach(async () => {
+      path = createRootFile();
+      const volume = fs.mkdtempSync(`${server.stateDirectory}/volume-`);
+      server.runInMountNamespace("mount", "-t", "tmpfs", "-o", "size=64k", "tmpfs", volume);
+      server.runInMountNamespace("cp", path, `${volume}/file`);
+      server.runInMountNamespace("mount", "--bind", `${volume}/file`, path);
+      session = await openWithSudo(path);
+    });
+
+    test("is overwritten in place", async () => {
+      enterText(session, "edited\n");
+
+      await session.save();
+
+      expect(server.runInMountNamespace("cat", path)).toBe("edited\n");
+    });
+
+    test("gets its original back if the new content fills its volume", async () => {
+      enterText(session, "edited\n".repeat(20_000));
+
+      await expect(session.save()).rejects.toMatchObject({ code: "disk-full" });
+      expect(server.runInMountNamespace("cat", path)).toBe("original\n");
+      expect(fs.readdirSync(directory)).toEqual(["nginx.conf"]);
+    });
+
+    test("has its original kept and named if that cannot be written back", async () => {
+      // A sparse file can be larger than its volume.
+      server.runInMountNamespace("truncate", "--size=200000", path);
+      enterText(session, "edited\n".repeat(20_000));
+
+      const error = await session.save({ overwritesConflict: true }).catch((reason) => reason);
+
+      expect(error.code).toBe("rollback-failed");
+      expect(fs.readFileSync(error.path, "utf8") === "original\n".padEnd(200_000, "\0")).toBe(true);
+    });
+  });
+
   test("a save that is cut leaves the original and no staging directory", async () => {
     const path = createRootFile();
     const session = await openWithSudo(path);
@@ -158,7 +246,7 @@ describe("when sudo asks for no password", () => {
 });
 
 describe.each(["/bin/bash", "/usr/bin/fish"])("with the login shell %s", (loginShell) => {
-  useSudoServer("NOPASSWD: ALL", loginShell);
+  useSudoServer("NOPASSWD: ALL", { loginShell });
 
   test("a name with shell metacharacters stays a name", async () => {
     const path = createRootFile('it\\\'s $(echo x) `y` "z"!*;\n');

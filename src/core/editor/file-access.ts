@@ -9,14 +9,17 @@ export interface FileLocation {
   path: string;
 }
 
+/** Rejects on a conflict. Resolves with the text that the file must still have, or undefined if any may be replaced. */
+type ConflictCheck = () => Promise<string | undefined>;
+
 /** One remote file, as the logged-in user or through sudo. Every method follows links. */
 export interface FileAccess {
   /** Rejects with "unsupported" for anything but a regular file. */
   getSize(): Promise<number>;
   /** Returns fewer bytes if the file ends before `endOffset`. */
   readRange(offset: number, endOffset: number): Promise<Uint8Array>;
-  /** The file keeps its content if `beforeCommit` rejects or the link is lost before `content` has arrived. */
-  replaceContent(content: Uint8Array, beforeCommit: () => Promise<void>): Promise<void>;
+  /** The file keeps its content if `checkForConflict` rejects or the link is lost before `content` has arrived. */
+  replaceContent(content: Uint8Array, checkForConflict: ConflictCheck): Promise<void>;
 }
 
 export interface FileAccessDependencies {
@@ -36,9 +39,9 @@ export function createUserFileAccess(dependencies: FileAccessDependencies, locat
       (await readAfterRecovery(dependencies, location, (client) => statRegularFile(client, path))).size,
     readRange: (offset, endOffset) =>
       readAfterRecovery(dependencies, location, (client) => readFileContent(client, path, { offset, endOffset })),
-    async replaceContent(content, beforeCommit) {
+    async replaceContent(content, checkForConflict) {
       const client = await connections.getVerifiedClient(serverId);
-      await replacer.replaceFile(serverId, client, path, content, { beforeCommit });
+      await replacer.replaceFile(serverId, client, path, content, { beforeCommit: checkForConflict });
     },
   };
 }

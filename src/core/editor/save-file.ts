@@ -33,15 +33,16 @@ export async function saveFile(
 ): Promise<SaveResult> {
   let serverVersion: Conflict = { isDeleted: false };
 
-  async function checkForConflict(): Promise<void> {
+  async function checkForConflict(): Promise<string | undefined> {
     // An earlier save can have grown the file past the limit. A UTF-16 code unit takes at most 3 bytes.
     const maxBytes = Math.max(MAX_EDITABLE_BYTES, 3 * savedText.length);
     const content = await ignoreErrorCodes(loadFile(access, maxBytes), "not-found");
     const serverText = content?.restriction ? undefined : content?.text;
     serverVersion = { isDeleted: !content, serverText };
+    if (overwritesConflict) return undefined;
     // The server already has `text` if the link was lost just before an earlier save was acknowledged.
-    const isExpected = hasSameBytes(serverText, savedText) || hasSameBytes(serverText, text);
-    if (!isExpected && !overwritesConflict) throw new ConflictError();
+    if (hasSameBytes(serverText, savedText) || hasSameBytes(serverText, text)) return serverText;
+    throw new ConflictError();
   }
 
   try {

@@ -5,7 +5,7 @@ import type { Checkpoint } from "./checkpoint";
 export interface ReplaceOptions {
   signal?: AbortSignal;
   /** Runs immediately before the target changes. If it rejects, the call rejects with that and the target stays. */
-  beforeCommit?: () => Promise<void>;
+  beforeCommit?: () => Promise<unknown>;
 }
 
 export interface Resumption {
