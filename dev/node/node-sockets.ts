@@ -62,7 +62,8 @@ class NodeSocket implements Socket {
     });
 
     const fingerprintSha256 = stream.getPeerCertificate().fingerprint256?.replaceAll(":", "").toLowerCase() ?? "";
-    if (!stream.isSessionReused() && !stream.authorized && fingerprintSha256 !== pinnedSha256) {
+    const isTrusted = pinnedSha256 ? fingerprintSha256 === pinnedSha256 : stream.authorized;
+    if (!stream.isSessionReused() && !isTrusted) {
       stream.destroy();
       throw new UntrustedCertificateError(fingerprintSha256);
     }

@@ -60,6 +60,14 @@ test("trusting a changed host key removes the old one", async () => {
   expect(stores.knownHosts.getState()).toMatchObject([OTHER_IDENTITY]);
 });
 
+test("trusting a changed certificate that the system accepts leaves no pin", async () => {
+  services.host.identity = { ...OTHER_IDENTITY, keyType: "x509", isTrustedBySystem: true };
+
+  await connectAndAnswerTrustPrompt(true);
+
+  expect(stores.knownHosts.getTrustedHost(stores.servers.getServer(SERVER_ID))).toBeUndefined();
+});
+
 test("editing the host closes the server's connection", async () => {
   await stores.connections.getClient(SERVER_ID);
 

@@ -61,6 +61,17 @@ describe.each(["explicit", "implicit"])("the certificate of %s FTPS", (tlsMode) 
     expect(verifyIdentity).not.toHaveBeenCalled();
   });
 
+  test("is put to the user if it differs from the pin, although the system trusts it", async () => {
+    await listRoot({
+      verifyIdentity,
+      trustedIdentity: { ...identity, fingerprintSha256: "00".repeat(32) },
+      rootCertificate: readFileSync(server.certificatePath),
+      endpoint: { host: "localhost" },
+    });
+
+    expect(verifyIdentity.mock.calls).toEqual([[{ ...identity, isTrustedBySystem: true }]]);
+  });
+
   test("blocks the username if it differs from the pin and is declined", async () => {
     verifyIdentity.mockRejectedValue(new RemoteError("host-identity-changed"));
     const trustedIdentity = { ...identity, fingerprintSha256: "00".repeat(32) };

@@ -1,7 +1,7 @@
 import { withTimeout } from "@/core/async/timeout";
 import type { Endpoint } from "@/core/remote/connect-options";
 import { RemoteError, type RemoteErrorCode } from "@/core/remote/remote-error";
-import type { SocketFactory } from "@/core/remote/socket";
+import { type SocketFactory, UntrustedCertificateError } from "@/core/remote/socket";
 import { ControlConnection, containsCommandTerminator, SERVICE_CLOSING_CODE } from "./control-connection";
 import { type FtpReply, isNegative } from "./ftp-reply";
 import { detectQuirks, type ServerQuirks } from "./server-quirks";
@@ -70,27 +70,48 @@ export async function configureTransfers(connection: ControlConnection): Promise
   }
 }
 
-/** Connects, verifies the certificate, logs in and runs `initialize`. A failure closes the connection. */
-export async function logInOverFtp(
+/** Connects, verifies the certificate and runs `prepare`. A failure closes the connection. */
+async function openControlConnection(
   settings: FtpLoginSettings,
-  initialize: (connection: ControlConnection) => Promise<void>,
+  prepare?: (connection: ControlConnection) => Promise<void>,
 ): Promise<ControlConnection> {
   const { sockets, endpoint, timeoutMs } = settings;
-  if (containsCommandTerminator(endpoint.username + settings.password)) {
-    throw new RemoteError("login-refused", { details: "The username or the password contains a line break" });
-  }
   const abortController = new AbortController();
   try {
     const socket = await withTimeout(sockets.connect(endpoint.host, endpoint.port, abortController.signal), timeoutMs);
     const connection = new ControlConnection(socket, timeoutMs, settings.recordActivity);
     abortController.signal.addEventListener("abort", () => connection.close());
     await negotiateTransport(connection, settings);
-    await authenticate(connection, settings);
-    connection.markLoggedIn();
-    await initialize(connection);
+    await prepare?.(connection);
     return connection;
   } catch (error) {
     abortController.abort();
     throw error;
   }
+}
+
+/** Reports whether the server's certificate is accepted without a pin. Sends no credential. */
+export async function isCertificateTrustedBySystem(settings: FtpLoginSettings): Promise<boolean> {
+  try {
+    (await openControlConnection({ ...settings, pinnedSha256: undefined })).close();
+    return true;
+  } catch (error) {
+    if (error instanceof UntrustedCertificateError) return false;
+    throw error;
+  }
+}
+
+/** Opens a connection, logs in and runs `initialize`. A failure closes the connection. */
+export async function logInOverFtp(
+  settings: FtpLoginSettings,
+  initialize: (connection: ControlConnection) => Promise<void>,
+): Promise<ControlConnection> {
+  if (containsCommandTerminator(settings.endpoint.username + settings.password)) {
+    throw new RemoteError("login-refused", { details: "The username or the password contains a line break" });
+  }
+  return openControlConnection(settings, async (connection) => {
+    await authenticate(connection, settings);
+    connection.markLoggedIn();
+    await initialize(connection);
+  });
 }

@@ -7,7 +7,7 @@ import { type SocketFactory, UntrustedCertificateError } from "@/core/remote/soc
 import { CERTIFICATE_KEY_TYPE } from "@/core/servers/known-hosts";
 import type { ControlConnection } from "./control-connection";
 import { type ControlPool, createControlPool } from "./control-pool";
-import { configureTransfers, type FtpLoginSettings, logInOverFtp } from "./ftp-login";
+import { configureTransfers, type FtpLoginSettings, isCertificateTrustedBySystem, logInOverFtp } from "./ftp-login";
 import { type FtpReply, isNegative, parseWorkingDirectory } from "./ftp-reply";
 import type { ListedEntry } from "./listing-parser";
 import { detectQuirks, type ServerQuirks } from "./server-quirks";
@@ -45,13 +45,13 @@ function createPasswordGuard(): FtpLoginSettings["guardPassword"] {
     });
 }
 
-async function retryWhileBusy(logIn: () => Promise<ControlConnection>): Promise<ControlConnection> {
+async function retryWhileBusy<T>(connect: () => Promise<T>): Promise<T> {
   for (const delayMs of BUSY_RETRY_DELAYS_MS) {
-    const connection = await ignoreErrorCodes(logIn(), "too-many-connections");
-    if (connection) return connection;
+    const result = await ignoreErrorCodes(connect(), "too-many-connections");
+    if (result !== null) return result;
     await new Promise((resolve) => setTimeout(resolve, delayMs));
   }
-  return logIn();
+  return connect();
 }
 
 /** Logs in on the first connection, which is the only one that can ask about a certificate. */
@@ -94,8 +94,12 @@ export async function openFtpSession(sockets: SocketFactory, options: ConnectOpt
       return await retryWhileBusy(logIn);
     } catch (error) {
       if (!(error instanceof UntrustedCertificateError)) throw error;
-      await options.verifyIdentity({ keyType: CERTIFICATE_KEY_TYPE, fingerprintSha256: error.fingerprintSha256 });
-      settings.pinnedSha256 = error.fingerprintSha256;
+      const { fingerprintSha256 } = error;
+      const isTrustedBySystem = settings.pinnedSha256
+        ? await retryWhileBusy(() => isCertificateTrustedBySystem(settings))
+        : undefined;
+      await options.verifyIdentity({ keyType: CERTIFICATE_KEY_TYPE, fingerprintSha256, isTrustedBySystem });
+      settings.pinnedSha256 = fingerprintSha256;
       return retryWhileBusy(logIn);
     }
   }

@@ -13,6 +13,11 @@ export interface LoginChallenge {
   fields: { label: string; isSecret: boolean }[];
 }
 
+export interface PresentedIdentity extends HostIdentity {
+  /** Set for a certificate that differs from the pin, but whose chain and hostname the system accepts. */
+  isTrustedBySystem?: boolean;
+}
+
 /** Everything needed to log in to one host. The connection timeout is suspended while a callback is pending. */
 export interface LoginOptions {
   endpoint: Endpoint;
@@ -20,10 +25,10 @@ export interface LoginOptions {
   /** The stored host key or certificate pin. */
   trustedIdentity?: HostIdentity;
   /**
-   * Called before any credential is sent, for each SSH host key and for each certificate that neither the system nor
-   * `trustedIdentity` vouches for. A rejection ends the connection attempt with that error.
+   * Called before any credential is sent, for each SSH host key and for each certificate that differs from
+   * `trustedIdentity` or, without one, that the system rejects. A rejection ends the attempt with that error.
    */
-  verifyIdentity: (identity: HostIdentity) => Promise<void>;
+  verifyIdentity: (identity: PresentedIdentity) => Promise<void>;
   /** Returns one answer for each field. A rejection ends the connection attempt with that error. */
   answerChallenge: (challenge: LoginChallenge) => Promise<string[]>;
   /** The SSH server to tunnel through. */

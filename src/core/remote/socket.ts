@@ -13,13 +13,13 @@ export interface ByteStream {
 export interface TlsOptions {
   /** The name that the certificate must be valid for. It is also sent as SNI. */
   hostname: string;
-  /** A certificate with this lowercase hexadecimal SHA-256 is accepted without further checks. */
+  /** The lowercase hexadecimal SHA-256 of the only certificate to accept. It replaces the system's checks. */
   pinnedSha256?: string;
   /** The socket whose TLS session to resume. */
   sessionOwner?: Socket;
 }
 
-/** The certificate is not the pinned one, and the system rejects its chain or its hostname. */
+/** The certificate is not the pinned one or, without a pin, the system rejects its chain or its hostname. */
 export class UntrustedCertificateError extends RemoteError {
   readonly fingerprintSha256: string;
 

@@ -51,7 +51,9 @@ export function createLoginOptions(
       if (previousHost?.fingerprintSha256 === identity.fingerprintSha256) return;
       const isTrusted = await loginPrompts.trust.ask({ address, identity, previousHost });
       if (!isTrusted) throw new RemoteError(previousHost ? "host-identity-changed" : "host-untrusted");
-      await knownHosts.trustHost(address, identity);
+      // Pinning a certificate from a public authority would raise the same warning at each renewal.
+      if (previousHost && identity.isTrustedBySystem) await knownHosts.forgetHost(previousHost);
+      else await knownHosts.trustHost(address, identity);
     },
     async answerChallenge(challenge) {
       const answers = await loginPrompts.challenge.ask({ server, challenge });
