@@ -39,7 +39,7 @@ export function CodeStep({ email, onResend, onBack, onSignedIn }: CodeStepProps)
   const input = useRef<OTPInputRef>(null);
   const [code, setCode] = useState("");
   const [hasPasteFailed, setHasPasteFailed] = useState(false);
-  const { remainingSeconds, restart: restartCountdown } = useCountdown(RESEND_DELAY_MS);
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_MS);
   useHardwareBack(true, onBack);
 
   function clearCode(): void {

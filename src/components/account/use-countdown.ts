@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 const TICK_INTERVAL_MS = 1000;
 
 /** Counts down from mount. It reads the clock on each tick, since timers stop while the user is in their mail app. */
-export function useCountdown(durationMs: number): { remainingSeconds: number; restart(): void } {
+export function useCountdown(durationMs: number): { remainingSeconds: number; restartCountdown(): void } {
   const [startedAt, setStartedAt] = useState(Date.now);
   const [tickedAt, setTickedAt] = useState(startedAt);
   const elapsedMs = Math.max(0, tickedAt - startedAt);
@@ -16,5 +16,5 @@ export function useCountdown(durationMs: number): { remainingSeconds: number; re
     return () => clearInterval(timer);
   }, [isRunning]);
 
-  return { remainingSeconds, restart: () => setStartedAt(Date.now()) };
+  return { remainingSeconds, restartCountdown: () => setStartedAt(Date.now()) };
 }

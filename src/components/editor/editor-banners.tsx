@@ -49,7 +49,7 @@ export function EditorBanners({ state, commands, onEditAnyway }: EditorBannersPr
             <AsyncButton
               icon={RefreshCw}
               label={t("editor.menu.reload")}
-              onPress={commands.reload}
+              onPress={commands.reloadFile}
               className={ACTION_CLASS}
             />
           )}

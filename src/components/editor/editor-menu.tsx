@@ -41,7 +41,7 @@ export function EditorMenu({ server, path, state, commands, onGoToLine, onClose 
 
   const actions = [
     !state.document?.window && { label: t("editor.goToLine.title"), icon: Hash, onSelect: onGoToLine },
-    { label: t("editor.menu.reload"), icon: RefreshCw, onSelect: commands.confirmAndReload },
+    { label: t("editor.menu.reload"), icon: RefreshCw, onSelect: commands.confirmAndReloadFile },
     canRestorePreviousVersion(state) && {
       label: t("editor.previousVersion.restore"),
       icon: RotateCcw,

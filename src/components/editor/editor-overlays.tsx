@@ -75,8 +75,8 @@ export function EditorOverlays({
           name={name}
           conflict={conflict}
           text={document.text}
-          onOverwrite={commands.overwrite}
-          onReload={commands.reload}
+          onOverwrite={commands.overwriteFile}
+          onReload={commands.reloadFile}
           onClose={session.dismissConflict}
         />
       )}

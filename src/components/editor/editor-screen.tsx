@@ -48,7 +48,7 @@ export function EditorScreen({ server, path }: { server: Server; path: string })
   const openFind = (): void => setFindQuery((query) => query ?? EMPTY_FIND_QUERY);
   const openGoToLine = (): void => setOverlay("go-to-line");
   const { pageRef, status, findResult, sendCommand, runAction, handleEvent } = useEditorPage(session, {
-    save: commands.save,
+    save: commands.saveFile,
     find: openFind,
     goToLine: openGoToLine,
   });
@@ -61,7 +61,7 @@ export function EditorScreen({ server, path }: { server: Server; path: string })
         <FindBar {...findProps} />
       ) : (
         <>
-          <EditorHeader server={server} name={name} state={state} onFind={openFind} onSave={commands.save} />
+          <EditorHeader server={server} name={name} state={state} onFind={openFind} onSave={commands.saveFile} />
           <EditorBanners state={state} commands={commands} onEditAnyway={session.ignoreWriteProtection} />
         </>
       )}

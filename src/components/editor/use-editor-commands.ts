@@ -7,10 +7,10 @@ import { playHaptic, showToast } from "@/lib/feedback";
 
 /** The session's operations with their prompts and feedback. None rejects. */
 export interface EditorCommands {
-  save(): Promise<boolean>;
-  overwrite(): Promise<boolean>;
-  reload(): Promise<boolean>;
-  confirmAndReload(): Promise<void>;
+  saveFile(): Promise<boolean>;
+  overwriteFile(): Promise<boolean>;
+  reloadFile(): Promise<boolean>;
+  confirmAndReloadFile(): Promise<void>;
   restorePreviousVersion(): Promise<void>;
   enableSudo(): Promise<boolean>;
   /** Resolves with true if the screen can close. */
@@ -37,7 +37,11 @@ export function useEditorCommands(session: EditorSession, name: string, askSudoP
     return isSaved;
   }
 
-  async function confirmAndReload(): Promise<void> {
+  function reloadFile(): Promise<boolean> {
+    return reportOutcome(session.reload());
+  }
+
+  async function confirmAndReloadFile(): Promise<void> {
     const isConfirmed =
       !hasUnsavedChanges(session.getState()) ||
       (await askConfirmation({
@@ -46,7 +50,7 @@ export function useEditorCommands(session: EditorSession, name: string, askSudoP
         confirmLabel: t("editor.conflict.reload"),
         isDestructive: true,
       }));
-    if (isConfirmed) await reportOutcome(session.reload());
+    if (isConfirmed) await reloadFile();
   }
 
   async function restorePreviousVersion(): Promise<void> {
@@ -92,12 +96,12 @@ export function useEditorCommands(session: EditorSession, name: string, askSudoP
   }
 
   return {
-    confirmAndReload,
+    reloadFile,
+    confirmAndReloadFile,
     restorePreviousVersion,
     confirmLeave,
-    save: () => saveText(false),
-    overwrite: () => saveText(true),
-    reload: () => reportOutcome(session.reload()),
+    saveFile: () => saveText(false),
+    overwriteFile: () => saveText(true),
     enableSudo: () => reportOutcome(session.enableSudo()),
   };
 }

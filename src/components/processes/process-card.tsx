@@ -19,15 +19,13 @@ import { Text } from "@/components/ui/text";
 import { toDisplayText } from "@/core/encoding/lossless-utf8";
 import type { NodeProcess, ProcessStatus } from "@/core/processes/node-process";
 import type { ProcessAction } from "@/core/processes/pm2-client";
-import { useFormatters } from "@/hooks/use-formatters";
 import { useIsCompact } from "@/hooks/use-is-compact";
-import { cn } from "@/lib/cn";
 import type { Tone } from "@/theme/tones";
 import { CpuSparkline } from "./cpu-sparkline";
-import { getProcessTitle, type ProcessCommands } from "./use-process-commands";
+import { NO_VALUE, ProcessMetrics } from "./process-metrics";
+import { getProcessTitle } from "./process-title";
+import type { ProcessCommands } from "./use-process-commands";
 
-const NO_VALUE = "–";
-const METRIC_COLUMN_CLASSES = ["min-w-[20%] pr-2", "min-w-[28%] pr-2", "min-w-[31%] pr-2", ""];
 const ACTION_BUTTON_CLASS = "min-w-[26%] grow gap-1.5 px-1.5";
 
 const STATUS_TONES: Record<ProcessStatus, Tone> = {
@@ -47,40 +45,6 @@ const ACTION_ICONS: Record<ProcessAction, IconComponent> = {
   stop: Square,
   delete: Trash,
 };
-
-function ProcessMetrics({ process }: { process: NodeProcess }): ReactNode {
-  const { t } = useTranslation();
-  const { formatBytes, formatDuration, formatNumber } = useFormatters();
-  const isCompact = useIsCompact();
-  const isOnline = process.status === "online";
-  const metrics = [
-    {
-      label: t("processes.metrics.cpu"),
-      value: isOnline && t("processes.metrics.percent", { value: formatNumber(process.cpuPercent) }),
-    },
-    { label: t("processes.metrics.memory"), value: isOnline && formatBytes(process.memoryBytes) },
-    { label: t("processes.metrics.uptime"), value: isOnline && formatDuration(process.uptimeMs) },
-    { label: t("processes.metrics.restarts"), value: formatNumber(process.restartCount) },
-  ];
-  return (
-    <View className="flex-row flex-wrap gap-y-2">
-      {metrics.map(({ label, value }, index) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={`${label}: ${value || NO_VALUE}`}
-          className={cn("gap-0.5", isCompact ? "w-1/2 pr-2" : METRIC_COLUMN_CLASSES[index])}
-        >
-          <Text variant="meta">{label}</Text>
-          <Text variant="mono" className="text-[13px] leading-[18px]">
-            {value || NO_VALUE}
-          </Text>
-        </View>
-      ))}
-    </View>
-  );
-}
 
 interface ProcessCardProps {
   process: NodeProcess;

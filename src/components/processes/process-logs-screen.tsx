@@ -2,7 +2,8 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { SessionBoundary, SessionStatusLine } from "@/components/console/session-status";
+import { SessionBoundary } from "@/components/console/session-boundary";
+import { SessionStatusLine } from "@/components/console/session-status-line";
 import { TerminalMenu } from "@/components/console/terminal-menu";
 import { TerminalView } from "@/components/console/terminal-view";
 import { KeyboardScreen } from "@/components/ui/keyboard-screen";
@@ -13,8 +14,8 @@ import { getPm2Client, LOG_STREAMS, type LogStream } from "@/core/processes/pm2-
 import { getShell } from "@/core/remote/run-script";
 import type { Server } from "@/core/servers/server";
 import { useStores } from "@/hooks/use-stores";
+import { getProcessTitle } from "./process-title";
 import { useIsVisible } from "./use-is-visible";
-import { getProcessTitle } from "./use-process-commands";
 
 /** Streams the logs of one process into a read-only terminal, while the screen is visible. */
 export function ProcessLogsScreen({ server, processId }: { server: Server; processId: number }): ReactNode {

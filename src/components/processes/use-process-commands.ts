@@ -1,17 +1,12 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { toDisplayText } from "@/core/encoding/lossless-utf8";
 import type { NodeProcess } from "@/core/processes/node-process";
 import type { ProcessAction } from "@/core/processes/pm2-client";
 import { useDialogs } from "@/hooks/use-dialogs";
 import { useStores } from "@/hooks/use-stores";
 import { playHaptic, showToast } from "@/lib/feedback";
 import { openConsole } from "@/lib/server-routes";
-
-/** The id tells the instances of a cluster apart. */
-export function getProcessTitle({ id, name, isClusterInstance }: NodeProcess): string {
-  return toDisplayText(isClusterInstance ? `${name} #${id}` : name);
-}
+import { getProcessTitle } from "./process-title";
 
 /** Each command reports its own failure. */
 export interface ProcessCommands {

@@ -45,15 +45,15 @@ export function createTerminalStream(
 
   function replaySegments(segments: ReplaySegment[]): void {
     // Writes are parsed later, in order, so each resize waits in the same queue.
-    const enqueue = (callback: () => void): void => terminal.write(new Uint8Array(), callback);
+    const enqueueCallback = (callback: () => void): void => terminal.write(new Uint8Array(), callback);
     isReplayComplete = false;
     postedStateJson = "";
-    enqueue(() => terminal.reset());
+    enqueueCallback(() => terminal.reset());
     for (const { size, base64 } of segments) {
-      enqueue(() => terminal.resize(size.columns, size.rows));
+      enqueueCallback(() => terminal.resize(size.columns, size.rows));
       terminal.write(decodeBase64(base64));
     }
-    enqueue(() => {
+    enqueueCallback(() => {
       isReplayComplete = true;
       fitTerminal();
       acknowledgeBatch();

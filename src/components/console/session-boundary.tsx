@@ -4,32 +4,12 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { ConnectionErrorPanel } from "@/components/connection/connection-error-panel";
 import { Button } from "@/components/ui/button";
-import { StatusLine } from "@/components/ui/status-line";
 import { Text } from "@/components/ui/text";
 import type { TerminalSession } from "@/core/console/terminal-session";
 import { hasErrorCode } from "@/core/remote/remote-error";
 import type { Server } from "@/core/servers/server";
-import { useServices } from "@/hooks/use-services";
 import { useStores } from "@/hooks/use-stores";
 import { describeError } from "@/i18n/describe-error";
-
-interface SessionStatusLineProps {
-  terminal: TerminalSession;
-  connectedLabel: string;
-  detail: string;
-}
-
-export function SessionStatusLine({ terminal, connectedLabel, detail }: SessionStatusLineProps): ReactNode {
-  const { t } = useTranslation();
-  const { status } = useStore(terminal);
-  const { isOnline } = useStore(useServices().deviceStatus);
-  if (!isOnline) return <StatusLine tone="warning" label={t("connection.status.offline")} detail={detail} />;
-  if (status === "connected") return <StatusLine tone="success" label={connectedLabel} detail={detail} />;
-  if (status === "exited" || status === "failed") {
-    return <StatusLine tone="neutral" label={t("connection.status.disconnected")} detail={detail} />;
-  }
-  return <StatusLine tone="info" label={t("connection.status.connecting")} detail={detail} />;
-}
 
 interface SessionBoundaryProps {
   server: Server;
