@@ -106,6 +106,19 @@ test("a replacement that fills the server's disk fails with that cause and leave
   expect(OLD_CONTENT.equals(await readFileContent(client, path))).toBe(true);
 });
 
+test("a file whose original no longer fits on the server's disk is not downloaded as a fragment", async () => {
+  const path = `${siteDirectory}/site.db`;
+  server.runInMountNamespace("mount", "-t", "tmpfs", "-o", "size=1m,mode=755", "tmpfs", siteDirectory);
+  // A sparse file can be larger than its disk.
+  server.runInMountNamespace("truncate", "--size=2M", path);
+  server.runInMountNamespace("chmod", "666", path);
+  await expect(replaceFile(path)).rejects.toMatchObject({ code: "disk-full" });
+
+  const [jobId] = await device.transfers.enqueueDownloads(SERVER_ID, [{ path, isDirectory: false, size: MIB }]);
+
+  expect(await device.waitForJob(jobId)).toMatchObject({ state: "failed", error: { code: "restore-failed" } });
+});
+
 test("a directory with a FIFO, a link loop, an unreadable file and Latin-1 names downloads what it can", async () => {
   for (const name of ["caf\xe9", "caf\xe8"]) fs.writeFileSync(Buffer.from(`${siteDirectory}/${name}`, "latin1"), name);
   fs.writeFileSync(`${siteDirectory}/private.key`, "secret", { mode: 0o600 });

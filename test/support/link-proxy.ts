@@ -71,7 +71,7 @@ export async function startLinkProxy({ targetPort, dataPorts = [], ...shape }: L
     },
   };
 
-  function forward(
+  function forwardDirection(
     connection: Connection,
     source: net.Socket,
     destination: net.Socket,
@@ -104,8 +104,8 @@ export async function startLinkProxy({ targetPort, dataPorts = [], ...shape }: L
       const serverSocket = net.connect({ ...socketOptions, host: TARGET_HOST, port: serverPort });
       const connection = { sockets: [clientSocket, serverSocket], isStalled: false };
       connections.add(connection);
-      forward(connection, clientSocket, serverSocket, "upload");
-      forward(connection, serverSocket, clientSocket, "download");
+      forwardDirection(connection, clientSocket, serverSocket, "upload");
+      forwardDirection(connection, serverSocket, clientSocket, "download");
     });
     await once(listener.listen(port, host), "listening");
     return listener;

@@ -3,6 +3,7 @@ import path from "node:path";
 import type { PendingPrompt } from "@/core/async/prompt-queue";
 import type { LocalFiles } from "@/core/files/local-files";
 import { getBaseName } from "@/core/remote/remote-path";
+import type { TransferJob } from "@/core/transfers/transfer-job";
 import type { ConflictAnswer, ConflictRequest } from "@/core/transfers/transfer-queue";
 import { getLocalEntry } from "@/core/transfers/upload-file";
 import { createFaultyRemote, type FaultyRemote } from "../fakes/faulty-remote";
@@ -22,6 +23,10 @@ export interface TransferFixture extends TransferDevice {
   writeSource(relativePath: string, content: Uint8Array | string): string;
   startUploads(...relativePaths: string[]): Promise<string[]>;
   startDownloads(...relativePaths: string[]): Promise<string[]>;
+  /** Like the next two, it returns the job as it is once the queue is idle. */
+  runDownload(relativePath: string): Promise<TransferJob | undefined>;
+  runResume(job: TransferJob): Promise<TransferJob | undefined>;
+  runRetry(job: TransferJob): Promise<TransferJob | undefined>;
   readDownload(relativePath: string): Buffer;
   /** Returns the sorted relative paths of the files below `directory`. */
   listLocalFiles(directory: keyof LocalFiles & `${"download" | "private" | "cache"}Directory`): string[];
@@ -62,6 +67,18 @@ export async function createTransferFixture(retryDelaysMs?: number[]): Promise<T
         return { path: remotePath, isDirectory: type === "directory", size: content.length };
       });
       return fixture.transfers.enqueueDownloads(SERVER_ID, sources);
+    },
+    async runDownload(relativePath) {
+      const [jobId] = await fixture.startDownloads(relativePath);
+      return fixture.waitForJob(jobId);
+    },
+    runResume({ id }) {
+      fixture.transfers.resumeJob(id);
+      return fixture.waitForJob(id);
+    },
+    runRetry({ id }) {
+      fixture.transfers.retryJob(id);
+      return fixture.waitForJob(id);
     },
     readDownload: (relativePath) => readFileSync(path.join(localFiles.downloadDirectory, relativePath)),
     listLocalFiles(directory) {

@@ -1,8 +1,9 @@
 import pMap from "p-map";
 import { writeFileContent } from "@/core/remote/file-content";
 import type { RemoteClient, RemoteEntry } from "@/core/remote/remote-client";
-import { ignoreErrorCodes, RemoteError } from "@/core/remote/remote-error";
+import { RemoteError } from "@/core/remote/remote-error";
 import { getParentPath, isValidEntryName, isWithinDirectory, joinPath } from "@/core/remote/remote-path";
+import { findEntry } from "@/core/replacement/remote-lookup";
 
 function getChildPath(directory: string, name: string): string {
   if (!isValidEntryName(name)) throw new RemoteError("invalid-name");
@@ -16,7 +17,7 @@ export async function createDirectory(client: RemoteClient, directory: string, n
 export async function createEmptyFile(client: RemoteClient, directory: string, name: string): Promise<void> {
   const path = getChildPath(directory, name);
   // FTP has no exclusive create.
-  if (await ignoreErrorCodes(client.lstat(path), "not-found")) throw new RemoteError("already-exists", { path });
+  if (await findEntry(client, path)) throw new RemoteError("already-exists", { path });
   await writeFileContent(client, path, new Uint8Array());
 }
 

@@ -66,7 +66,7 @@ test("reports a draft whose key is lost as unreadable", async () => {
   await expect((await loadDraftStore(services)).readDraft(LOCATION)).rejects.toMatchObject({ code: "unreadable" });
 });
 
-test("opens the draft and the settings of format 1", async () => {
+async function loadFormat1Stores() {
   for (const storageName of ["storage", "secureStorage"]) {
     for (const [key, document] of Object.entries(format1[storageName])) {
       await services[storageName].setItem(key, JSON.stringify(document));
@@ -74,9 +74,17 @@ test("opens the draft and the settings of format 1", async () => {
   }
   mkdirSync(directory, { recursive: true });
   for (const [name, base64] of Object.entries(format1.files)) writeFileSync(`${directory}/${name}`, base64, "base64");
+  return getStores(services);
+}
 
-  const stores = await getStores(services);
+test("opens the draft of format 1", async () => {
+  const stores = await loadFormat1Stores();
 
   expect(await stores.drafts.readDraft(LOCATION)).toEqual(DRAFT);
+});
+
+test("opens the settings of format 1", async () => {
+  const stores = await loadFormat1Stores();
+
   expect(stores.editorSettings.getState()).toEqual({ fontSize: 16, wrapsLines: false });
 });

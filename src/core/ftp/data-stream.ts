@@ -1,6 +1,6 @@
+import { createInactivityWatchdog } from "@/core/async/inactivity-watchdog";
 import { createTimeoutError } from "@/core/async/timeout";
 import type { Socket } from "@/core/remote/socket";
-import { createInactivityWatchdog } from "@/core/ssh/inactivity-watchdog";
 import type { ControlConnection } from "./control-connection";
 
 export type DataStream = Pick<Socket, "read" | "write" | "end">;

@@ -72,13 +72,11 @@ describe("the Editor", () => {
 });
 
 describe("a download", () => {
-  async function runDownload(name) {
-    const [jobId] = await fixture.startDownloads(name);
-    return fixture.waitForJob(jobId);
-  }
-
   test("refuses the fragment", async () => {
-    expect(await runDownload("config.php")).toMatchObject({ state: "failed", error: { code: "restore-failed" } });
+    expect(await fixture.runDownload("config.php")).toMatchObject({
+      state: "failed",
+      error: { code: "restore-failed" },
+    });
     expect(fixture.listLocalFiles("downloadDirectory")).toEqual([]);
   });
 
@@ -86,16 +84,15 @@ describe("a download", () => {
     files.addLink("/site/www/config.php", PATH);
     files.addFile("/site/www/index.php", "other");
 
-    expect(await runDownload("www")).toMatchObject({ failedFileCount: 1, error: { code: "restore-failed" } });
+    expect(await fixture.runDownload("www")).toMatchObject({ failedFileCount: 1, error: { code: "restore-failed" } });
     expect(fixture.listLocalFiles("downloadDirectory")).toEqual(["www/index.php"]);
   });
 
   test("restores and fetches the original on Retry once the disk has space", async () => {
-    const { id } = await runDownload("config.php");
+    const failedJob = await fixture.runDownload("config.php");
     isDiskFull = false;
 
-    fixture.transfers.retryJob(id);
-    await fixture.waitForJob(id);
+    await fixture.runRetry(failedJob);
 
     expect(fixture.readDownload("config.php").toString()).toBe("original");
   });

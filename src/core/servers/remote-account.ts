@@ -1,7 +1,6 @@
 import * as z from "zod/mini";
-import { RemoteError } from "@/core/remote/remote-error";
 import type { Server } from "./server";
-import { findServer } from "./server-store";
+import { findServer, requireServer } from "./server-store";
 
 /** Identifies the file system that a stored remote path refers to. A server's id does not, since its host is editable. */
 export const remoteAccountSchema = z.object({
@@ -16,9 +15,7 @@ export type RemoteAccount = z.infer<typeof remoteAccountSchema>;
 
 /** Throws "server-missing" for an unknown or deleted server. */
 export function getRemoteAccount(servers: Server[], serverId: string): RemoteAccount {
-  const server = findServer(servers, serverId);
-  if (!server) throw new RemoteError("server-missing", { details: `serverId=${serverId}` });
-  const { protocol, host, port, username } = server;
+  const { protocol, host, port, username } = requireServer(servers, serverId);
   return { protocolFamily: protocol === "sftp" ? "sftp" : "ftp", host: host.toLowerCase(), port, username };
 }
 

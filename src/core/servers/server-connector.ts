@@ -1,4 +1,4 @@
-import type { ConnectRemote, LoginOptions } from "@/core/remote/connect-options";
+import type { ConnectOptions, ConnectRemote, LoginOptions } from "@/core/remote/connect-options";
 import type { RemoteClient } from "@/core/remote/remote-client";
 import { RemoteError } from "@/core/remote/remote-error";
 import type { CredentialStore } from "./credential-store";
@@ -17,7 +17,7 @@ interface ConnectorDependencies {
 
 /** Opens connections with the stored credentials and known hosts, and asks the user for whatever is missing. */
 export interface ServerConnector {
-  connectSavedServer(serverId: string, onClose: () => void): Promise<RemoteClient>;
+  connectSavedServer(serverId: string, onClose: ConnectOptions["onClose"]): Promise<RemoteClient>;
   /** Connects outside the pool with settings that need not be saved. The caller closes the client. */
   connectWithSettings(settings: ServerSettings, credential: Credential): Promise<RemoteClient>;
 }
@@ -77,7 +77,7 @@ export function createServerConnector(dependencies: ConnectorDependencies): Serv
     await servers.recordConnection(serverId);
   }
 
-  async function connectHop(targetHop: Hop, onClose?: () => void): Promise<RemoteClient> {
+  async function connectHop(targetHop: Hop, onClose?: ConnectOptions["onClose"]): Promise<RemoteClient> {
     const hops = [targetHop];
     for (const jumpServer of getJumpServers(servers.getState(), targetHop.settings)) {
       hops.push(await createSavedHop(jumpServer));

@@ -16,7 +16,7 @@ export const ANONYMOUS_PASSWORD = "anonymous@example.com";
 // "web1.example.com", "192.0.2.1" or "fe80::1%en0"
 export const HOST_PATTERN = /^([^\s:/@[\]]+|[\da-f]*:[\da-f]*:[\da-f:.]*(%\w+)?)$/i;
 
-/** The messages of `serverFormSchema`. */
+/** The messages of `createServerFormSchema`. */
 export type ServerFormError =
   | "nameTooLong"
   | "hostRequired"

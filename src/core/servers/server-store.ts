@@ -36,6 +36,13 @@ export function findServer(servers: Server[], serverId: string | undefined): Ser
   return servers.find((server) => server.id === serverId && !server.deleted);
 }
 
+/** Throws "server-missing" for an unknown or deleted server. */
+export function requireServer(servers: Server[], serverId: string): Server {
+  const server = findServer(servers, serverId);
+  if (!server) throw new RemoteError("server-missing", { details: `serverId=${serverId}` });
+  return server;
+}
+
 export function omitTombstones(servers: Server[]): Server[] {
   return servers.filter((server) => !server.deleted);
 }
@@ -44,9 +51,7 @@ export async function loadServerStore(storage: KeyValueStorage, credentials: Cre
   const store = await loadPersistedStore(storage, SERVERS_FORMAT, []);
 
   function getServer(serverId: string): Server {
-    const server = findServer(store.getState(), serverId);
-    if (!server) throw new RemoteError("server-missing", { details: `serverId=${serverId}` });
-    return server;
+    return requireServer(store.getState(), serverId);
   }
 
   function applyChanges(serverId: string, changes: Partial<Server>): Server[] {

@@ -1,4 +1,5 @@
 import type { ConnectConfig } from "ssh2";
+import { createInactivityWatchdog, INTERVALS_PER_TIMEOUT } from "@/core/async/inactivity-watchdog";
 import { createTimeoutError, startTimeout } from "@/core/async/timeout";
 import type { LoginChallenge, LoginOptions } from "@/core/remote/connect-options";
 import { hasErrorCode, RemoteError } from "@/core/remote/remote-error";
@@ -6,7 +7,6 @@ import { formatServerAddress } from "@/core/servers/server";
 import { getAlgorithms } from "./algorithms";
 import { createAuthHandler } from "./authentication";
 import { openForwardedStream } from "./forwarded-stream";
-import { createInactivityWatchdog, INTERVALS_PER_TIMEOUT } from "./inactivity-watchdog";
 import { getKeyIdentity } from "./public-key";
 import { createSshConnection, type SshConnection } from "./ssh-connection";
 import type { SshPlatform } from "./ssh-platform";

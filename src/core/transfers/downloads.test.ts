@@ -18,24 +18,9 @@ beforeEach(async () => {
 });
 afterEach(() => fixture.stop());
 
-async function runDownload(name) {
-  const [jobId] = await fixture.startDownloads(name);
-  return fixture.waitForJob(jobId);
-}
-
 function runUntilPaused(name) {
   remote.interruptAt(OFFSET, () => fixture.transfers.pauseJob(fixture.transfers.jobs.getState()[0].id));
-  return runDownload(name);
-}
-
-function resumeJob({ id }) {
-  fixture.transfers.resumeJob(id);
-  return fixture.waitForJob(id);
-}
-
-function retryJob({ id }) {
-  fixture.transfers.retryJob(id);
-  return fixture.waitForJob(id);
+  return fixture.runDownload(name);
 }
 
 describe("a file", () => {
@@ -44,11 +29,16 @@ describe("a file", () => {
     source = Object.assign(remote.files.addFile("/site/backup.tar", CONTENT), { modifiedAt: MODIFIED_AT });
   });
 
-  test("keeps its bytes and its modification time", async () => {
-    const job = await runDownload("backup.tar");
+  test("keeps its bytes", async () => {
+    const job = await fixture.runDownload("backup.tar");
 
     expect(job).toMatchObject({ state: "done", doneBytes: CONTENT.length, doneFileCount: 1 });
     expect(fixture.readDownload("backup.tar").equals(CONTENT)).toBe(true);
+  });
+
+  test("keeps its modification time", async () => {
+    const job = await fixture.runDownload("backup.tar");
+
     expect(statSync(job.localPath).mtimeMs).toBe(MODIFIED_AT);
   });
 
@@ -66,7 +56,7 @@ describe("a file", () => {
     const pausedJob = await runUntilPaused("backup.tar");
     Object.assign(source, changes);
 
-    expect(await resumeJob(pausedJob)).toMatchObject({ state: "done", restartReason: "source-changed" });
+    expect(await fixture.runResume(pausedJob)).toMatchObject({ state: "done", restartReason: "source-changed" });
     expect(fixture.readDownload("backup.tar").equals(changes.content)).toBe(true);
   });
 
@@ -74,7 +64,7 @@ describe("a file", () => {
     const newContent = randomBytes(CONTENT.length);
     remote.interruptAt(OFFSET, () => remote.files.addFile("/site/backup.tar", newContent));
 
-    expect(await runDownload("backup.tar")).toMatchObject({ state: "done", restartReason: "source-changed" });
+    expect(await fixture.runDownload("backup.tar")).toMatchObject({ state: "done", restartReason: "source-changed" });
     expect(fixture.readDownload("backup.tar").equals(newContent)).toBe(true);
   });
 
@@ -89,7 +79,7 @@ describe("a file", () => {
       },
     });
 
-    expect(await runDownload("backup.tar")).toMatchObject(expectedJob);
+    expect(await fixture.runDownload("backup.tar")).toMatchObject(expectedJob);
   });
 
   test("resumes from what the partial file holds when that is less than the checkpoint", async () => {
@@ -97,7 +87,7 @@ describe("a file", () => {
     const [partialFile] = fixture.listLocalFiles("privateDirectory");
     truncateSync(`${fixture.localFiles.privateDirectory}/${partialFile}`, 1000);
 
-    await resumeJob(pausedJob);
+    await fixture.runResume(pausedJob);
 
     expect(remote.startOffsets).toEqual([0, 1000]);
     expect(fixture.readDownload("backup.tar").equals(CONTENT)).toBe(true);
@@ -110,7 +100,7 @@ describe("a file", () => {
     });
     remote.interruptAt(OFFSET, "cut");
 
-    expect(await runDownload("backup.tar")).toMatchObject({ state: "done", restartReason: "resume-refused" });
+    expect(await fixture.runDownload("backup.tar")).toMatchObject({ state: "done", restartReason: "resume-refused" });
     expect(fixture.readDownload("backup.tar").equals(CONTENT)).toBe(true);
   });
 
@@ -119,19 +109,30 @@ describe("a file", () => {
       readFile: (path, options) => client.readFile(path, { ...options, endOffset: OFFSET }),
     });
 
-    expect(await runDownload("backup.tar")).toMatchObject({ state: "failed", error: { code: "size-mismatch" } });
+    expect(await fixture.runDownload("backup.tar")).toMatchObject({
+      state: "failed",
+      error: { code: "size-mismatch" },
+    });
     expect(fixture.listLocalFiles("downloadDirectory")).toEqual([]);
   });
 
-  test("fails on a full device, and Retry keeps the bytes that had arrived", async () => {
-    remote.interruptAt(OFFSET, () => Promise.reject(new LocalFileError("disk-full", "ENOSPC")));
+  describe("that fills the device", () => {
+    let failedJob;
+    beforeEach(async () => {
+      remote.interruptAt(OFFSET, () => Promise.reject(new LocalFileError("disk-full", "ENOSPC")));
+      failedJob = await fixture.runDownload("backup.tar");
+    });
 
-    const failedJob = await runDownload("backup.tar");
-    await retryJob(failedJob);
+    test("fails with that cause", () => {
+      expect(failedJob).toMatchObject({ state: "failed", error: { origin: "local", code: "disk-full" } });
+    });
 
-    expect(failedJob).toMatchObject({ state: "failed", error: { origin: "local", code: "disk-full" } });
-    expect(remote.startOffsets).toEqual([0, OFFSET]);
-    expect(fixture.readDownload("backup.tar").equals(CONTENT)).toBe(true);
+    test("resumes on Retry", async () => {
+      await fixture.runRetry(failedJob);
+
+      expect(remote.startOffsets).toEqual([0, OFFSET]);
+      expect(fixture.readDownload("backup.tar").equals(CONTENT)).toBe(true);
+    });
   });
 });
 
@@ -141,30 +142,40 @@ describe("a directory", () => {
     remote.files.addFile("/site/www/assets/hero.jpg", CONTENT);
   });
 
-  test("is one job that counts its files and keeps empty directories and times", async () => {
-    remote.files.addDirectory("/site/www/cache");
-
-    const job = await runDownload("www");
+  test("is one job that counts its files", async () => {
+    const job = await fixture.runDownload("www");
 
     expect(job).toMatchObject({ state: "done", fileCount: 2, doneFileCount: 2, totalBytes: CONTENT.length + 13 });
     expect(fixture.readDownload("www/assets/hero.jpg").equals(CONTENT)).toBe(true);
+  });
+
+  test("keeps an empty subdirectory", async () => {
+    remote.files.addDirectory("/site/www/cache");
+
+    const job = await fixture.runDownload("www");
+
     expect(statSync(`${job.localPath}/cache`).isDirectory()).toBe(true);
+  });
+
+  test("keeps the modification time of a small file", async () => {
+    const job = await fixture.runDownload("www");
+
     expect(statSync(`${job.localPath}/index.html`).mtimeMs).toBe(MODIFIED_AT);
   });
 
   test("resumes where it stopped", async () => {
     remote.interruptAt(OFFSET, "cut");
 
-    await runDownload("www");
+    await fixture.runDownload("www");
 
     expect(remote.startOffsets).toEqual([0, 0, OFFSET]);
     expect(fixture.readDownload("www/assets/hero.jpg").equals(CONTENT)).toBe(true);
   });
 
   test("does not merge into an earlier download", async () => {
-    await runDownload("www");
+    await fixture.runDownload("www");
 
-    expect(await runDownload("www")).toMatchObject({ state: "done", name: "www (1)" });
+    expect(await fixture.runDownload("www")).toMatchObject({ state: "done", name: "www (1)" });
     expect(fixture.listLocalFiles("downloadDirectory")).toHaveLength(4);
   });
 
@@ -172,7 +183,7 @@ describe("a directory", () => {
     const pausedJob = await runUntilPaused("www");
     rmSync(pausedJob.localPath, { recursive: true });
 
-    await resumeJob(pausedJob);
+    await fixture.runResume(pausedJob);
 
     expect(fixture.listLocalFiles("downloadDirectory")).toEqual(["www/assets/hero.jpg", "www/index.html"]);
   });
@@ -180,7 +191,7 @@ describe("a directory", () => {
   test("reports an unreadable file and downloads the rest", async () => {
     remote.files.addFile("/site/www/.env", "secret").mode = 0;
 
-    const job = await runDownload("www");
+    const job = await fixture.runDownload("www");
 
     expect(job).toMatchObject({ state: "failed", fileCount: 3, doneFileCount: 2, failedFileCount: 1 });
     expect(await fixture.transfers.getFileFailures(job.id)).toMatchObject([
@@ -190,10 +201,10 @@ describe("a directory", () => {
 
   test("Retry fetches only what an unreadable subdirectory held", async () => {
     remote.files.getNode("/site/www/assets").mode = 0;
-    const failedJob = await runDownload("www");
+    const failedJob = await fixture.runDownload("www");
     remote.files.getNode("/site/www/assets").mode = 0o755;
 
-    expect(await retryJob(failedJob)).toMatchObject({ state: "done", doneFileCount: 2, failedFileCount: 0 });
+    expect(await fixture.runRetry(failedJob)).toMatchObject({ state: "done", doneFileCount: 2, failedFileCount: 0 });
     expect(remote.startOffsets).toHaveLength(2);
   });
 
@@ -203,7 +214,7 @@ describe("a directory", () => {
     remote.files.addLink("/site/www/broken", "missing");
     remote.files.addNode("/site/www/php.sock", createNode("other"));
 
-    expect(await runDownload("www")).toMatchObject({ state: "done", doneFileCount: 3, skippedFileCount: 3 });
+    expect(await fixture.runDownload("www")).toMatchObject({ state: "done", doneFileCount: 3, skippedFileCount: 3 });
     expect(fixture.readDownload("www/home.html").toString()).toBe("<h1>Home</h1>");
   });
 
@@ -212,7 +223,7 @@ describe("a directory", () => {
       list: (path) => client.list(path).finally(() => remote.files.addFile("/site/www/index.html", CONTENT)),
     });
 
-    await runDownload("www");
+    await fixture.runDownload("www");
 
     expect(fixture.readDownload("www/index.html").equals(CONTENT)).toBe(true);
   });
@@ -221,7 +232,7 @@ describe("a directory", () => {
     const entry = { name: "../../escape.txt", path: "/escape.txt", type: "file", size: 0, modifiedAt: 1 };
     remote.createOverrides = () => ({ list: async () => [entry], readFile: async () => undefined });
 
-    await runDownload("www");
+    await fixture.runDownload("www");
 
     expect(fixture.listLocalFiles("downloadDirectory")).toEqual(["www/.._.._escape.txt"]);
   });
@@ -230,7 +241,7 @@ describe("a directory", () => {
     const entries = Array.from({ length: MAX_JOB_ITEM_COUNT }, (_, index) => ({ name: `${index}`, type: "file" }));
     remote.createOverrides = () => ({ list: async () => entries });
 
-    expect(await runDownload("www")).toMatchObject({ state: "failed", error: { code: "limit-exceeded" } });
+    expect(await fixture.runDownload("www")).toMatchObject({ state: "failed", error: { code: "limit-exceeded" } });
     expect(remote.startOffsets).toEqual([]);
   });
 });

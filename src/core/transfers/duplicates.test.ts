@@ -92,10 +92,9 @@ test("keeps no copied file on the device while another has failed", async () => 
 test("Retry after a full disk completes the same copy", async () => {
   const checkSpace = jest.fn().mockRejectedValueOnce(new RemoteError("disk-full")).mockResolvedValue();
   remote.createOverrides = (client) => ({ writeFile: (...args) => checkSpace().then(() => client.writeFile(...args)) });
-  const { id } = await runDuplicate();
+  const failedJob = await runDuplicate();
 
-  fixture.transfers.retryJob(id);
-  await fixture.waitForJob(id);
+  await fixture.runRetry(failedJob);
 
   expect(fixture.listSiteNames()).toEqual(["v1.2", "v1.2 (1)"]);
   expect(getCopy("assets/hero.jpg").content.equals(CONTENT)).toBe(true);

@@ -249,19 +249,25 @@ test("progress is published at most five times a second and leaves the job list 
   expect(handleJobs).not.toHaveBeenCalled();
 });
 
-test("progress reports the offset that a run resumed from, and a stall", async () => {
+test("progress reports the offset that a run resumed from", async () => {
   const jobId = await interruptDownload("cut");
   const stall = fixture.remote.interruptAt(2 * OFFSET, "hang");
   await elapseBackoff(jobId);
   await stall;
 
-  jest.advanceTimersByTime(7000);
+  jest.advanceTimersByTime(200);
 
   expect(fixture.transfers.progress.getState()[jobId]).toMatchObject({
     phase: "transferring",
     doneBytes: 2 * OFFSET,
     resumedFromBytes: OFFSET,
-    bytesPerSecond: 0,
-    isStalled: true,
   });
+});
+
+test("progress reports a stall", async () => {
+  const jobId = await interruptDownload("hang");
+
+  jest.advanceTimersByTime(7000);
+
+  expect(fixture.transfers.progress.getState()[jobId]).toMatchObject({ bytesPerSecond: 0, isStalled: true });
 });

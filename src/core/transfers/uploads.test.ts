@@ -31,21 +31,21 @@ function runUntilPaused(choice) {
   return runUpload("logo.png", choice);
 }
 
-function resumeJob({ id }) {
-  fixture.transfers.resumeJob(id);
-  return fixture.waitForJob(id);
-}
-
 function hasContent(name, expectedContent) {
   return remote.files.getNode(`/site/${name}`).content.equals(expectedContent);
 }
 
 describe("a file", () => {
-  test("keeps its bytes and its modification time", async () => {
+  test("keeps its bytes", async () => {
     expect(await runUpload("logo.png")).toMatchObject({ state: "done", doneBytes: CONTENT.length });
     expect(hasContent("logo.png", CONTENT)).toBe(true);
-    expect(remote.files.getNode("/site/logo.png").modifiedAt).toBe(MODIFIED_AT);
     expect(fixture.listSiteNames()).toEqual(["logo.png"]);
+  });
+
+  test("keeps its modification time", async () => {
+    await runUpload("logo.png");
+
+    expect(remote.files.getNode("/site/logo.png").modifiedAt).toBe(MODIFIED_AT);
   });
 
   test("is a hidden file with the same extension until it is complete", async () => {
@@ -59,7 +59,7 @@ describe("a file", () => {
     const partialFile = remote.files.getNode(`/site/${fixture.listSiteNames()[0]}`);
     partialFile.content = Buffer.from(CONTENT).fill(0, OFFSET, OFFSET + 1000);
 
-    await resumeJob(pausedJob);
+    await fixture.runResume(pausedJob);
 
     expect(remote.startOffsets).toEqual([0, OFFSET]);
     expect(hasContent("logo.png", CONTENT)).toBe(true);
@@ -69,7 +69,7 @@ describe("a file", () => {
     const pausedJob = await runUntilPaused();
     remote.files.getNode(`/site/${fixture.listSiteNames()[0]}`).content = CONTENT.subarray(0, 1000);
 
-    await resumeJob(pausedJob);
+    await fixture.runResume(pausedJob);
 
     expect(remote.startOffsets).toEqual([0, 1000]);
     expect(hasContent("logo.png", CONTENT)).toBe(true);
@@ -80,7 +80,7 @@ describe("a file", () => {
 
     await fixture.restartApp();
     await fixture.replacer.recoverServer(SERVER_ID, await fixture.connections.getClient(SERVER_ID));
-    await resumeJob(pausedJob);
+    await fixture.runResume(pausedJob);
 
     expect(remote.startOffsets).toEqual([0, OFFSET]);
   });
@@ -90,7 +90,7 @@ describe("a file", () => {
     const newContent = randomBytes(CONTENT.length);
     fixture.writeSource("logo.png", newContent);
 
-    expect(await resumeJob(pausedJob)).toMatchObject({ state: "done", restartReason: "source-changed" });
+    expect(await fixture.runResume(pausedJob)).toMatchObject({ state: "done", restartReason: "source-changed" });
     expect(hasContent("logo.png", newContent)).toBe(true);
     expect(fixture.listSiteNames()).toEqual(["logo.png"]);
   });
@@ -124,15 +124,23 @@ describe("a file", () => {
     expect(remote.startOffsets).toEqual([0]);
   });
 
-  test("fails with the cause when its source is gone", async () => {
-    const pausedJob = await runUntilPaused();
-    rmSync(sourcePath);
-
-    expect(await resumeJob(pausedJob)).toMatchObject({
-      state: "failed",
-      error: { origin: "local", code: "not-found" },
+  describe("whose source was deleted during a pause", () => {
+    let job;
+    beforeEach(async () => {
+      const pausedJob = await runUntilPaused();
+      rmSync(sourcePath);
+      job = await fixture.runResume(pausedJob);
     });
-    await waitUntil(() => fixture.listSiteNames().length === 0);
+
+    test("fails with that cause", () => {
+      expect(job).toMatchObject({ state: "failed", error: { origin: "local", code: "not-found" } });
+    });
+
+    test("has its partial file deleted", async () => {
+      await waitUntil(() => fixture.replacer.getServerIdsToRecover().length === 0);
+
+      expect(fixture.listSiteNames()).toEqual([]);
+    });
   });
 });
 
