@@ -8,6 +8,8 @@ import { TONES, type Tone } from "@/theme/tones";
 
 export type IconComponent = typeof Circle;
 
+const ICON_STYLE = { flexShrink: 0, pointerEvents: "none" } as const;
+
 interface IconProps {
   icon: IconComponent;
   size?: number;
@@ -17,11 +19,7 @@ interface IconProps {
 /** Decorative: the control around it carries the label. */
 export function Icon({ icon: Glyph, size = 18, color = "foreground" }: IconProps): ReactNode {
   const { colors } = useTheme();
-  return (
-    <View aria-hidden>
-      <Glyph size={size} color={colors[color]} />
-    </View>
-  );
+  return <Glyph size={size} color={colors[color]} style={ICON_STYLE} />;
 }
 
 const TILE_SIZES = {

@@ -1,25 +1,25 @@
 import { createContext, type ReactNode, type RefObject, use, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, type PressableProps, View } from "react-native";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { cn } from "@/lib/cn";
 import { playHaptic } from "@/lib/feedback";
 import type { MenuAction } from "./action-sheet";
 import { BUTTON_VARIANTS } from "./button";
 import { Icon } from "./icon";
+import { Swipeable, type SwipeableHandle } from "./swipeable";
 import { Text } from "./text";
 
 const ACTION_WIDTH_PT = 76;
 
 /** The row that was swiped last. At most one row is open. */
-let lastSwipedRowRef: RefObject<SwipeableMethods | null> | undefined;
+let lastSwipedRowRef: RefObject<SwipeableHandle | null> | undefined;
 
-function closeOtherRow(rowRef: RefObject<SwipeableMethods | null>): void {
+function closeOtherRow(rowRef: RefObject<SwipeableHandle | null>): void {
   if (lastSwipedRowRef !== rowRef) lastSwipedRowRef?.current?.close();
   lastSwipedRowRef = rowRef;
 }
 
-/** Carries a row's content past Swipeable, whose animated views are costly to render each time the row is recycled. */
+/** Carries a row's content past Swipeable, whose gesture and animated view are costly to render each time the row is recycled. */
 const ContentContext = createContext<ReactNode>(null);
 
 function RowContent(): ReactNode {
@@ -59,6 +59,7 @@ interface SwipeRowProps
   children: ReactNode;
 }
 
+/** Must be the only child of a view, which the actions fill and which clips the sliding content. */
 export function SwipeRow({
   itemKey,
   actions,
@@ -69,11 +70,11 @@ export function SwipeRow({
   ...pressableProps
 }: SwipeRowProps): ReactNode {
   const { t } = useTranslation();
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const swipeableRef = useRef<SwipeableHandle>(null);
   const [openItemKey, setOpenItemKey] = useState<string>();
   const isOpen = openItemKey === itemKey;
 
-  // Swipeable rebuilds its gestures when a callback changes, so the callbacks must survive the recycling of the row.
+  // Swipeable rebuilds its gesture when a callback changes, so the callbacks must survive the recycling of the row.
   const itemKeyRef = useRef(itemKey);
   useEffect(() => {
     itemKeyRef.current = itemKey;
@@ -90,8 +91,12 @@ export function SwipeRow({
     setOpenItemKey(itemKeyRef.current);
   }
 
-  function selectAction(action: SwipeAction | undefined): void {
+  function closeRow(): void {
     swipeableRef.current?.close();
+  }
+
+  function selectAction(action: SwipeAction | undefined): void {
+    closeRow();
     action?.onSelect();
   }
 
@@ -104,19 +109,6 @@ export function SwipeRow({
   function handleAccessibilityAction(actionName: string): void {
     if (actionName === "longpress") onLongPress();
     else selectAction(actions.find(({ label }) => label === actionName));
-  }
-
-  // Buttons mount only during a swipe, which keeps long lists light and hidden buttons out of the focus order.
-  const shownActions = isOpen ? actions : undefined;
-  const actionCount = actions.length;
-  function renderActions(): ReactNode {
-    return (
-      <View className="flex-row" style={{ width: actionCount * ACTION_WIDTH_PT }}>
-        {shownActions?.map((action) => (
-          <SwipeActionButton key={action.label} action={action} onPress={() => selectAction(action)} />
-        ))}
-      </View>
-    );
   }
 
   const content = (
@@ -136,18 +128,26 @@ export function SwipeRow({
         {children}
       </Pressable>
       {accessory}
+      {isOpen && <Pressable aria-hidden tabIndex={-1} onPress={closeRow} className="absolute inset-0" />}
     </>
   );
 
+  const openWidth = actions.length * ACTION_WIDTH_PT;
   return (
     <ContentContext value={content}>
+      {isOpen && (
+        <View className="absolute inset-y-0 right-0 flex-row" style={{ width: openWidth }}>
+          {actions.map((action) => (
+            <SwipeActionButton key={action.label} action={action} onPress={() => selectAction(action)} />
+          ))}
+        </View>
+      )}
       <Swipeable
         ref={swipeableRef}
-        enabled={actionCount > 0}
-        overshootRight={false}
-        renderRightActions={renderActions}
-        onSwipeableOpenStartDrag={handleSwipeStart}
-        onSwipeableClose={() => setOpenItemKey(undefined)}
+        openWidth={openWidth}
+        isOpen={isOpen}
+        onSwipeStart={handleSwipeStart}
+        onClose={() => setOpenItemKey(undefined)}
       >
         <RowContent />
       </Swipeable>
