@@ -53,6 +53,28 @@ test("ignores letter case and accents", () => {
   expect(getNames(sortByName(createFiles("Zoo", "été", "about")))).toEqual(["about", "été", "Zoo"]);
 });
 
+test("ignores an accent that is a separate code point", () => {
+  expect(getNames(sortByName(createFiles("ez", "e\u0301te\u0301", "ea")))).toEqual(["ea", "e\u0301te\u0301", "ez"]);
+});
+
+test("orders numbers by value after prefixes that differ in letter case", () => {
+  expect(getNames(sortByName(createFiles("IMG_10", "img_9")))).toEqual(["img_9", "IMG_10"]);
+});
+
+test("gives the same order for any order of the input", () => {
+  const names = fc.array(fc.string({ unit: fc.constantFrom(..."019.aAé\u0301\u0300"), maxLength: 5 }), {
+    minLength: 20,
+  });
+
+  fc.assert(
+    fc.property(names, (nameList) => {
+      const files = createFiles(...nameList);
+
+      expect(sortByName([...files].reverse())).toEqual(sortByName(files));
+    }),
+  );
+});
+
 test("keeps a link to a directory before the files in descending order", () => {
   const entries = [
     { name: "current", type: "symlink", size: 1, linkTarget: { type: "directory" } },
