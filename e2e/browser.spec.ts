@@ -15,6 +15,20 @@ async function submitDialog(page, text, buttonName) {
   await getButton(page.getByRole("alertdialog"), buttonName).click();
 }
 
+async function addDirectories(page, demoHost, directoryCount) {
+  for (let number = 1; number <= directoryCount; number += 1) mkdirSync(`${demoHost.siteDirectory}/site-${number}`);
+  await selectDirectoryAction(page, "Refresh");
+  await getRow(page, "site-1").hover();
+}
+
+/** Scrolls to the end of the list, which can grow, until the row `title` is there. */
+async function scrollToRow(page, title) {
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_000_000);
+    expect(await getRow(page, title).isVisible()).toBe(true);
+  }).toPass();
+}
+
 test("acceptance check 3: a renamed file has its new name after a refresh", async ({ page }) => {
   await swipeLeft(getRow(page, "robots.txt"));
   await getButton(page, "Rename").click();
@@ -110,6 +124,39 @@ test("swiping a row closes the row that was open", async ({ page }) => {
   await swipeLeft(getRow(page, "nginx.conf"));
 
   await expect(getButton(page, "Rename")).toHaveCount(1);
+});
+
+test("tapping a swiped row closes it without opening the file", async ({ page }) => {
+  const { y, height } = await getRow(page, "robots.txt").boundingBox();
+  await swipeLeft(getRow(page, "robots.txt"));
+  await getButton(page, "Rename").waitFor();
+
+  await page.mouse.click(40, y + height / 2);
+
+  await expect(getButton(page, "Rename")).toBeHidden();
+  await expect(getRow(page, "robots.txt")).toBeInViewport({ ratio: 1 });
+});
+
+test("a new order is shown from its first row", async ({ page, demoHost }) => {
+  await addDirectories(page, demoHost, 100);
+  await scrollToRow(page, "server.js");
+
+  await getButton(page, "Sort").click();
+  await page.getByRole("switch", { name: "Descending" }).click();
+  await getButton(page, "Close").click();
+
+  await expect(getRow(page, "site-100")).toBeInViewport();
+});
+
+test("going back restores the scroll position at the end of a large directory", async ({ page, demoHost }) => {
+  await addDirectories(page, demoHost, 2500);
+  await scrollToRow(page, "site-2500");
+  await getRow(page, "site-2500").click();
+  await page.getByText("This folder is empty").waitFor();
+
+  await getButton(page, "Back").click();
+
+  await expect(getRow(page, "site-2500")).toBeInViewport();
 });
 
 test("going back restores the scroll position of the parent directory", async ({ page, demoHost }) => {

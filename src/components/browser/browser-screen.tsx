@@ -1,4 +1,4 @@
-import { type ReactNode, type RefObject, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { ConnectionErrorPanel } from "@/components/connection/connection-error-panel";
 import { Screen } from "@/components/ui/screen";
 import { resolveInitialPath } from "@/core/servers/initial-path";
@@ -10,17 +10,25 @@ import { DirectoryView } from "./directory-view";
 import { EntryListSkeleton } from "./entry-list-skeleton";
 import { useOnRefocus } from "./use-on-refocus";
 
-function createHistoryEntry(path: string): { path: string; scrollOffsetRef: RefObject<number> } {
-  return { path, scrollOffsetRef: { current: 0 } };
-}
-
 function DirectoryNavigator({ server, initialPath }: { server: Server; initialPath: string }): ReactNode {
-  const [history, setHistory] = useState([createHistoryEntry(initialPath)]);
-  const { path, scrollOffsetRef } = history[history.length - 1];
+  const [history, setHistory] = useState([{ path: initialPath, scrollOffset: 0 }]);
+  const { path, scrollOffset } = history[history.length - 1];
+  const currentScrollOffsetRef = useRef(0);
+
+  function recordScrollOffset(offset: number): void {
+    currentScrollOffsetRef.current = offset;
+  }
 
   function openDirectory(nextPath: string): void {
+    if (nextPath === path) return;
     const index = history.findIndex((entry) => entry.path === nextPath);
-    setHistory(index === -1 ? [...history, createHistoryEntry(nextPath)] : history.slice(0, index + 1));
+    if (index === -1) {
+      const currentEntry = { path, scrollOffset: currentScrollOffsetRef.current };
+      setHistory([...history.slice(0, -1), currentEntry, { path: nextPath, scrollOffset: 0 }]);
+    } else {
+      setHistory(history.slice(0, index + 1));
+    }
+    recordScrollOffset(0);
   }
 
   return (
@@ -28,9 +36,10 @@ function DirectoryNavigator({ server, initialPath }: { server: Server; initialPa
       key={path}
       server={server}
       path={path}
-      scrollOffsetRef={scrollOffsetRef}
+      initialScrollOffset={scrollOffset}
+      onScrollOffsetChange={recordScrollOffset}
       onOpenDirectory={openDirectory}
-      onBack={history.length > 1 ? () => setHistory(history.slice(0, -1)) : undefined}
+      onBack={history.length > 1 ? () => openDirectory(history[history.length - 2].path) : undefined}
     />
   );
 }

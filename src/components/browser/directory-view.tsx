@@ -1,7 +1,7 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import FolderPlus from "lucide-react-native/icons/folder-plus";
 import Upload from "lucide-react-native/icons/upload";
-import { type ReactElement, type ReactNode, type RefObject, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TransferSummary } from "@/components/transfers/transfer-summary";
@@ -19,7 +19,7 @@ import { openEditor } from "@/lib/server-routes";
 import { BrowserHeader } from "./browser-header";
 import { DirectoryOverlays } from "./directory-overlays";
 import { EntryList } from "./entry-list";
-import { EntryRow } from "./entry-row";
+import { EntryRow, MIN_ROW_HEIGHT_PT } from "./entry-row";
 import type { Overlay } from "./overlay";
 import { PathBar } from "./path-bar";
 import { SelectionBar, SelectionHeader } from "./selection-bars";
@@ -35,7 +35,8 @@ const WIDE_MIN_WIDTH_PT = 1000;
 interface DirectoryViewProps {
   server: Server;
   path: string;
-  scrollOffsetRef: RefObject<number>;
+  initialScrollOffset: number;
+  onScrollOffsetChange(offset: number): void;
   onOpenDirectory(path: string): void;
   /** Returns to the previous directory. Absent in the first one. */
   onBack?(): void;
@@ -44,7 +45,8 @@ interface DirectoryViewProps {
 export function DirectoryView({
   server,
   path,
-  scrollOffsetRef,
+  initialScrollOffset,
+  onScrollOffsetChange,
   onOpenDirectory,
   onBack,
 }: DirectoryViewProps): ReactNode {
@@ -52,19 +54,20 @@ export function DirectoryView({
   const { directories } = useStores();
   const [query, setQuery] = useState("");
   const [overlay, showOverlay] = useState<Overlay>();
-  const listing = useListing(server.id, path, query);
+  const listing = useListing(server.id, path, query, Math.ceil(initialScrollOffset / MIN_ROW_HEIGHT_PT));
   const selection = useSelection(listing.visibleEntries);
+  const { paths: selectedPaths, toggle: toggleSelection } = selection;
   const commands = useDirectoryCommands(server.id, path);
   const { getSwipeActions, getMenuActions } = useEntryActions({
     serverId: server.id,
     commands,
     showOverlay,
-    startSelection: selection.toggle,
+    startSelection: toggleSelection,
   });
   const isTwoPane = useIsTwoPane();
   const isCompact = useIsCompact();
   const isWide = !useIsCompact(WIDE_MIN_WIDTH_PT) && isTwoPane;
-  useScreenBack(selection.paths ? selection.end : onBack);
+  useScreenBack(selectedPaths ? selection.end : onBack);
   useOnRefocus(() => directories.refresh(server.id, path));
 
   function openEntry(entry: BrowserEntry): void {
@@ -75,7 +78,7 @@ export function DirectoryView({
   }
 
   function renderEntry(entry: BrowserEntry): ReactElement {
-    if (!selection.paths) {
+    if (!selectedPaths) {
       return (
         <EntryRow
           entry={entry}
@@ -87,11 +90,11 @@ export function DirectoryView({
         />
       );
     }
-    const toggleEntry = (): void => selection.toggle(entry);
+    const toggleEntry = (): void => toggleSelection(entry);
     return (
       <EntryRow
         entry={entry}
-        isSelected={selection.paths.has(entry.path)}
+        isSelected={selectedPaths.has(entry.path)}
         isCompact={isCompact}
         swipeActions={[]}
         onPress={toggleEntry}
@@ -111,7 +114,7 @@ export function DirectoryView({
 
   return (
     <Screen>
-      {selection.paths ? (
+      {selectedPaths ? (
         <SelectionHeader selection={selection} visibleEntries={listing.visibleEntries} />
       ) : (
         <BrowserHeader server={server} path={path} onBack={onBack}>
@@ -136,15 +139,16 @@ export function DirectoryView({
       <EntryList
         server={server}
         listing={listing}
-        scrollOffsetRef={scrollOffsetRef}
+        initialScrollOffset={initialScrollOffset}
+        onScrollOffsetChange={onScrollOffsetChange}
         renderEntry={renderEntry}
         onClearQuery={() => setQuery("")}
         onCreateDirectory={() => showOverlay({ type: "new-directory" })}
       />
-      {selection.paths && (
+      {selectedPaths && (
         <SelectionBar serverId={server.id} selection={selection} commands={commands} showOverlay={showOverlay} />
       )}
-      {!selection.paths && !isWide && (
+      {!selectedPaths && !isWide && (
         <BottomBar>
           <View className="flex-1">{activity}</View>
           {!isCompact && (

@@ -1,11 +1,11 @@
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import SearchX from "lucide-react-native/icons/search-x";
-import { type ReactElement, type ReactNode, type RefObject, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl } from "react-native";
+import { ConnectionErrorBanner } from "@/components/connection/connection-error-banner";
 import { ConnectionErrorPanel } from "@/components/connection/connection-error-panel";
 import { Button } from "@/components/ui/button";
-import { ErrorBanner } from "@/components/ui/error-views";
 import { ScreenList } from "@/components/ui/screen-list";
 import { StatePanel } from "@/components/ui/state-panel";
 import type { BrowserEntry } from "@/core/browser/browser-entry";
@@ -22,7 +22,8 @@ const PRESORTED_SCREEN_COUNT = 10;
 interface EntryListProps {
   server: Server;
   listing: VisibleListing;
-  scrollOffsetRef: RefObject<number>;
+  initialScrollOffset: number;
+  onScrollOffsetChange(offset: number): void;
   renderEntry(entry: BrowserEntry): ReactElement;
   onClearQuery(): void;
   onCreateDirectory(): void;
@@ -32,7 +33,8 @@ interface EntryListProps {
 export function EntryList({
   server,
   listing,
-  scrollOffsetRef,
+  initialScrollOffset,
+  onScrollOffsetChange,
   renderEntry,
   onClearQuery,
   onCreateDirectory,
@@ -62,14 +64,7 @@ export function EntryList({
   return (
     <>
       {error ? (
-        <ErrorBanner error={error} className="mx-5 my-3">
-          <Button
-            variant="secondary"
-            className="mt-2 self-start bg-background"
-            label={t("common.retry")}
-            onPress={refresh}
-          />
-        </ErrorBanner>
+        <ConnectionErrorBanner serverId={server.id} error={error} onRetry={refresh} className="mx-5 my-3" />
       ) : null}
       {entries.length === 0 && (
         <StatePanel icon={FolderOpen} title={t("browser.empty.title")} message={t("browser.empty.message")}>
@@ -88,7 +83,9 @@ export function EntryList({
       )}
       {sortedEntries.length > 0 && (
         <ScreenList
-          scrollOffsetRef={scrollOffsetRef}
+          orderKey={listing.orderKey}
+          initialScrollOffset={initialScrollOffset}
+          onScrollOffsetChange={onScrollOffsetChange}
           data={sortedEntries}
           onEndReached={sortMoreEntries}
           onEndReachedThreshold={PRESORTED_SCREEN_COUNT}

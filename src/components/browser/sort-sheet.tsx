@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { SheetTitle } from "@/components/ui/action-sheet";
 import { RadioRow, SwitchRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { Sheet } from "@/components/ui/sheet";
+import { SheetTitle } from "@/components/ui/sheet-title";
 import { SORT_KEYS } from "@/core/settings/settings";
 import { useSettings } from "@/hooks/use-settings";
 

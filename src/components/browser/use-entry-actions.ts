@@ -35,23 +35,28 @@ export function useEntryActions({ serverId, commands, showOverlay, startSelectio
   const { t } = useTranslation();
   const { downloadEntries, shareEntry } = useTransferActions(serverId);
   const copyText = useCopyText();
+  const swipeLabels = {
+    rename: t("browser.actions.rename"),
+    move: t("browser.actions.move"),
+    delete: t("common.delete"),
+  };
 
   function getSwipeActions(entry: BrowserEntry): SwipeAction[] {
     return [
       {
-        label: t("browser.actions.rename"),
+        label: swipeLabels.rename,
         icon: Pencil,
         variant: "secondary",
         onSelect: () => showOverlay({ type: "rename", entry }),
       },
       {
-        label: t("browser.actions.move"),
+        label: swipeLabels.move,
         icon: FolderInput,
         variant: "primary",
         onSelect: () => showOverlay({ type: "move", entries: [entry] }),
       },
       {
-        label: t("common.delete"),
+        label: swipeLabels.delete,
         icon: Trash,
         variant: "destructive",
         isDestructive: true,
@@ -79,7 +84,7 @@ export function useEntryActions({ serverId, commands, showOverlay, startSelectio
       isFile && { label: t("browser.actions.share"), icon: Share, onSelect: () => shareEntry(entry) },
       renameAction,
       moveAction,
-      entry.type === "file" && {
+      (entry.type === "file" || entry.type === "directory") && {
         label: t("browser.actions.duplicate"),
         icon: CopyPlus,
         onSelect: () => commands.duplicateEntry(entry),

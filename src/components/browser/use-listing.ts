@@ -3,9 +3,13 @@ import { useStore } from "zustand";
 import type { BrowserEntry } from "@/core/browser/browser-entry";
 import { getListingKey, type Listing } from "@/core/browser/directory-cache";
 import { filterEntries, sortEntries } from "@/core/browser/sort-entries";
+import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useSettings } from "@/hooks/use-settings";
 import { useStores } from "@/hooks/use-stores";
 
+/** Until a new order has lasted for SETTLE_DELAY_MS, only enough rows to fill the tallest window are sorted. */
+const UNSETTLED_ROW_LIMIT = 60;
+const SETTLE_DELAY_MS = 250;
 const INITIAL_ROW_LIMIT = 2000;
 
 export interface VisibleListing extends Listing {
@@ -13,13 +17,15 @@ export interface VisibleListing extends Listing {
   visibleEntries: BrowserEntry[];
   /** The first of `visibleEntries` in the user's order. Sorting all of a large listing would delay its first rows. */
   sortedEntries: BrowserEntry[];
+  /** Changes with the query and the order, but not with a refresh. */
+  orderKey: string;
   /** Extends `sortedEntries`. Call it when the list nears its end. */
   sortMoreEntries(): void;
   refresh(): Promise<void>;
 }
 
-/** Returns the cached listing of `path` at once, and refreshes it. */
-export function useListing(serverId: string, path: string, query = ""): VisibleListing {
+/** Returns the cached listing of `path` at once, and refreshes it. The list opens at `initialRowIndex`. */
+export function useListing(serverId: string, path: string, query = "", initialRowIndex = 0): VisibleListing {
   const { directories, connections } = useStores();
   const [{ sortKey, sortsDescending, showsHiddenFiles }] = useSettings();
   const { entries, error } = useStore(directories, (listings) => listings.get(getListingKey(serverId, path))) ?? {};
@@ -31,7 +37,10 @@ export function useListing(serverId: string, path: string, query = ""): VisibleL
     });
   }, [directories, serverId, path]);
 
-  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
+  const [settledRowLimit, setSettledRowLimit] = useState(INITIAL_ROW_LIMIT + initialRowIndex);
+  const orderKey = JSON.stringify([entries !== undefined, query, sortKey, sortsDescending]);
+  const isSettled = useDebouncedValue(orderKey, SETTLE_DELAY_MS) === orderKey;
+  const rowLimit = isSettled ? settledRowLimit : UNSETTLED_ROW_LIMIT;
   const filteredEntries = useMemo(
     () => filterEntries(entries ?? [], query, showsHiddenFiles),
     [entries, query, showsHiddenFiles],
@@ -44,7 +53,7 @@ export function useListing(serverId: string, path: string, query = ""): VisibleL
   const visibleEntries = isPartlySorted ? filteredEntries : sortedEntries;
 
   function sortMoreEntries(): void {
-    if (isPartlySorted) setRowLimit(rowLimit * 2);
+    if (isPartlySorted && isSettled) setSettledRowLimit(rowLimit * 2);
   }
 
   function refresh(): Promise<void> {
@@ -52,5 +61,5 @@ export function useListing(serverId: string, path: string, query = ""): VisibleL
     return directories.refresh(serverId, path);
   }
 
-  return { entries, error, visibleEntries, sortedEntries, sortMoreEntries, refresh };
+  return { entries, error, visibleEntries, sortedEntries, orderKey, sortMoreEntries, refresh };
 }

@@ -1,39 +1,56 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useIsFocused } from "expo-router";
-import { type ReactNode, type RefObject, useRef, useState } from "react";
+import { type ReactNode, useLayoutEffect, useRef, useState } from "react";
 
-/** How far beyond the window rows stay mounted. FlashList's default differs between platforms. */
+/** How far beyond the window rows are mounted, once the visible ones are. FlashList's default differs between platforms. */
 const DRAW_DISTANCE_PT = 250;
+/** By default FlashList mounts its first rows two at a time, with a layout pass after each pair. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 24 };
 
 interface ScreenListProps<Item> extends FlashListProps<Item> {
-  /** Records the scroll offset, which a list that mounts later with the same ref restores. */
-  scrollOffsetRef?: RefObject<number>;
+  /** The list returns to its top when this changes. */
+  orderKey?: string;
+  initialScrollOffset?: number;
+  onScrollOffsetChange?(offset: number): void;
 }
 
 /** The virtualized list of a screen. It takes new `data` only while the screen is focused. */
-export function ScreenList<Item>({ data, scrollOffsetRef, ...props }: ScreenListProps<Item>): ReactNode {
+export function ScreenList<Item>({
+  data,
+  orderKey,
+  initialScrollOffset,
+  onScrollOffsetChange,
+  ...props
+}: ScreenListProps<Item>): ReactNode {
   const listRef = useRef<FlashListRef<Item>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
   // A covered screen has no layout, so FlashList would measure each new row as empty and mount all of them.
   const isFocused = useIsFocused();
   const [shownData, setShownData] = useState(isFocused ? data : []);
   if (isFocused && shownData !== data) setShownData(data);
 
-  function restoreScrollOffset(): void {
-    if (scrollOffsetRef?.current) listRef.current?.scrollToOffset({ offset: scrollOffsetRef.current, animated: false });
+  useLayoutEffect(() => {
+    if (orderKey !== undefined) listRef.current?.scrollToTop();
+  }, [orderKey]);
+
+  function handleLoad(): void {
+    setIsLoaded(true);
+    if (initialScrollOffset) listRef.current?.scrollToOffset({ offset: initialScrollOffset, animated: false });
   }
 
   function recordScrollOffset(offset: number): void {
     // The last event of a scroll can arrive after the list has unmounted, and then reports 0.
-    if (scrollOffsetRef && listRef.current) scrollOffsetRef.current = offset;
+    if (listRef.current) onScrollOffsetChange?.(offset);
   }
 
   return (
     <FlashList
       ref={listRef}
-      onLoad={restoreScrollOffset}
+      onLoad={handleLoad}
       onScroll={({ nativeEvent }) => recordScrollOffset(nativeEvent.contentOffset.y)}
       data={shownData}
-      drawDistance={DRAW_DISTANCE_PT}
+      overrideProps={OVERRIDE_PROPS}
+      drawDistance={isLoaded ? DRAW_DISTANCE_PT : 0}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
