@@ -1,20 +1,20 @@
 import { router, useGlobalSearchParams, useNavigationContainerRef } from "expo-router";
 import { CommonActions } from "expo-router/react-navigation";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { ActionSheet } from "@/components/ui/action-sheet";
 import { SectionTitle } from "@/components/ui/list-section";
 import { ScreenList } from "@/components/ui/screen-list";
 import { getLockedServerIds } from "@/core/account/tiers";
-import { formatServerAddress, type Server } from "@/core/servers/server";
+import type { Server } from "@/core/servers/server";
 import type { ServerGroup } from "@/core/servers/server-groups";
 import { useServerQuota } from "@/hooks/use-server-quota";
 import { useStores } from "@/hooks/use-stores";
 import { openBrowser } from "@/lib/server-routes";
 import { SCREEN_GUTTER_PT } from "@/theme/tokens";
 import { ServerCard } from "./server-card";
+import { ServerMenuContext } from "./servers-provider";
 import { useServerActions } from "./use-server-actions";
 
 /** A group's name, or a server. */
@@ -25,8 +25,8 @@ export function ServerList({ groups }: { groups: ServerGroup[] }): ReactNode {
   const { serverId: selectedServerId } = useGlobalSearchParams<{ serverId?: string }>();
   const navigation = useNavigationContainerRef();
   const lockedServerIds = getLockedServerIds(useStore(useStores().servers), useServerQuota().tier);
-  const { getSwipeActions, getMenuActions } = useServerActions();
-  const [menuServer, setMenuServer] = useState<Server>();
+  const { getSwipeActions } = useServerActions();
+  const openMenu = use(ServerMenuContext);
   const hasNamedGroup = groups.some((group) => group.name);
   const items = groups.flatMap<ListItem>((group) => (hasNamedGroup ? [group.name, ...group.servers] : group.servers));
 
@@ -52,29 +52,19 @@ export function ServerList({ groups }: { groups: ServerGroup[] }): ReactNode {
           isSelected={item.id === selectedServerId}
           swipeActions={getSwipeActions(item)}
           onPress={() => openServer(item)}
-          onLongPress={() => setMenuServer(item)}
+          onLongPress={() => openMenu(item)}
         />
       </View>
     );
   }
 
   return (
-    <>
-      <ScreenList
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={(item) => (typeof item === "string" ? `group:${item}` : item.id)}
-        getItemType={(item) => typeof item}
-        contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER_PT, paddingBottom: SCREEN_GUTTER_PT }}
-      />
-      {menuServer && (
-        <ActionSheet
-          title={menuServer.name}
-          location={formatServerAddress(menuServer)}
-          actions={getMenuActions(menuServer)}
-          onClose={() => setMenuServer(undefined)}
-        />
-      )}
-    </>
+    <ScreenList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => (typeof item === "string" ? `group:${item}` : item.id)}
+      getItemType={(item) => typeof item}
+      contentContainerStyle={{ paddingHorizontal: SCREEN_GUTTER_PT, paddingBottom: SCREEN_GUTTER_PT }}
+    />
   );
 }

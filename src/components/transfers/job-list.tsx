@@ -3,20 +3,36 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { SectionTitle } from "@/components/ui/list-section";
 import { ScreenList } from "@/components/ui/screen-list";
+import type { TransferJob } from "@/core/transfers/transfer-job";
 import { useStores } from "@/hooks/use-stores";
 import { SCREEN_GUTTER_PT } from "@/theme/tokens";
 import { JobRow } from "./job-row";
 import type { JobListItem } from "./job-sections";
 import { JobSheet } from "./job-sheet";
+import { isFinishedDownload } from "./job-status";
 import { TransferBanner } from "./transfer-banner";
+import { useDownloadCommands } from "./use-download-commands";
+import { useJobActions } from "./use-job-actions";
 
 export function JobList({ items }: { items: JobListItem[] }): ReactNode {
   const { t } = useTranslation();
   const [menuJobId, setMenuJobId] = useState<string>();
   const menuJob = useStore(useStores().transfers.jobs, (jobs) => jobs.find((job) => job.id === menuJobId));
+  const actions = useJobActions();
+  const { shareDownload } = useDownloadCommands();
+
+  function openMenu(job: TransferJob): void {
+    setMenuJobId(job.id);
+  }
+
+  function openJob(job: TransferJob): void {
+    if (isFinishedDownload(job) && !job.isDirectory) shareDownload(job);
+    else openMenu(job);
+  }
 
   function renderItem({ item }: { item: JobListItem }): ReactElement {
-    if (typeof item !== "string") return <JobRow job={item} onOpenMenu={setMenuJobId} />;
+    if (typeof item !== "string")
+      return <JobRow job={item} actions={actions} onPress={openJob} onLongPress={openMenu} />;
     return <SectionTitle title={item === "today" ? t("common.time.today") : t("transfers.earlier")} className="py-2" />;
   }
 

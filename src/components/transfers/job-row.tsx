@@ -2,11 +2,12 @@ import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Check from "lucide-react-native/icons/check";
 import Clock from "lucide-react-native/icons/clock";
+import CopyPlus from "lucide-react-native/icons/copy-plus";
 import FolderDown from "lucide-react-native/icons/folder-down";
 import FolderUp from "lucide-react-native/icons/folder-up";
 import SkipForward from "lucide-react-native/icons/skip-forward";
 import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -27,12 +28,11 @@ import { cn } from "@/lib/cn";
 import { TONES, type Tone } from "@/theme/tones";
 import { JobProgress } from "./job-progress";
 import { getJobStatus, hasJobStarted, isFinishedDownload, type JobStatus } from "./job-status";
-import { useDownloadCommands } from "./use-download-commands";
-import { useJobActions } from "./use-job-actions";
+import type { JobActions } from "./use-job-actions";
 import { useJobDescription } from "./use-job-description";
 
-const FILE_ICONS = { upload: ArrowUp, download: ArrowDown };
-const DIRECTORY_ICONS = { upload: FolderUp, download: FolderDown };
+const FILE_ICONS = { upload: ArrowUp, download: ArrowDown, duplicate: CopyPlus };
+const DIRECTORY_ICONS = { upload: FolderUp, download: FolderDown, duplicate: CopyPlus };
 
 /** For rows without a button. A banner already says that the device is offline. */
 const STATUS_BADGES: Partial<Record<JobStatus, { status: JobStatus; icon: IconComponent; tone?: Tone }>> = {
@@ -43,20 +43,28 @@ const STATUS_BADGES: Partial<Record<JobStatus, { status: JobStatus; icon: IconCo
   cancelled: { status: "cancelled", icon: X },
 };
 
-/** Subscribes to the job's progress itself, so that an update renders no other row. */
-export function JobRow({ job, onOpenMenu }: { job: TransferJob; onOpenMenu(jobId: string): void }): ReactNode {
+interface JobRowProps {
+  job: TransferJob;
+  actions: JobActions;
+  onPress(job: TransferJob): void;
+  onLongPress(job: TransferJob): void;
+}
+
+/**
+ * Subscribes to the job's progress itself, so that an update renders no other row. It is memoized because each job that
+ * finishes changes the index of all later rows, and FlashList then calls `renderItem` for them.
+ */
+export const JobRow = memo(function JobRow({ job, actions, onPress, onLongPress }: JobRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const progress = useStore(useStores().transfers.progress, (progressByJobId) => progressByJobId[job.id]);
   const isOnline = useStore(useServices().deviceStatus, (deviceStatus) => deviceStatus.isOnline);
   const { summary, notice } = useJobDescription(job, progress);
-  const { getPrimaryAction, getSwipeActions } = useJobActions();
-  const { shareDownload } = useDownloadCommands();
   const isCompact = useIsCompact();
   const name = toDisplayText(job.name);
   const status = getJobStatus(job, progress, isOnline);
   const showsProgress = !isJobFinished(job) && (hasJobStarted(job) || status === "paused");
-  const primaryAction = getPrimaryAction(job);
+  const primaryAction = actions.getPrimaryAction(job);
   const badge = primaryAction ? undefined : STATUS_BADGES[status];
   const statusText = t(`transfers.status.${status}`);
   // Voice control needs the visible texts first and in their order. The Set omits a status that is among them.
@@ -88,10 +96,10 @@ export function JobRow({ job, onOpenMenu }: { job: TransferJob; onOpenMenu(jobId
       <SwipeRow
         itemKey={job.id}
         aria-label={[name, ...labelParts].filter(Boolean).join(", ")}
-        actions={getSwipeActions(job)}
+        actions={actions.getSwipeActions(job)}
         accessory={primaryButton}
-        onPress={() => (isFinishedDownload(job) && !job.isDirectory ? shareDownload(job) : onOpenMenu(job.id))}
-        onLongPress={() => onOpenMenu(job.id)}
+        onPress={() => onPress(job)}
+        onLongPress={() => onLongPress(job)}
         className="bg-card px-3.5 py-3 active:bg-muted"
       >
         <View className={cn("min-h-11 flex-row items-center gap-3", primaryAction && "pr-[52px]")}>
@@ -122,4 +130,4 @@ export function JobRow({ job, onOpenMenu }: { job: TransferJob; onOpenMenu(jobId
       </SwipeRow>
     </View>
   );
-}
+});

@@ -35,7 +35,7 @@ type ActionName = keyof typeof ACTION_ICONS;
 
 const DESTRUCTIVE_ACTIONS: ActionName[] = ["cancel", "cancelAll", "deleteDownload", "deleteAllDownloads"];
 
-interface JobActions {
+export interface JobActions {
   /** The action of the button on the job's row. */
   getPrimaryAction(job: TransferJob): MenuAction | undefined;
   getSwipeActions(job: TransferJob): SwipeAction[];
