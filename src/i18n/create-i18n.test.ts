@@ -18,6 +18,13 @@ test.each([
   expect(createDeviceI18n(languageTag).t("transfers.files.total", { count: 2 })).toBe(expected);
 });
 
+test.each([
+  ["en-GB", "12,000 files"],
+  ["fr-FR", "12\u202f000 fichiers"],
+])("groups the digits of a count in %s", (languageTag, expected) => {
+  expect(createDeviceI18n(languageTag).t("transfers.files.total", { count: 12_000 })).toBe(expected);
+});
+
 test("applies another locale synchronously", () => {
   const i18n = createDeviceI18n("en-GB");
 

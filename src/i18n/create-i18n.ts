@@ -1,5 +1,6 @@
 import { createInstance, type i18n } from "i18next";
 import type { Language, Locale } from "@/core/settings/languages";
+import { getFormatters } from "./formatters";
 
 // `require` inside a function defers evaluation, so start-up loads only the language in use.
 const CATALOG_LOADERS: Record<Language, () => object> = {
@@ -29,5 +30,9 @@ export function createI18n(): i18n {
     // React renders strings as text, so HTML escaping would only corrupt paths.
     interpolation: { escapeValue: false },
   });
+  // The built-in formatter constructs and keeps an Intl.NumberFormat for each combination of a text's other values.
+  instance.services.formatter?.add("number", (value: number) =>
+    getFormatters(instance.getFixedT(instance.language), instance.language).formatNumber(value),
+  );
   return instance;
 }
