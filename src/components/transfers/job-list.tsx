@@ -17,7 +17,7 @@ import { useJobActions } from "./use-job-actions";
 export function JobList({ items }: { items: JobListItem[] }): ReactNode {
   const { t } = useTranslation();
   const [menuJobId, setMenuJobId] = useState<string>();
-  const menuJob = useStore(useStores().transfers.jobs, (jobs) => jobs.find((job) => job.id === menuJobId));
+  const menuJob = useStore(useStores().transfers.jobs, (jobs) => menuJobId && jobs.find((job) => job.id === menuJobId));
   const actions = useJobActions();
   const { shareDownload } = useDownloadCommands();
 

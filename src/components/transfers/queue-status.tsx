@@ -14,12 +14,12 @@ export function QueueStatus(): ReactNode {
   const { formatBytes } = useFormatters();
   const { transfers } = useStores();
   const jobs = useStore(transfers.jobs);
-  const { bytesPerSecond } = getTransferTotals(jobs, useStore(transfers.progress));
   const state = STATES_BY_PRIORITY.find((candidate) => jobs.some((job) => job.state === candidate));
-  const count = jobs.filter((job) => job.state === state).length;
+  const countedJobs = jobs.filter((job) => job.state === state);
+  const { bytesPerSecond } = getTransferTotals(countedJobs, useStore(transfers.progress));
   return (
     <Text variant="subtitle" numberOfLines={1}>
-      {state ? t(`transfers.count.${state}`, { count }) : t("transfers.idle")}
+      {state ? t(`transfers.count.${state}`, { count: countedJobs.length }) : t("transfers.idle")}
       {bytesPerSecond > 0 && ` · ${t("transfers.rate", { bytes: formatBytes(bytesPerSecond) })}`}
     </Text>
   );

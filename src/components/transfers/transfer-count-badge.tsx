@@ -10,11 +10,10 @@ const MAX_SHOWN_COUNT = 99;
 
 /** Shows the number of active jobs on the tab's icon, or "!" if none is active and one has failed. */
 export function TransferCountBadge(): ReactNode {
-  const { transfers } = useStores();
-  const activeCount = useStore(transfers.jobs, (jobs) => jobs.filter(isJobActive).length);
-  const hasFailedJob = useStore(transfers.jobs, (jobs) => jobs.some((job) => job.state === "failed"));
+  const jobs = useStore(useStores().transfers.jobs);
+  const activeCount = jobs.filter(isJobActive).length;
   const isIdle = activeCount === 0;
-  if (isIdle && !hasFailedJob) return null;
+  if (isIdle && !jobs.some((job) => job.state === "failed")) return null;
 
   const countText = activeCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : activeCount;
   return (
