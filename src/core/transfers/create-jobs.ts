@@ -29,10 +29,11 @@ function createBatch(server: JobServer, subjects: JobSubject[]): TransferJob[] {
   const batchId = crypto.randomUUID();
   const createdAt = Date.now();
   return subjects.map(({ size, ...subject }) => ({
+    // With a spread first, V8 gives each job its own hidden class, which slows every scan of the queue.
+    id: crypto.randomUUID(),
     ...subject,
     ...UNSTARTED_JOB,
     ...server,
-    id: crypto.randomUUID(),
     batchId,
     state: "queued",
     attempts: 0,
