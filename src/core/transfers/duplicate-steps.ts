@@ -54,9 +54,13 @@ export function createDuplicateSteps(run: JobRun, dependencies: DestinationDepen
     return entries.map(toChildItem);
   }
 
-  async function copyFile({ id, localPath, isLink }: TransferItem): Promise<"done"> {
-    // A copy that is meant as a backup must not pass for complete without its links.
-    if (isLink) throw new RemoteError("link-not-copied", { path: getRemoteSourcePath(run, id) });
+  /** FTP cannot create links, and a copy that is meant as a backup must not pass for complete without them. */
+  async function verifyLinkAdded({ id }: TransferItem): Promise<"done"> {
+    if (await findEntry(client, getRemotePath(run, id))) return "done";
+    throw new RemoteError("link-not-copied", { path: getRemoteSourcePath(run, id) });
+  }
+
+  async function copyFile({ id, localPath }: TransferItem): Promise<"done"> {
     if (!(await localFiles.stat(localPath))) {
       await localFiles.moveFile(await downloadFile(run, id, limitStreams), localPath);
       manifest.updateItem(id, { partialFileId: undefined, contiguousAckedOffset: 0 });
@@ -70,6 +74,9 @@ export function createDuplicateSteps(run: JobRun, dependencies: DestinationDepen
     expandDirectory,
     hasDestinationDirectory: async () => (await findEntry(client, run.job.remotePath)) !== null,
     chooseDestinationDirectory: () => retryIfNameTaken(claimDirectory),
-    transferFile: (file) => (file.size > MAX_BUFFERED_FILE_BYTES ? limitStagedFiles(copyFile, file) : copyFile(file)),
+    transferFile(file) {
+      if (file.isLink) return verifyLinkAdded(file);
+      return file.size > MAX_BUFFERED_FILE_BYTES ? limitStagedFiles(copyFile, file) : copyFile(file);
+    },
   };
 }

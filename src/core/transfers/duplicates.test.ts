@@ -81,6 +81,14 @@ test("reports a link as missing from the copy, and copies the rest", async () =>
   ]);
 });
 
+test("Retry finishes once the user has added the missing link", async () => {
+  remote.files.addLink("/site/v1.2/uploads", "assets");
+  const failedJob = await runDuplicate();
+  remote.files.addLink("/site/v1.2 (1)/uploads", "assets");
+
+  expect(await fixture.runRetry(failedJob)).toMatchObject({ state: "done" });
+});
+
 test("keeps no copied file on the device while another has failed", async () => {
   remote.files.addFile("/site/v1.2/.env", "secret").mode = 0;
 
