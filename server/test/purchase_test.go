@@ -130,6 +130,24 @@ func TestRepeatedReceiptChangesNothing(t *testing.T) {
 	assert.Equal(t, expected, decodeSuccess[api.Account](t, user.verifyPurchase(receipt)))
 }
 
+func TestRepeatedReceiptDoesNotRestoreAWithdrawnTier(t *testing.T) {
+	server := startServer(t)
+	user := server.signIn(userEmail)
+	receipt := appStoreChain.signReceipt(nil)
+	require.Equal(t, http.StatusOK, user.verifyPurchase(receipt).status)
+	server.executeSQL("UPDATE accounts SET tier = 'free'")
+
+	assert.Equal(t, api.TierFree, decodeSuccess[api.Account](t, user.verifyPurchase(receipt)).Tier)
+}
+
+func TestNewPurchaseRaisesAWithdrawnTier(t *testing.T) {
+	server := startServer(t)
+	user := server.signInWithPersonalTier(userEmail)
+	server.executeSQL("UPDATE accounts SET tier = 'free'")
+
+	assert.Equal(t, api.TierPersonal, user.buyProduct(api.ProductIDPersonal).Tier)
+}
+
 func TestProRaisesPersonal(t *testing.T) {
 	user := startServer(t).signInWithPersonalTier(userEmail)
 

@@ -28,7 +28,8 @@ type purchase struct {
 }
 
 // RecordPurchase assigns a verified transaction to the account, and raises the account to the product's tier.
-// It is idempotent and never lowers the tier.
+// It never lowers the tier. A repeat changes nothing, so a receipt that was signed before its refund cannot restore
+// a tier that an operator has withdrawn.
 func (s *Service) RecordPurchase(
 	ctx context.Context, accountID uuid.UUID, store api.Store, transaction receipt.Transaction,
 ) error {
@@ -44,16 +45,26 @@ func (s *Service) RecordPurchase(
 		PurchasedAt:   transaction.PurchasedAt,
 	}
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&row).Error; err != nil {
-			return fmt.Errorf("create purchase: %w", err)
+		result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&row)
+		if result.Error != nil {
+			return fmt.Errorf("create purchase: %w", result.Error)
 		}
-		if err := tx.Take(&row).Error; err != nil {
-			return fmt.Errorf("read purchase: %w", err)
-		}
-		if row.AccountID != accountID {
-			return apierror.New(api.ErrorCodePurchaseClaimed, "transaction belongs to another account")
+		if result.RowsAffected == 0 {
+			return checkOwner(tx, row)
 		}
 		return tx.Model(&account{ID: accountID}).Where("tier < ?", tier).
 			Updates(account{Tier: tier, PurchasedAt: &row.PurchasedAt}).Error
 	})
+}
+
+// checkOwner fails if the transaction of repeated is stored for another account.
+func checkOwner(tx *gorm.DB, repeated purchase) error {
+	stored := purchase{Store: repeated.Store, TransactionID: repeated.TransactionID}
+	if err := tx.Take(&stored).Error; err != nil {
+		return fmt.Errorf("read purchase: %w", err)
+	}
+	if stored.AccountID != repeated.AccountID {
+		return apierror.New(api.ErrorCodePurchaseClaimed, "transaction belongs to another account")
+	}
+	return nil
 }
