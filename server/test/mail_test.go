@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"siteskiff/server/api"
 )
@@ -58,6 +59,23 @@ func TestRejectedMailIsReported(t *testing.T) {
 	actual := server.createClient().requestCode(userEmail)
 
 	assertFailure(t, http.StatusServiceUnavailable, api.ErrorCodeMailUnavailable, actual)
+}
+
+func TestAcceptedMailSucceedsWhenTheConnectionThenDrops(t *testing.T) {
+	server := startServer(t)
+	server.mailServer.closesAfterMessage.Store(true)
+
+	assert.Equal(t, http.StatusNoContent, server.createClient().requestCode(userEmail).status)
+}
+
+func TestFailedResendKeepsTheDeliveredCode(t *testing.T) {
+	server := startServer(t)
+	code := server.createClient().receiveCode(userEmail)
+	server.mailServer.setRecipientHandler(rejectRecipient)
+
+	require.Equal(t, http.StatusServiceUnavailable, server.createClient().requestCode(userEmail).status)
+
+	assert.Equal(t, http.StatusOK, server.createClient().verifyCode(userEmail, code).status)
 }
 
 func TestMailOutageDoesNotCountAgainstTheEmailLimit(t *testing.T) {

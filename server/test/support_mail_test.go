@@ -27,6 +27,8 @@ type mailServer struct {
 	port               int
 	messageByRecipient sync.Map
 	recipientHandler   atomic.Pointer[func(recipient string) error]
+	// closesAfterMessage drops the connection once a message is accepted, before RSET and QUIT.
+	closesAfterMessage atomic.Bool
 }
 
 func startMailServer(t *testing.T) *mailServer {
@@ -34,8 +36,8 @@ func startMailServer(t *testing.T) *mailServer {
 	require.NoError(t, err)
 	started := &mailServer{t: t, port: listener.Addr().(*net.TCPAddr).Port}
 	started.setRecipientHandler(acceptRecipient)
-	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return &smtpSession{server: started}, nil
+	smtpServer := smtp.NewServer(smtp.BackendFunc(func(connection *smtp.Conn) (smtp.Session, error) {
+		return &smtpSession{server: started, connection: connection.Conn()}, nil
 	}))
 	go func() { _ = smtpServer.Serve(listener) }()
 	t.Cleanup(func() { _ = listener.Close() })
@@ -63,6 +65,7 @@ func rejectRecipient(recipient string) error {
 
 type smtpSession struct {
 	server            *mailServer
+	connection        net.Conn
 	sender, recipient string
 }
 
@@ -90,7 +93,12 @@ func (s *smtpSession) Data(reader io.Reader) error {
 	return err
 }
 
-func (s *smtpSession) Reset() {}
+// Reset runs after the reply to each message.
+func (s *smtpSession) Reset() {
+	if s.recipient != "" && s.server.closesAfterMessage.Load() {
+		_ = s.connection.Close()
+	}
+}
 
 func (s *smtpSession) Logout() error {
 	return nil

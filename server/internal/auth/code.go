@@ -24,6 +24,7 @@ const (
 	CodeLifetime = 10 * time.Minute
 
 	maxAttemptsPerCode = 5
+	storeResultTimeout = 5 * time.Second
 )
 
 var (
@@ -45,11 +46,10 @@ type signInCode struct {
 	ExpiresAt    time.Time
 }
 
-// RequestCode mails a new code to email, replacing any earlier one. It does not read accounts, so neither its
-// result nor its duration reveals whether email has one.
+// RequestCode mails a new code to email, which replaces any earlier one once the mail server accepts it. It does not
+// read accounts, so neither its result nor its duration reveals whether email has one.
 func (s *Service) RequestCode(ctx context.Context, email string, language api.Language, clientAddress string) error {
 	email = strings.ToLower(email)
-	emailHMAC := computeHMAC(s.subjectKey, email)
 	if err := s.countRequest(ctx, clientAddress, hourlyCodesPerAddress); err != nil {
 		return err
 	}
@@ -61,18 +61,23 @@ func (s *Service) RequestCode(ctx context.Context, email string, language api.La
 	if err != nil {
 		return err
 	}
-	row := signInCode{EmailHMAC: emailHMAC, CodeHMAC: s.hashCode(email, code), ExpiresAt: time.Now().Add(CodeLifetime)}
-	if err := s.db.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error; err != nil {
-		return fmt.Errorf("store code: %w", err)
-	}
+	sendErr := s.mailer.SendCode(ctx, email, code, language)
 
-	if err := s.mailer.SendCode(ctx, email, code, language); err != nil {
+	// A slow mail server can outlast the deadline of ctx, and its result must still be stored.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), storeResultTimeout)
+	defer cancel()
+	emailHMAC := computeHMAC(s.subjectKey, email)
+	if sendErr != nil {
 		// Without the refund, retries during a mail outage would lock the user out after it ends.
-		err = errors.Join(err,
+		err = errors.Join(sendErr,
 			hourlyCodesPerEmail.RefundRequest(ctx, s.db, emailHMAC),
 			dailyCodesPerEmail.RefundRequest(ctx, s.db, emailHMAC))
 		s.logger.ErrorContext(ctx, "sending a sign-in code failed", "error", err)
 		return errMailUnavailable
+	}
+	row := signInCode{EmailHMAC: emailHMAC, CodeHMAC: s.hashCode(email, code), ExpiresAt: time.Now().Add(CodeLifetime)}
+	if err := s.db.WithContext(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error; err != nil {
+		return fmt.Errorf("store code: %w", err)
 	}
 	return nil
 }

@@ -71,6 +71,10 @@ func (m *SMTPMailer) SendCode(ctx context.Context, email, code string, language 
 	message.SetBodyString(gomail.TypeTextPlain, fmt.Sprintf(format.body, code, int(auth.CodeLifetime.Minutes())))
 
 	err := m.client.DialAndSendWithContext(ctx, message)
+	if message.IsDelivered() {
+		// Only the RSET or QUIT after the accepted message can have failed.
+		return nil
+	}
 	if sendErr, ok := errors.AsType[*gomail.SendError](err); ok {
 		// The text of a SendError names the recipient.
 		return fmt.Errorf("%s: SMTP status %d", sendErr.Reason, sendErr.ErrorCode())
