@@ -119,6 +119,7 @@ func TestClientBehindTrustedProxiesIsTheLastUntrustedHop(t *testing.T) {
 	server.createForwardedClient("203.0.113.1").exhaustAddressLimit()
 	expectedStatuses := map[string]int{
 		"203.0.113.1":              http.StatusTooManyRequests,
+		"203.0.113.1:50123":        http.StatusTooManyRequests,
 		"::ffff:203.0.113.1":       http.StatusTooManyRequests,
 		"203.0.113.2, 203.0.113.1": http.StatusTooManyRequests,
 		"203.0.113.1, 192.0.2.7":   http.StatusTooManyRequests,

@@ -22,11 +22,11 @@ const (
 )
 
 type settings struct {
-	ListenAddress  string         `env:"LISTEN_ADDRESS" envDefault:":8080"`
-	DatabaseURL    string         `env:"DATABASE_URL,notEmpty"`
-	SigningSecret  string         `env:"SIGNING_SECRET,notEmpty"`
-	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
-	SMTP           mail.Settings  `envPrefix:"SMTP_"`
+	ListenAddress  string        `env:"LISTEN_ADDRESS" envDefault:":8080"`
+	DatabaseURL    string        `env:"DATABASE_URL,notEmpty"`
+	SigningSecret  string        `env:"SIGNING_SECRET,notEmpty"`
+	TrustedProxies []string      `env:"TRUSTED_PROXIES"`
+	SMTP           mail.Settings `envPrefix:"SMTP_"`
 
 	AppStoreRootCertificate string   `env:"APP_STORE_ROOT_CERTIFICATE_FILE,file"`
 	AppStoreEnvironments    []string `env:"APP_STORE_ENVIRONMENTS" envDefault:"Production"`
@@ -43,6 +43,10 @@ func LoadOptions(environment []string, logger *slog.Logger) (server.Options, err
 		return server.Options{}, fmt.Errorf("SIGNING_SECRET has %d bytes, expected at least %d",
 			len(parsed.SigningSecret), minSigningSecretBytes)
 	}
+	trustedProxies, err := parseTrustedProxies(parsed.TrustedProxies)
+	if err != nil {
+		return server.Options{}, err
+	}
 	mailer, err := mail.NewSMTPMailer(parsed.SMTP)
 	if err != nil {
 		return server.Options{}, err
@@ -55,14 +59,31 @@ func LoadOptions(environment []string, logger *slog.Logger) (server.Options, err
 		ListenAddress:  parsed.ListenAddress,
 		DatabaseURL:    parsed.DatabaseURL,
 		SigningSecret:  parsed.SigningSecret,
-		TrustedProxies: parsed.TrustedProxies,
+		TrustedProxies: trustedProxies,
 		Mailer:         mailer,
 		Verifiers:      verifiers,
 		Logger:         logger,
 	}, nil
 }
 
+func parseTrustedProxies(ranges []string) ([]netip.Prefix, error) {
+	var prefixes []netip.Prefix
+	for _, addressRange := range ranges {
+		prefix, err := netip.ParsePrefix(addressRange)
+		if err != nil {
+			return nil, fmt.Errorf("TRUSTED_PROXIES: %w", err)
+		}
+		prefixes = append(prefixes, prefix)
+	}
+	return prefixes, nil
+}
+
 func createVerifiers(parsed settings) (receipt.Verifiers, error) {
+	for _, environment := range parsed.AppStoreEnvironments {
+		if environment != "Production" && environment != "Sandbox" {
+			return nil, fmt.Errorf("APP_STORE_ENVIRONMENTS contains %q, expected Production or Sandbox", environment)
+		}
+	}
 	verifiers := receipt.Verifiers{}
 	if parsed.AppStoreRootCertificate != "" {
 		verifier, err := receipt.NewAppStoreVerifier(appID, []byte(parsed.AppStoreRootCertificate), parsed.AppStoreEnvironments)

@@ -37,9 +37,10 @@ func TestMissingOrInvalidSettingIsNamed(t *testing.T) {
 		"SMTP_FROM=":               "SMTP_FROM",
 		"SMTP_FROM=sign-in":        "SMTP_FROM",
 		"SMTP_SECURITY=ssl":        "SMTP_SECURITY",
-		"TRUSTED_PROXIES=proxy":    "TrustedProxies",
+		"TRUSTED_PROXIES=proxy":    "TRUSTED_PROXIES",
 		"GOOGLE_PLAY_PUBLIC_KEY=?": "GOOGLE_PLAY_PUBLIC_KEY",
 
+		"APP_STORE_ENVIRONMENTS=Production, Sandbox":  "APP_STORE_ENVIRONMENTS",
 		"APP_STORE_ROOT_CERTIFICATE_FILE=missing.cer": "APP_STORE_ROOT_CERTIFICATE_FILE",
 		"APP_STORE_ROOT_CERTIFICATE_FILE=config.go":   "APP_STORE_ROOT_CERTIFICATE_FILE",
 	}

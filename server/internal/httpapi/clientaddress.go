@@ -20,7 +20,7 @@ func (h *handlers) getClientAddress(c *fiber.Ctx) string {
 
 	forwardedFor := bytes.Join(c.Request().Header.PeekAll(fiber.HeaderXForwardedFor), []byte(","))
 	for _, hop := range slices.Backward(strings.Split(string(forwardedFor), ",")) {
-		hopAddress, err := netip.ParseAddr(strings.TrimSpace(hop))
+		hopAddress, err := parseHop(strings.TrimSpace(hop))
 		if err != nil || !h.isTrustedProxy(address) {
 			break
 		}
@@ -31,6 +31,14 @@ func (h *handlers) getClientAddress(c *fiber.Ctx) string {
 		return netip.PrefixFrom(address, ipv6ClientPrefixBits).Masked().String()
 	}
 	return address.String()
+}
+
+// parseHop also accepts "203.0.113.1:50123", since some proxies append the client's port.
+func parseHop(hop string) (netip.Addr, error) {
+	if addressPort, err := netip.ParseAddrPort(hop); err == nil {
+		return addressPort.Addr(), nil
+	}
+	return netip.ParseAddr(hop)
 }
 
 func (h *handlers) isTrustedProxy(address netip.Addr) bool {
