@@ -15,7 +15,7 @@ const closeCodeUnauthorized = 4401
 
 func TestReadyEventCarriesTheCurrentState(t *testing.T) {
 	user := startServer(t).signInWithPersonalTier(userEmail)
-	user.putVault(0, "first")
+	user.storeVault(0, "first")
 
 	assert.JSONEq(t, `{"type": "ready", "tier": "personal", "vaultVersion": 1}`, user.openSocket().readEvent())
 }
@@ -31,8 +31,8 @@ func TestVaultChangesReachASocketOnAnotherReplica(t *testing.T) {
 	phone := server.signInWithPersonalTier(userEmail)
 	tabletSocket := server.startReplica().signIn(userEmail).subscribeToEvents()
 
-	phone.putVault(0, "first")
-	phone.putVault(1, "second")
+	phone.storeVault(0, "first")
+	phone.storeVault(1, "second")
 
 	assert.JSONEq(t, `{"type": "vaultChanged", "vaultVersion": 1}`, tabletSocket.readEvent())
 	assert.JSONEq(t, `{"type": "vaultChanged", "vaultVersion": 2}`, tabletSocket.readEvent())
@@ -52,7 +52,7 @@ func TestSocketReceivesNoEventOfAnotherAccount(t *testing.T) {
 	user := server.signIn(userEmail)
 	userSocket := user.subscribeToEvents()
 
-	server.signInWithPersonalTier(otherEmail).putVault(0, "other")
+	server.signInWithPersonalTier(otherEmail).storeVault(0, "other")
 	user.buyProduct(api.ProductIDPro)
 
 	assert.JSONEq(t, `{"type": "tierChanged", "tier": "pro"}`, userSocket.readEvent())

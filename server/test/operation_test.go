@@ -146,7 +146,7 @@ func TestLogContainsNoEmailCodeTokenOrCiphertext(t *testing.T) {
 	server := startServer(t)
 	user := server.signInWithPersonalTier(userEmail)
 	code := user.receiveCode(userEmail)
-	user.putVault(0, ciphertext)
+	user.storeVault(0, ciphertext)
 	user.send(http.MethodGet, "/"+userEmail+"?token="+user.session.Token, nil)
 	server.mailServer.setRecipientHandler(rejectRecipient)
 	user.requestCode(userEmail)

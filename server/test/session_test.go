@@ -101,7 +101,7 @@ func TestLogoutOthersRevokesOnlyTheAccountsOtherSessions(t *testing.T) {
 func TestDeleteAccountRemovesAllOfItsRows(t *testing.T) {
 	server := startServer(t)
 	user := server.signInWithPersonalTier(userEmail)
-	user.putVault(0, "first")
+	user.storeVault(0, "first")
 
 	require.Equal(t, http.StatusNoContent, user.send(http.MethodDelete, "/account", nil).status)
 
@@ -114,7 +114,7 @@ func TestDeleteAccountRemovesAllOfItsRows(t *testing.T) {
 func TestDeleteAccountKeepsOtherAccounts(t *testing.T) {
 	server := startServer(t)
 	otherUser := server.signInWithPersonalTier(otherEmail)
-	otherUser.putVault(0, "other")
+	otherUser.storeVault(0, "other")
 
 	server.signIn(userEmail).send(http.MethodDelete, "/account", nil)
 

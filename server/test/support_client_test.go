@@ -152,6 +152,11 @@ func (c client) putVault(expectedVersion int64, ciphertext string) response {
 	return c.send(http.MethodPut, "/vault", createVaultWrite(expectedVersion, ciphertext))
 }
 
+// storeVault is putVault for a test's set-up, which must succeed for the assertions to mean anything.
+func (c client) storeVault(expectedVersion int64, ciphertext string) {
+	decodeSuccess[api.VaultRevision](c.server.t, c.putVault(expectedVersion, ciphertext))
+}
+
 func (c client) verifyPurchase(receipt api.Receipt) response {
 	return c.send(http.MethodPost, "/purchase/verify", receipt)
 }

@@ -49,7 +49,7 @@ func TestExpectedVersionZeroCreatesVersionOne(t *testing.T) {
 
 func TestWriteReplacesEveryField(t *testing.T) {
 	user := startServer(t).signInWithPersonalTier(userEmail)
-	user.putVault(0, "first")
+	user.storeVault(0, "first")
 	write := api.VaultWrite{
 		ExpectedVersion:      1,
 		Ciphertext:           []byte{0, 255, 1},
@@ -78,15 +78,15 @@ func TestWriteReplacesEveryField(t *testing.T) {
 func TestAccountWithAVaultHasSyncEnabled(t *testing.T) {
 	user := startServer(t).signInWithPersonalTier(userEmail)
 
-	user.putVault(0, "first")
+	user.storeVault(0, "first")
 
 	assert.True(t, user.getAccount().SyncEnabled)
 }
 
 func TestWriteAtAnotherVersionConflictsAndChangesNothing(t *testing.T) {
 	user := startServer(t).signInWithPersonalTier(userEmail)
-	user.putVault(0, "first")
-	user.putVault(1, "second")
+	user.storeVault(0, "first")
+	user.storeVault(1, "second")
 	expected := user.getVault()
 
 	for _, expectedVersion := range []int64{0, 1, 3} {
@@ -122,7 +122,7 @@ func TestExactlyOneOfFiftyConcurrentWritesWins(t *testing.T) {
 
 func TestUserCannotReadAnotherUsersVault(t *testing.T) {
 	server := startServer(t)
-	server.signInWithPersonalTier(otherEmail).putVault(0, "other")
+	server.signInWithPersonalTier(otherEmail).storeVault(0, "other")
 
 	actual := server.signInWithPersonalTier(userEmail).send(http.MethodGet, "/vault", nil)
 
@@ -132,8 +132,8 @@ func TestUserCannotReadAnotherUsersVault(t *testing.T) {
 func TestUserCannotWriteAnotherUsersVault(t *testing.T) {
 	server := startServer(t)
 	user, otherUser := server.signInWithPersonalTier(userEmail), server.signInWithPersonalTier(otherEmail)
-	user.putVault(0, "own")
-	otherUser.putVault(0, "other")
+	user.storeVault(0, "own")
+	otherUser.storeVault(0, "other")
 	expected := otherUser.getVault()
 
 	body := overrideVaultFields(t, fields{"expectedVersion": 1, "accountId": otherUser.session.Account.ID})
@@ -151,7 +151,7 @@ func TestFreeTierCannotWrite(t *testing.T) {
 func TestDowngradeMakesTheVaultReadOnly(t *testing.T) {
 	server := startServer(t)
 	user := server.signInWithPersonalTier(userEmail)
-	user.putVault(0, "first")
+	user.storeVault(0, "first")
 
 	server.executeSQL("UPDATE accounts SET tier = 'free'")
 
