@@ -1,6 +1,7 @@
 import { generateKeyPairSync } from "node:crypto";
 import { keys } from "@dev/node/node-services";
 import { BerWriter } from "asn1";
+import { decodeLosslessUtf8 } from "@/core/encoding/lossless-utf8";
 import { encodeFields, encodeUint32 } from "./wire-format";
 
 function generatePem(type, options = {}, encoding = {}) {
@@ -45,6 +46,13 @@ describe("a pasted key", () => {
 
     expect(await keys.importPrivateKey(privateKey, "unneeded")).toBe(privateKey);
   });
+});
+
+test("reads a key file that PowerShell saved as UTF-16", async () => {
+  const privateKey = await keys.generatePrivateKey();
+  const text = decodeLosslessUtf8(Buffer.from(`\ufeff${privateKey}`, "utf16le"));
+
+  expect(await keys.importPrivateKey(text, "")).toBe(privateKey);
 });
 
 describe("error codes", () => {

@@ -22,7 +22,7 @@ export interface KeyDescription extends HostIdentity {
 export interface KeyService {
   /**
    * Converts an OpenSSH, PEM, PKCS#8 or PuTTY key to an unencrypted OpenSSH key. Decrypting blocks the thread for
-   * seconds, so render a busy state first.
+   * seconds, so render a busy state first. Decode a file with `decodeLosslessUtf8`.
    */
   importPrivateKey(text: string, passphrase: string): Promise<string>;
   /** Returns a new Ed25519 key as an unencrypted OpenSSH key. */
@@ -32,8 +32,10 @@ export interface KeyService {
 
 export function createKeyService(crypto: PlatformCrypto, deriveArgon2: DeriveArgon2): KeyService {
   return {
-    async importPrivateKey(text, passphrase) {
-      if (text.length > MAX_KEY_FILE_BYTES) throw new KeyError("unknown-format", `length=${text.length}`);
+    async importPrivateKey(rawText, passphrase) {
+      if (rawText.length > MAX_KEY_FILE_BYTES) throw new KeyError("unknown-format", `length=${rawText.length}`);
+      // Windows PowerShell redirects output as UTF-16, which puts a zero byte beside each ASCII character.
+      const text = rawText.replaceAll("\0", "");
       try {
         const ppkFile = parsePpkFile(text);
         return ppkFile

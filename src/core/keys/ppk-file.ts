@@ -6,6 +6,8 @@ import { assertKdfLimit, assertSupportedKeyType } from "./key-limits";
 const FIRST_LINE = /PuTTY-User-Key-File-(\d+):\s*(\S+)/;
 // Splitting at the names also reads a key whose line breaks were lost in pasting.
 const HEADER_NAME = /\s(Encryption|Comment|Public-Lines|Key-Derivation|Argon2-\w+|Private-Lines|Private-MAC):/;
+// Comment: rsa-key-20240101
+const COMMENT_LINE = /Comment: (.*)/;
 const ARGON2_VARIANTS = ["argon2d", "argon2i", "argon2id"] as const;
 
 export type Argon2Variant = (typeof ARGON2_VARIANTS)[number];
@@ -22,7 +24,8 @@ export interface PpkFile {
   version: 2 | 3;
   keyType: string;
   encryption: "none" | "aes256-cbc";
-  comment: string;
+  /** Trimmed, and as written: spaces around the comment are either part of it or the result of pasting. */
+  commentCandidates: string[];
   publicBlob: Buffer;
   privateBlob: Buffer;
   /** Lowercase hexadecimal. */
@@ -75,7 +78,7 @@ export function parsePpkFile(text: string): PpkFile | null {
     keyType,
     encryption,
     mac,
-    comment: headers.Comment ?? "",
+    commentCandidates: [headers.Comment ?? "", COMMENT_LINE.exec(text)?.[1] ?? ""],
     publicBlob: decodeLines(headers["Public-Lines"]),
     privateBlob: decodeLines(headers["Private-Lines"]),
     kdf: version === 3 && encryption !== "none" ? parseKdf(headers) : undefined,

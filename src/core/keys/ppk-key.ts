@@ -1,3 +1,4 @@
+import { encodeLosslessUtf8 } from "@/core/encoding/lossless-utf8";
 import type { PlatformCrypto } from "@/core/ssh/ssh-platform";
 import { KeyError } from "./key-error";
 import { encodeOpenSshPrivateKey, type KeyFields } from "./openssh-key-format";
@@ -89,10 +90,15 @@ export function importPpkKey(
       ? deriveVersion2Secrets(crypto, passphraseBytes)
       : deriveVersion3Secrets(deriveArgon2, file, passphraseBytes);
   const privateBlob = isEncrypted ? decryptBlob(crypto, file.privateBlob, secrets) : file.privateBlob;
-  const mac = crypto
-    .createHmac(file.version === 2 ? "sha1" : "sha256", secrets.macKey)
-    .update(encodeFields([file.keyType, file.encryption, file.comment, file.publicBlob, privateBlob]))
-    .digest("hex");
-  if (mac !== file.mac) throw new KeyError(isEncrypted ? "wrong-passphrase" : "unknown-format", "Private-MAC mismatch");
-  return encodeOpenSshPrivateKey(getPpkFields(file, privateBlob), file.comment);
+  // The MAC covers the bytes of the comment, which PuTTYgen writes in the Windows code page.
+  const computeMac = (comment: string): string =>
+    crypto
+      .createHmac(file.version === 2 ? "sha1" : "sha256", secrets.macKey)
+      .update(encodeFields([file.keyType, file.encryption, encodeLosslessUtf8(comment), file.publicBlob, privateBlob]))
+      .digest("hex");
+  const comment = file.commentCandidates.find((candidate) => computeMac(candidate) === file.mac);
+  if (comment === undefined) {
+    throw new KeyError(isEncrypted ? "wrong-passphrase" : "unknown-format", "Private-MAC mismatch");
+  }
+  return encodeOpenSshPrivateKey(getPpkFields(file, privateBlob), comment);
 }
