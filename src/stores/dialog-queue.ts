@@ -3,7 +3,7 @@ import type { PromptQueue } from "@/core/async/prompt-queue";
 export interface DialogChoice<Value extends string = string> {
   value: Value;
   label: string;
-  variant?: "primary" | "secondary" | "destructive";
+  variant?: "primary" | "secondary" | "destructive" | "destructiveLink";
 }
 
 export interface DialogRequest<Value extends string = string> {
