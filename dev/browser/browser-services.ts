@@ -9,11 +9,11 @@ import type { PreviewConfig } from "../preview-config";
 import { createRpcPeer, type ProxiedServices } from "../rpc/rpc-peer";
 import { createBrowserAccountServices } from "./account-services";
 import { readBundledFile } from "./bundled-files";
+import { browserDeviceSecurity } from "./device-security";
 import { captureBrowserEscapeKey } from "./escape-key";
 import { browserFilePicker } from "./file-picker";
 import { IframeWebView } from "./iframe-web-view";
 import { browserLocalFiles } from "./local-files";
-import { createBrowserLockServices } from "./lock-services";
 import { createBrowserTransferServices } from "./transfer-services";
 
 function createBrowserStorage(databaseName: string): KeyValueStorage {
@@ -47,11 +47,11 @@ export async function createBrowserServices(config: PreviewConfig): Promise<Serv
     readBundledFile,
     filePicker: browserFilePicker,
     deviceStatus: createDeviceStatus(),
+    deviceSecurity: browserDeviceSecurity,
     escapeKey: createEscapeKey(captureBrowserEscapeKey),
     WebView: IframeWebView,
     applyAppearance: (_appearance, scheme) => document.documentElement.classList.toggle("dark", scheme === "dark"),
     ...createBrowserAccountServices(config),
-    ...createBrowserLockServices(),
     ...createBrowserTransferServices(),
   };
 }

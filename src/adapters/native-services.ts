@@ -9,12 +9,12 @@ import { createConnectRemote } from "@/core/remote/connect-remote";
 import type { PlatformCrypto } from "@/core/ssh/ssh-platform";
 import type { Services } from "@/services/services";
 import { createNativeAccountServices } from "./account-services";
+import { nativeDeviceSecurity } from "./device-security";
 import { createDeviceStatus } from "./device-status";
 import { captureNativeEscapeKey } from "./escape-key";
 import { readBundledFile } from "./files/bundled-files";
 import { nativeFilePicker } from "./files/file-picker";
 import { createNativeLocalFiles } from "./files/local-files";
-import { createNativeLockServices } from "./lock-services";
 import { secureStorage } from "./secure-storage";
 import { createNativeSockets } from "./sockets/native-sockets";
 import { createNativeTransferServices } from "./transfer-services";
@@ -32,11 +32,11 @@ export function createNativeServices(): Services {
     readBundledFile,
     filePicker: nativeFilePicker,
     deviceStatus: createDeviceStatus(),
+    deviceSecurity: nativeDeviceSecurity,
     escapeKey: createEscapeKey(captureNativeEscapeKey),
     WebView: NativeWebView,
     applyAppearance: (appearance) => colorScheme.set(appearance),
     ...createNativeAccountServices(),
-    ...createNativeLockServices(),
     ...createNativeTransferServices(),
   };
 }

@@ -1,25 +1,27 @@
+import { type AppLock, loadAppLock } from "@/core/lock/app-lock";
 import type { Services } from "@/services/services";
 import { type AccountStores, loadAccountStores } from "./account-stores";
 import { type BaseStores, loadBaseStores } from "./base-stores";
 import { type ConsoleStores, loadConsoleStores } from "./console-stores";
 import { type EditorStores, loadEditorStores } from "./editor-stores";
-import { type LockStores, loadLockStores } from "./lock-stores";
 import { loadTransferStores, type TransferStores } from "./transfer-stores";
 
-export type Stores = BaseStores & TransferStores & AccountStores & ConsoleStores & EditorStores & LockStores;
+export interface Stores extends BaseStores, TransferStores, AccountStores, ConsoleStores, EditorStores {
+  appLock: AppLock;
+}
 
 const storesByServices = new WeakMap<Services, Promise<Stores>>();
 
 async function loadStores(services: Services): Promise<Stores> {
   const baseStores = await loadBaseStores(services);
   const sharedStores = { ...baseStores, ...(await loadTransferStores(services, baseStores)) };
-  const [accountStores, consoleStores, editorStores, lockStores] = await Promise.all([
+  const [accountStores, consoleStores, editorStores, appLock] = await Promise.all([
     loadAccountStores(services, sharedStores),
     loadConsoleStores(services, sharedStores),
     loadEditorStores(services, sharedStores),
-    loadLockStores(services),
+    loadAppLock(services),
   ]);
-  return { ...sharedStores, ...accountStores, ...consoleStores, ...editorStores, ...lockStores };
+  return { ...sharedStores, ...accountStores, ...consoleStores, ...editorStores, appLock };
 }
 
 /**

@@ -10,9 +10,9 @@ import type { Services } from "@/services/services";
 import { createNodeLocalFiles } from "../support/node-local-files";
 import { createTemporaryDirectory, removeDirectory } from "../support/temporary-directory";
 import { createFakeAccountServices } from "./account-services";
+import { createFakeDeviceSecurity } from "./device-security";
 import { createFakeKeyboard, type FakeKeyboard } from "./fake-keyboard";
 import { createFakeWebView, type FakePage } from "./fake-web-view";
-import { createFakeLockServices } from "./lock-services";
 import { createMemoryHost, type MemoryHost } from "./memory-host";
 import { createMemoryStorage } from "./memory-storage";
 import { createFakeTransferServices } from "./transfer-services";
@@ -29,7 +29,6 @@ interface FakeControls {
 export type FakeServices = Services &
   FakeControls &
   ReturnType<typeof createFakeAccountServices> &
-  ReturnType<typeof createFakeLockServices> &
   ReturnType<typeof createFakeTransferServices>;
 
 const temporaryDirectories: string[] = [];
@@ -62,11 +61,11 @@ export async function createFakeServices(): Promise<FakeServices> {
     readBundledFile: async (fileName) => readFileSync(`assets/generated/${fileName}`, "utf8"),
     filePicker: { pickFiles: takePickedEntries, pickPhotos: takePickedEntries, pickDirectory: takePickedEntries },
     deviceStatus: createStore<DeviceStatus>(() => ({ isOnline: true, isForeground: true, languageTags: ["en-GB"] })),
+    deviceSecurity: createFakeDeviceSecurity(),
     escapeKey: createEscapeKey(keyboard.captureEscapeKey),
     WebView: createFakeWebView(webViewPages),
     applyAppearance: () => undefined,
     ...createFakeAccountServices(),
-    ...createFakeLockServices(),
     ...createFakeTransferServices(),
   };
 }

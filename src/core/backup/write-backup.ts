@@ -3,20 +3,13 @@ import { writeLocalFile } from "@/core/files/local-file-content";
 import type { LocalFiles } from "@/core/files/local-files";
 import { ImportError } from "@/core/import/import-error";
 import { MAX_IMPORT_FILE_BYTES } from "@/core/import/read-import-files";
-import type { CredentialStore } from "@/core/servers/credential-store";
-import type { KnownHostStore } from "@/core/servers/known-hosts";
-import { omitTombstones, type ServerStore } from "@/core/servers/server-store";
+import type { ServerDataStores } from "@/core/servers/server-data-stores";
+import { omitTombstones } from "@/core/servers/server-store";
 import { PAYLOAD_FORMAT_VERSION, type VaultPayload } from "@/core/sync/vault-payload";
 import { encryptBackup } from "./backup-file";
 
-interface BackupStores {
-  servers: ServerStore;
-  credentials: CredentialStore;
-  knownHosts: KnownHostStore;
-}
-
 /** Lists the oldest servers first, so that the same ones are within the plan's limit after a restore. */
-async function collectPayload({ servers, credentials, knownHosts }: BackupStores): Promise<VaultPayload> {
+async function collectPayload({ servers, credentials, knownHosts }: ServerDataStores): Promise<VaultPayload> {
   const serversByAge = omitTombstones(servers.getState()).sort((first, second) => first.createdAt - second.createdAt);
   const records = serversByAge.map(async (server) => ({
     server,
@@ -32,7 +25,7 @@ async function collectPayload({ servers, credentials, knownHosts }: BackupStores
 /** Writes the servers, their credentials and the known hosts to an encrypted file in the cache. Returns its path. */
 export async function writeBackup(
   { cipher, localFiles }: { cipher: Cipher; localFiles: LocalFiles },
-  stores: BackupStores,
+  stores: ServerDataStores,
   password: string,
 ): Promise<string> {
   const json = encryptBackup(cipher, await collectPayload(stores), password);

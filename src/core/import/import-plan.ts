@@ -1,16 +1,10 @@
-import type { CredentialStore } from "@/core/servers/credential-store";
-import { getAddressKey, type KnownHostStore } from "@/core/servers/known-hosts";
+import { getAddressKey } from "@/core/servers/known-hosts";
 import { hasLoginSecret } from "@/core/servers/login-options";
 import type { ServerSettings } from "@/core/servers/server";
-import { omitTombstones, type ServerStore } from "@/core/servers/server-store";
+import type { ServerDataStores } from "@/core/servers/server-data-stores";
+import { omitTombstones } from "@/core/servers/server-store";
 import type { ImportContent } from "./read-import-files";
 import type { ImportedServer } from "./site-servers";
-
-interface ImportStores {
-  servers: ServerStore;
-  credentials: CredentialStore;
-  knownHosts: KnownHostStore;
-}
 
 /** An import only adds: it never changes a saved setting, secret or host key. */
 export interface ImportPlan extends Omit<ImportContent, "servers"> {
@@ -33,7 +27,10 @@ function getTargetKey(settings: ServerSettings, settingsById: Map<string, Server
   ]);
 }
 
-export async function planImport({ servers, credentials }: ImportStores, content: ImportContent): Promise<ImportPlan> {
+export async function planImport(
+  { servers, credentials }: ServerDataStores,
+  content: ImportContent,
+): Promise<ImportPlan> {
   const { knownHosts, skippedEntries } = content;
   // Two backups can hold the same server.
   const importedServers = [...new Map(content.servers.map((server) => [server.id, server])).values()];
@@ -70,7 +67,7 @@ export async function planImport({ servers, credentials }: ImportStores, content
   return plan;
 }
 
-export async function applyImportPlan({ servers, knownHosts }: ImportStores, plan: ImportPlan): Promise<void> {
+export async function applyImportPlan({ servers, knownHosts }: ServerDataStores, plan: ImportPlan): Promise<void> {
   await knownHosts.update((savedHosts) => {
     const hostsByAddress = new Map([...plan.knownHosts, ...savedHosts].map((host) => [getAddressKey(host), host]));
     return [...hostsByAddress.values()];

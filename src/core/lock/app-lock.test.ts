@@ -1,4 +1,4 @@
-import { createFakeLockServices } from "@test/fakes/lock-services";
+import { createFakeDeviceSecurity } from "@test/fakes/device-security";
 import { createMemoryStorage } from "@test/fakes/memory-storage";
 import enabledDocument from "@test/fixtures/app-lock/format-1.json";
 import { createStore } from "zustand/vanilla";
@@ -29,7 +29,7 @@ async function loadUnlockedApp() {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  ({ deviceSecurity } = createFakeLockServices());
+  deviceSecurity = createFakeDeviceSecurity();
   const deviceStatus = createStore(() => ({ isForeground: true }));
   dependencies = { storage: createMemoryStorage(), deviceStatus, deviceSecurity };
 });

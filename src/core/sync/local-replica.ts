@@ -1,15 +1,8 @@
-import type { CredentialStore } from "@/core/servers/credential-store";
-import type { KnownHost, KnownHostStore } from "@/core/servers/known-hosts";
+import type { KnownHost } from "@/core/servers/known-hosts";
 import type { Credential, Server } from "@/core/servers/server";
-import type { ServerStore } from "@/core/servers/server-store";
+import type { ServerDataStores } from "@/core/servers/server-data-stores";
 import { isSameJson, mergeKnownHosts, mergeServerRecords } from "./merge";
 import type { ServerRecord, VaultPayload } from "./vault-payload";
-
-export interface ReplicaStores {
-  servers: ServerStore;
-  credentials: CredentialStore;
-  knownHosts: KnownHostStore;
-}
 
 /** A tombstone keeps the `storedAt` of its record, so that it expires here when it does in the vault. */
 type LocalServer = Server & Pick<ServerRecord, "storedAt">;
@@ -42,7 +35,7 @@ function reuseIfUnchanged<T>(previous: T[], next: T[]): T[] {
   return previous.length === next.length && next.every((element) => previousElements.has(element)) ? previous : next;
 }
 
-export function createLocalReplica({ servers, credentials, knownHosts }: ReplicaStores): LocalReplica {
+export function createLocalReplica({ servers, credentials, knownHosts }: ServerDataStores): LocalReplica {
   // Secure storage is slow. An edit replaces the Server object, which invalidates its entry.
   const credentialCache = new WeakMap<Server, Credential | undefined>();
 

@@ -6,8 +6,7 @@ import {
   preventScreenCaptureAsync,
 } from "expo-screen-capture";
 import { Platform } from "react-native";
-import type { AuthenticationResult } from "@/core/lock/device-security";
-import type { LockServices } from "@/services/lock-services";
+import type { AuthenticationResult, DeviceSecurity } from "@/core/lock/device-security";
 import { isCoveredBySystemUi, trackSystemUi } from "./system-ui";
 
 const MAX_BLUR_INTENSITY = 1;
@@ -24,6 +23,4 @@ function setAppSwitcherProtection(isEnabled: boolean): Promise<void> {
   return isEnabled ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY) : disableAppSwitcherProtectionAsync();
 }
 
-export function createNativeLockServices(): LockServices {
-  return { deviceSecurity: { authenticate, isCoveredBySystemUi, setAppSwitcherProtection } };
-}
+export const nativeDeviceSecurity: DeviceSecurity = { authenticate, isCoveredBySystemUi, setAppSwitcherProtection };
