@@ -8,6 +8,8 @@ interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
+  /** Defaults to "Cancel". */
+  dismissLabel?: string;
   isDestructive?: boolean;
 }
 
@@ -27,13 +29,9 @@ export function useDialogs(): Dialogs {
       const answer = await dialogs.ask(request);
       return request.choices.find((choice) => choice.value === answer)?.value ?? null;
     },
-    async askConfirmation({ title, message, confirmLabel, isDestructive }) {
+    async askConfirmation({ confirmLabel, isDestructive, ...texts }) {
       const variant = isDestructive ? "destructive" : "primary";
-      const answer = await dialogs.ask({
-        title,
-        message,
-        choices: [{ value: "confirm", label: confirmLabel, variant }],
-      });
+      const answer = await dialogs.ask({ ...texts, choices: [{ value: "confirm", label: confirmLabel, variant }] });
       if (answer && isDestructive) playHaptic("warning");
       return answer !== null;
     },

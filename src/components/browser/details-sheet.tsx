@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { SheetTitle } from "@/components/ui/action-sheet";
 import { ListSection } from "@/components/ui/list-section";
 import { Sheet } from "@/components/ui/sheet";
+import { SheetTitle } from "@/components/ui/sheet-title";
 import { Text } from "@/components/ui/text";
 import type { BrowserEntry } from "@/core/browser/browser-entry";
 import { formatOctalMode, formatSymbolicMode } from "@/core/browser/permissions";

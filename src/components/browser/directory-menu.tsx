@@ -80,7 +80,7 @@ export function DirectoryMenu({ server, path, showOverlay, onOpenDirectory, onCl
               key={bookmark}
               icon={Bookmark}
               label={toDisplayText(getBaseName(bookmark))}
-              description={toDisplayText(bookmark)}
+              location={toDisplayText(bookmark)}
               onPress={() => openBookmark(bookmark)}
             />
           ))}

@@ -18,7 +18,7 @@ import type { DirectoryCommands } from "./use-directory-commands";
 import { useEntrySummary } from "./use-entry-summary";
 
 function EntryMenu({ entry, ...props }: { entry: BrowserEntry; actions: MenuAction[]; onClose(): void }): ReactNode {
-  return <ActionSheet title={toDisplayText(entry.name)} subtitle={useEntrySummary(entry)} {...props} />;
+  return <ActionSheet title={toDisplayText(entry.name)} subtitle={useEntrySummary(entry)} tileCount={3} {...props} />;
 }
 
 interface DirectoryOverlaysProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionSheet } from "@/components/ui/action-sheet";
-import { Button } from "@/components/ui/button";
+import { BannerButton } from "@/components/ui/banner";
 import { ErrorBanner } from "@/components/ui/error-views";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
@@ -22,9 +22,7 @@ function JobError({ storedError }: { storedError: StoredError }): ReactNode {
   const error = fromStoredError(storedError);
   return (
     <ErrorBanner error={error}>
-      {isLocalPermissionError(error) && (
-        <Button variant="secondary" label={t("transfers.openSettings")} onPress={openAppSettings} className="mt-2" />
-      )}
+      {isLocalPermissionError(error) && <BannerButton label={t("transfers.openSettings")} onPress={openAppSettings} />}
     </ErrorBanner>
   );
 }
@@ -62,10 +60,10 @@ export function JobSheet({ job, onClose }: { job: TransferJob; onClose(): void }
       title={toDisplayText(job.name)}
       subtitle={serverName}
       location={toDisplayText(job.remotePath)}
+      notice={job.error && <JobError storedError={job.error} />}
       actions={getMenuActions(job)}
       onClose={onClose}
     >
-      {job.error && <JobError storedError={job.error} />}
       {hasFileFailures && <FileFailures job={job} />}
     </ActionSheet>
   );

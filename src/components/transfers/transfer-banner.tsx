@@ -3,8 +3,7 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
-import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
+import { Banner, BannerButton } from "@/components/ui/banner";
 import { isJobActive } from "@/core/transfers/transfer-job";
 import { useServices } from "@/hooks/use-services";
 import { useStores } from "@/hooks/use-stores";
@@ -24,7 +23,7 @@ export function TransferBanner(): ReactNode {
       <Banner
         tone="warning"
         icon={WifiOff}
-        title={t("transfers.offline.title")}
+        title={t("connection.offline.title")}
         message={t("transfers.offline.message")}
         className="mb-2"
       />
@@ -37,14 +36,9 @@ export function TransferBanner(): ReactNode {
       icon={BellOff}
       title={t("transfers.notificationsOff.title")}
       message={t("transfers.notificationsOff.message")}
-      className="mb-2 pb-0.5"
+      className="mb-2"
     >
-      <Button
-        variant="link"
-        label={t("transfers.openSettings")}
-        onPress={openAppSettings}
-        className="self-start px-0"
-      />
+      <BannerButton label={t("transfers.openSettings")} onPress={openAppSettings} />
     </Banner>
   );
 }

@@ -1,13 +1,16 @@
-import X from "lucide-react-native/icons/x";
-import { type ReactNode, use } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { IconButton } from "./button";
-import type { IconComponent } from "./icon";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { cn } from "@/lib/cn";
+import { CARD_CLASS } from "./card";
+import { Icon, type IconComponent } from "./icon";
 import { ListRow } from "./list-row";
 import { ListSection } from "./list-section";
-import { Sheet, SheetCloseContext } from "./sheet";
+import { Sheet } from "./sheet";
+import { SheetTitle, type SheetTitleProps } from "./sheet-title";
 import { Text } from "./text";
+import { useHasLargeText } from "./use-has-large-text";
+
+export { SheetTitle };
 
 export interface MenuAction {
   label: string;
@@ -16,66 +19,66 @@ export interface MenuAction {
   isDestructive?: boolean;
 }
 
-interface SheetTitleProps {
-  title: string;
-  subtitle?: string;
-  /** A host or a path, shown monospaced. */
-  location?: string;
-}
-
-/** The heading of a Sheet, with the button that closes it. */
-export function SheetTitle({ title, subtitle, location }: SheetTitleProps): ReactNode {
-  const { t } = useTranslation();
-  const closeSheet = use(SheetCloseContext);
+function ActionTile({ label, icon, onPress }: { label: string; icon: IconComponent; onPress(): void }): ReactNode {
   return (
-    <View className="gap-0.5 px-1 pt-2.5">
-      <View className="flex-row items-start gap-1">
-        <Text variant="screenTitle" role="heading" numberOfLines={4} className="min-w-0 flex-1">
-          {title}
-        </Text>
-        {closeSheet && (
-          <IconButton
-            variant="ghost"
-            icon={X}
-            label={t("common.close")}
-            onPress={closeSheet}
-            className="-my-2.5 -mr-3"
-          />
-        )}
-      </View>
-      {subtitle ? <Text variant="subtitle">{subtitle}</Text> : null}
-      {location ? (
-        <Text variant="mono" numberOfLines={3} className="text-muted-foreground">
-          {location}
-        </Text>
-      ) : null}
-    </View>
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className={cn(CARD_CLASS, "flex-1 items-center gap-1.5 px-1 py-3 active:bg-muted")}
+    >
+      <Icon icon={icon} size={20} color="primary-text" />
+      <Text variant="meta" className="max-w-full text-center font-medium text-foreground">
+        {label}
+      </Text>
+    </Pressable>
   );
 }
 
 interface ActionSheetProps extends SheetTitleProps {
   actions: MenuAction[];
+  /** Shortens a long menu: this many of the first actions share one row, unless the text is large. */
+  tileCount?: number;
   onClose(): void;
+  /** Content above the actions, such as the failure that they resolve. */
+  notice?: ReactNode;
   /** Content below the actions, such as a section of switches. */
   children?: ReactNode;
 }
 
 /** A menu that closes when an action is selected. */
-export function ActionSheet({ actions, onClose, children, ...titleProps }: ActionSheetProps): ReactNode {
+export function ActionSheet({
+  actions,
+  tileCount = 0,
+  onClose,
+  notice,
+  children,
+  ...titleProps
+}: ActionSheetProps): ReactNode {
+  const firstRowIndex = useHasLargeText() ? 0 : tileCount;
+  const items = actions.map(({ label, icon, isDestructive, onSelect }) => ({
+    label,
+    icon,
+    isDestructive,
+    onPress(): void {
+      onClose();
+      onSelect();
+    },
+  }));
+
   return (
     <Sheet label={titleProps.title} onClose={onClose}>
       <SheetTitle {...titleProps} />
+      {notice}
+      {firstRowIndex > 0 && (
+        <View className="flex-row gap-2">
+          {items.slice(0, firstRowIndex).map((item) => (
+            <ActionTile key={item.label} {...item} />
+          ))}
+        </View>
+      )}
       <ListSection>
-        {actions.map(({ onSelect, ...action }) => (
-          <ListRow
-            key={action.label}
-            {...action}
-            accessory={null}
-            onPress={() => {
-              onClose();
-              onSelect();
-            }}
-          />
+        {items.slice(firstRowIndex).map((item) => (
+          <ListRow key={item.label} {...item} accessory={null} />
         ))}
       </ListSection>
       {children}

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { cn } from "@/lib/cn";
 import { TONES } from "@/theme/tones";
+import { Button } from "./button";
 import { Icon, type IconComponent } from "./icon";
 import { Text } from "./text";
 
@@ -16,12 +17,14 @@ interface BannerProps {
   title: string;
   message?: string;
   icon?: IconComponent;
+  /** An IconButton beside the texts. */
+  accessory?: ReactNode;
   className?: string;
-  /** Content below the message, such as a button. */
+  /** Content below the message, such as a BannerButton. */
   children?: ReactNode;
 }
 
-export function Banner({ tone, title, message, icon, className, children }: BannerProps): ReactNode {
+export function Banner({ tone, title, message, icon, accessory, className, children }: BannerProps): ReactNode {
   const { tintClass, textClass, iconColor } = TONES[tone];
   return (
     <View
@@ -43,6 +46,12 @@ export function Banner({ tone, title, message, icon, className, children }: Bann
         ) : null}
         {children}
       </View>
+      {accessory && <View className="self-center">{accessory}</View>}
     </View>
   );
+}
+
+/** The action that resolves a Banner. */
+export function BannerButton(props: { label: string; onPress(): void; isBusy?: boolean }): ReactNode {
+  return <Button {...props} variant="secondary" className="mt-2 self-start bg-background" />;
 }

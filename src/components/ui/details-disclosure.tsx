@@ -18,7 +18,7 @@ export function DetailsDisclosure({ details, isCentered }: { details: string; is
   const copyText = useCopyText();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
-    <View>
+    <View className={cn(!isExpanded && "-mb-2.5")}>
       <Pressable
         role="button"
         aria-expanded={isExpanded}

@@ -9,9 +9,11 @@ import { useStores } from "@/hooks/use-stores";
 import { useModalRegistration } from "./modal-background";
 import { Text } from "./text";
 
-interface DialogProps {
+export interface DialogProps {
   title: string;
   message?: string;
+  /** A host or a path, shown monospaced. */
+  location?: string;
   /** The user pressed Escape or Android's back button. */
   onClose(): void;
   scrollRef?: Ref<ScrollView>;
@@ -19,7 +21,7 @@ interface DialogProps {
 }
 
 /** A modal dialog that is open while it is mounted and stays above the keyboard. */
-export function Dialog({ title, message, onClose, scrollRef, children }: DialogProps): ReactNode {
+export function Dialog({ title, message, location, onClose, scrollRef, children }: DialogProps): ReactNode {
   const isLocked = useStore(useStores().appLock, (lock) => lock.isLocked);
   const { top, bottom } = useSafeAreaInsets();
   useModalRegistration("dialog");
@@ -43,6 +45,11 @@ export function Dialog({ title, message, onClose, scrollRef, children }: DialogP
                     <AlertDialog.Title asChild>
                       <Text variant="screenTitle">{title}</Text>
                     </AlertDialog.Title>
+                    {location ? (
+                      <Text variant="mono" className="text-muted-foreground">
+                        {location}
+                      </Text>
+                    ) : null}
                     {message ? (
                       <AlertDialog.Description asChild>
                         <Text className="text-muted-foreground">{message}</Text>

@@ -31,7 +31,7 @@ export function FontSizeRow({ fontSize, onChange }: FontSizeRowProps): ReactNode
             isDisabled={fontSize <= MIN_FONT_SIZE_PT}
             onPress={() => onChange(fontSize - 1)}
           />
-          <Text variant="mono" aria-live="polite" className="min-w-10 text-center text-[14px]">
+          <Text variant="mono" aria-live="polite" className="min-w-8 text-center text-[14px]">
             {fontSize}
           </Text>
           <IconButton

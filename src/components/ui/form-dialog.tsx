@@ -1,21 +1,17 @@
 import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { type ScrollView, View } from "react-native";
-import { Button } from "./button";
-import { Dialog } from "./dialog";
+import { Button, PAIRED_BUTTON_CLASS } from "./button";
+import { Dialog, type DialogProps } from "./dialog";
 import { ErrorBanner } from "./error-views";
 
-interface FormDialogProps {
-  title: string;
-  message?: string;
+interface FormDialogProps extends Omit<DialogProps, "scrollRef"> {
   submitLabel: string;
   onSubmit(): void;
-  onClose(): void;
   isSubmitting?: boolean;
   isSubmitDisabled?: boolean;
   /** The failure of the last submission. */
   error?: unknown;
-  children: ReactNode;
 }
 
 /** A Dialog with fields, Cancel and one completing action. */
@@ -38,10 +34,15 @@ export function FormDialog({
           <ErrorBanner error={error} />
         </View>
       ) : null}
-      <View className="flex-row flex-wrap gap-2">
-        <Button variant="secondary" className="grow" label={t("common.cancel")} onPress={dialogProps.onClose} />
+      <View className="flex-row flex-wrap-reverse gap-2">
         <Button
-          className="grow"
+          variant="secondary"
+          className={PAIRED_BUTTON_CLASS}
+          label={t("common.cancel")}
+          onPress={dialogProps.onClose}
+        />
+        <Button
+          className={PAIRED_BUTTON_CLASS}
           label={submitLabel}
           onPress={onSubmit}
           isBusy={isSubmitting}

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { View } from "react-native";
 import {
   KeyboardAwareScrollView,
@@ -25,15 +25,18 @@ interface FormScreenProps extends ScreenHeaderProps {
 export function FormScreen({ footer, alert, children, ...headerProps }: FormScreenProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <Screen>
       <View className={CONTENT_COLUMN_CLASS}>
         <ScreenHeader {...headerProps} />
       </View>
+      <View className={cn("-mt-px h-px", isScrolled && "bg-border")} />
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={CARET_OFFSET_PT}
         keyboardShouldPersistTaps="handled"
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         style={{ flex: 1 }}
         contentContainerStyle={{ paddingBottom: footer ? 0 : bottom }}
       >

@@ -21,7 +21,7 @@ export interface KeyBarKey {
   onPress(): void;
 }
 
-function Key({ label, text, icon, isActive, isDisabled, isRepeatable, onPress }: KeyBarKey): ReactNode {
+function Key({ label, text = label, icon, isActive, isDisabled, isRepeatable, onPress }: KeyBarKey): ReactNode {
   const [isRepeating, setIsRepeating] = useState(false);
   const repeatPress = useEffectEvent(() => onPress());
   useEffect(() => {
@@ -52,8 +52,11 @@ function Key({ label, text, icon, isActive, isDisabled, isRepeatable, onPress }:
       {icon ? (
         <Icon icon={icon} color={color} />
       ) : (
-        <Text variant="mono" className={cn("text-[13px] leading-[18px]", textClass)}>
-          {text ?? label}
+        <Text
+          variant="mono"
+          className={cn(text.length === 1 ? "text-[17px] leading-[22px]" : "text-[13px] leading-[18px]", textClass)}
+        >
+          {text}
         </Text>
       )}
     </Pressable>

@@ -13,13 +13,16 @@ const ROW_CLASS = "min-h-[52px] flex-row items-center gap-3 px-3.5 py-2.5";
 interface RowContentProps {
   label: string;
   description?: string;
+  /** A host or a path, shown monospaced. */
+  location?: string;
   icon?: IconComponent;
-  /** Follows the texts, or goes below them when they are large. */
+  /** Like `badge`, it follows the texts, or goes below them when they are large. */
+  value?: string;
   badge?: ReactNode;
   isDestructive?: boolean;
 }
 
-function RowContent({ label, description, icon, badge, isDestructive }: RowContentProps): ReactNode {
+function RowContent({ label, description, location, icon, value, badge, isDestructive }: RowContentProps): ReactNode {
   const hasLargeText = useHasLargeText();
   return (
     <>
@@ -31,29 +34,34 @@ function RowContent({ label, description, icon, badge, isDestructive }: RowConte
             {description}
           </Text>
         ) : null}
+        {location ? (
+          <Text variant="mono" numberOfLines={1} ellipsizeMode="middle" className="text-left text-muted-foreground">
+            {location}
+          </Text>
+        ) : null}
+        {hasLargeText && value ? <Text className="text-left text-muted-foreground">{value}</Text> : null}
         {hasLargeText && badge ? <View className="flex-row">{badge}</View> : null}
       </View>
+      {!hasLargeText && value ? (
+        <Text numberOfLines={1} className="max-w-[45%] text-muted-foreground">
+          {value}
+        </Text>
+      ) : null}
       {!hasLargeText && badge}
     </>
   );
 }
 
 interface ListRowProps extends RowContentProps {
-  value?: string;
   /** Replaces the chevron. */
   accessory?: ReactNode;
   onPress?(): void;
 }
 
-export function ListRow({ value, accessory, onPress, ...contentProps }: ListRowProps): ReactNode {
+export function ListRow({ accessory, onPress, ...contentProps }: ListRowProps): ReactNode {
   const content = (
     <>
       <RowContent {...contentProps} />
-      {value ? (
-        <Text numberOfLines={1} className="max-w-[45%] text-muted-foreground">
-          {value}
-        </Text>
-      ) : null}
       {accessory}
     </>
   );

@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { useIsCompact } from "@/hooks/use-is-compact";
+import { cn } from "@/lib/cn";
 import type { Tone } from "@/theme/tones";
 import { type IconComponent, IconTile } from "./icon";
 import { Text } from "./text";
@@ -15,13 +17,19 @@ interface StatePanelProps {
 
 /** Fills a screen that is empty or has failed. */
 export function StatePanel({ icon, title, message, tone = "primary", children }: StatePanelProps): ReactNode {
+  const isCompact = useIsCompact();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       className="flex-1"
       contentContainerClassName="grow items-center justify-center p-5"
     >
-      <View className="w-full max-w-[420px] items-center gap-3 rounded-xl border border-dashed border-border bg-card px-6 pb-6 pt-9">
+      <View
+        className={cn(
+          "w-full max-w-[420px] items-center gap-3 rounded-xl border border-dashed border-border bg-card",
+          isCompact ? "p-4" : "px-6 pb-6 pt-9",
+        )}
+      >
         <IconTile icon={icon} tone={tone} size="hero" />
         <Text variant="screenTitle" role="heading" className="max-w-full text-center">
           {title}

@@ -21,6 +21,22 @@ export const VERBATIM_INPUT_PROPS: TextInputProps = {
 /** For verbatim text in any script. On iOS this keyboard has a space bar and no smart punctuation. */
 export const ANY_SCRIPT_KEYBOARD_TYPE = Platform.OS === "ios" ? "email-address" : "default";
 
+export function FieldHint({ message }: { message: string }): ReactNode {
+  return (
+    <Text variant="meta" className="px-0.5">
+      {message}
+    </Text>
+  );
+}
+
+export function FieldError({ message }: { message: string }): ReactNode {
+  return (
+    <Text variant="meta" role="alert" className="px-0.5 text-destructive-text">
+      {message}
+    </Text>
+  );
+}
+
 export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
   label: string;
@@ -109,16 +125,8 @@ export function TextField({
           />
         )}
       </View>
-      {error ? (
-        <Text variant="meta" role="alert" className="px-0.5 text-destructive-text">
-          {error}
-        </Text>
-      ) : null}
-      {hint && !error ? (
-        <Text variant="meta" className="px-0.5">
-          {hint}
-        </Text>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
+      {hint && !error ? <FieldHint message={hint} /> : null}
     </View>
   );
 }
