@@ -18,6 +18,7 @@ import { MAX_PREVIEW_BYTES } from "@/core/browser/open-action";
 import { toBuffer } from "@/core/encoding/buffer";
 import { toDisplayText } from "@/core/encoding/lossless-utf8";
 import { readFileContent } from "@/core/remote/file-content";
+import { readAfterRecovery } from "@/core/replacement/read-after-recovery";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { useStores } from "@/hooks/use-stores";
 import { useEntrySummary } from "./use-entry-summary";
@@ -29,14 +30,14 @@ interface RemoteImageProps {
 
 function RemoteImage({ serverId, entry }: RemoteImageProps): ReactNode {
   const { t } = useTranslation();
-  const { connections } = useStores();
+  const stores = useStores();
   const [isUndecodable, setIsUndecodable] = useState(false);
   const {
     value: uri,
     error,
     reload,
   } = useAsyncValue(entry.path, async (signal) => {
-    const content = await connections.runIdempotent(serverId, (client) =>
+    const content = await readAfterRecovery(stores, { serverId, path: entry.path }, (client) =>
       readFileContent(client, entry.path, { endOffset: MAX_PREVIEW_BYTES, signal }),
     );
     // Image decoders identify the format by its content, whatever the declared type.
