@@ -1,15 +1,12 @@
 import { router } from "expo-router";
-import Archive from "lucide-react-native/icons/archive";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
-import Import from "lucide-react-native/icons/import";
 import Plus from "lucide-react-native/icons/plus";
 import SearchX from "lucide-react-native/icons/search-x";
 import ServerIcon from "lucide-react-native/icons/server";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { DraftReminder } from "@/components/editor/draft-reminder";
-import { ActionSheet } from "@/components/ui/action-sheet";
 import { Button, IconButton } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -19,10 +16,11 @@ import { groupServers } from "@/core/servers/server-groups";
 import { useServerQuota } from "@/hooks/use-server-quota";
 import { useStores } from "@/hooks/use-stores";
 import { ServerList } from "./server-list";
+import { ServerMenuContext, ServerQueryContext } from "./servers-provider";
 
 function SearchableServerList(): ReactNode {
   const { t } = useTranslation();
-  const [query, setQuery] = useState("");
+  const [query, setQuery] = use(ServerQueryContext);
   const groups = groupServers(useStore(useStores().servers), query);
   return (
     <>
@@ -47,7 +45,7 @@ function SearchableServerList(): ReactNode {
 export function ServersScreen(): ReactNode {
   const { t } = useTranslation();
   const { tier, serverCount, serverLimit, canAddServer } = useServerQuota();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const openMenu = use(ServerMenuContext);
 
   function describeUsage(): string {
     const values = { serverCount, serverLimit, tier: t(`servers.tiers.${tier}`) };
@@ -62,7 +60,7 @@ export function ServersScreen(): ReactNode {
 
   const headerActions = (
     <>
-      <IconButton icon={Ellipsis} label={t("common.more")} onPress={() => setIsMenuOpen(true)} />
+      <IconButton icon={Ellipsis} label={t("common.more")} onPress={() => openMenu("list")} />
       <IconButton variant="primary" icon={Plus} label={t("common.add")} onPress={addServer} />
     </>
   );
@@ -81,16 +79,6 @@ export function ServersScreen(): ReactNode {
           <Button icon={Plus} label={t("common.add")} onPress={addServer} />
           <Button variant="link" label={t("servers.actions.import")} onPress={() => router.push("/import")} />
         </StatePanel>
-      )}
-      {isMenuOpen && (
-        <ActionSheet
-          title={t("common.tabs.servers")}
-          actions={[
-            { label: t("servers.actions.import"), icon: Import, onSelect: () => router.push("/import") },
-            { label: t("servers.actions.backup"), icon: Archive, onSelect: () => router.push("/backup") },
-          ]}
-          onClose={() => setIsMenuOpen(false)}
-        />
       )}
     </Screen>
   );
