@@ -7,11 +7,11 @@ import { Checkbox } from "@/components/ui/checkbox";
 import { FormDialog } from "@/components/ui/form-dialog";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
-import { SegmentedControl } from "@/components/ui/segmented-control";
 import { TextField } from "@/components/ui/text-field";
 import type { PendingPrompt } from "@/core/async/prompt-queue";
 import type { CredentialAnswer } from "@/core/servers/login-options";
 import { formatServerAddress, type ServerSettings } from "@/core/servers/server";
+import { AuthMethodControl } from "./auth-method-control";
 
 /** Asks for a password that is never stored, or for the parts of a login that an imported server lacks. */
 export function CredentialPrompt({
@@ -39,7 +39,7 @@ export function CredentialPrompt({
   return (
     <FormDialog
       title={t("login.title", { name: server.name })}
-      message={formatServerAddress(server)}
+      location={formatServerAddress(server)}
       submitLabel={t("login.submit")}
       onSubmit={submitAnswer}
       onClose={() => respond(null)}
@@ -57,15 +57,7 @@ export function CredentialPrompt({
         />
       )}
       {server.protocol === "sftp" && !server.asksForPassword && (
-        <SegmentedControl<ServerSettings["authMethod"]>
-          label={t("serverEditor.authMethod")}
-          value={authMethod}
-          options={[
-            { value: "password", label: t("serverEditor.password") },
-            { value: "key", label: t("serverEditor.key") },
-          ]}
-          onChange={setAuthMethod}
-        />
+        <AuthMethodControl value={authMethod} onChange={setAuthMethod} />
       )}
       {!usesKey && (
         <TextField

@@ -14,6 +14,7 @@ import { formatFingerprint, formatKeyType } from "@/core/servers/fingerprint";
 import { CERTIFICATE_KEY_TYPE, type HostIdentity } from "@/core/servers/known-hosts";
 import type { TrustRequest } from "@/core/servers/login-options";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { useStores } from "@/hooks/use-stores";
 import { cn } from "@/lib/cn";
 
@@ -37,6 +38,7 @@ function FingerprintCard({ caption, identity, className }: FingerprintCardProps)
 function TrustPrompt({ request, respond }: PendingPrompt<TrustRequest, boolean>): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const isCompact = useIsCompact();
   const { address, identity, previousHost } = request;
   const subject = identity.keyType === CERTIFICATE_KEY_TYPE ? "certificate" : "key";
   const identityStatus = previousHost ? "changed" : "new";
@@ -46,11 +48,13 @@ function TrustPrompt({ request, respond }: PendingPrompt<TrustRequest, boolean>)
   return (
     <Sheet label={title} onClose={() => respond(false)}>
       <View className="items-center gap-2 pb-1 pt-3">
-        <IconTile
-          size="hero"
-          icon={previousHost ? ShieldAlert : ShieldQuestionMark}
-          tone={previousHost ? "destructive" : "primary"}
-        />
+        {!isCompact && (
+          <IconTile
+            size="hero"
+            icon={previousHost ? ShieldAlert : ShieldQuestionMark}
+            tone={previousHost ? "destructive" : "primary"}
+          />
+        )}
         <Text
           variant="screenTitle"
           role="heading"

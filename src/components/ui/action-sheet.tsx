@@ -10,8 +10,6 @@ import { SheetTitle, type SheetTitleProps } from "./sheet-title";
 import { Text } from "./text";
 import { useHasLargeText } from "./use-has-large-text";
 
-export { SheetTitle };
-
 export interface MenuAction {
   label: string;
   icon: IconComponent;

@@ -1,9 +1,11 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import KeyRound from "lucide-react-native/icons/key-round";
+import Lock from "lucide-react-native/icons/lock";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import Unplug from "lucide-react-native/icons/unplug";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { hasErrorCode, isNetworkError } from "@/core/remote/remote-error";
+import { isNetworkError, RemoteError, type RemoteErrorCode } from "@/core/remote/remote-error";
 import { describeError } from "@/i18n/describe-error";
 import { Banner } from "./banner";
 import { Button } from "./button";
@@ -11,9 +13,21 @@ import { DetailsDisclosure } from "./details-disclosure";
 import type { IconComponent } from "./icon";
 import { StatePanel } from "./state-panel";
 
+const ERROR_ICONS: Partial<Record<RemoteErrorCode, IconComponent>> = {
+  "host-untrusted": ShieldAlert,
+  "host-identity-changed": ShieldAlert,
+  "no-common-algorithm": ShieldAlert,
+  "tls-unavailable": ShieldAlert,
+  "tls-required": ShieldAlert,
+  "tls-failed": ShieldAlert,
+  "login-refused": KeyRound,
+  "permission-denied": Lock,
+  "server-locked": Lock,
+};
+
 function getErrorIcon(error: unknown): IconComponent {
   if (isNetworkError(error)) return Unplug;
-  return hasErrorCode(error, "host-untrusted", "host-identity-changed") ? ShieldAlert : CircleAlert;
+  return (error instanceof RemoteError && ERROR_ICONS[error.code]) || CircleAlert;
 }
 
 interface ErrorPanelProps {
