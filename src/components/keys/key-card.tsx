@@ -1,17 +1,19 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import KeyRound from "lucide-react-native/icons/key-round";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { IconTile } from "@/components/ui/icon";
+import { Icon, IconTile } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useHasLargeText } from "@/components/ui/use-has-large-text";
 import { formatFingerprint, formatKeyType } from "@/core/servers/fingerprint";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { useServices } from "@/hooks/use-services";
 import { cn } from "@/lib/cn";
 
-const SUMMARY_CLASS = "min-h-[58px] flex-1 flex-row items-center gap-3 py-2.5 pl-3.5";
+const SUMMARY_CLASS = "min-h-[58px] flex-row items-center gap-3 px-3.5 py-2.5";
 
 interface KeyCardProps {
   privateKey: string;
@@ -26,10 +28,12 @@ export function KeyCard({ privateKey, title, onPress, onChange }: KeyCardProps):
   const { keys } = useServices();
   const { value: description } = useAsyncValue(privateKey, () => keys.describePrivateKey(privateKey));
   const keyName = description ? t("keys.name", { keyType: formatKeyType(description.keyType) }) : t("keys.title");
+  const isStacked = useHasLargeText() || !onChange;
+  const summaryClass = cn(SUMMARY_CLASS, !isStacked && "flex-1 pr-0");
   const summary = (
     <>
       <IconTile icon={KeyRound} />
-      <View className={cn("flex-1", !onChange && "pr-3.5")}>
+      <View className="flex-1">
         <Text variant="label" numberOfLines={2} className="text-left">
           {title ?? keyName}
         </Text>
@@ -39,17 +43,18 @@ export function KeyCard({ privateKey, title, onPress, onChange }: KeyCardProps):
           </Text>
         )}
       </View>
+      {onPress && !onChange && <Icon icon={ChevronRight} color="muted-foreground" />}
     </>
   );
 
   return (
-    <Card className="flex-row items-center overflow-hidden p-0">
+    <Card className={cn("overflow-hidden p-0", !isStacked && "flex-row items-center")}>
       {onPress ? (
-        <Pressable role="button" onPress={() => onPress()} className={cn(SUMMARY_CLASS, "active:bg-muted")}>
+        <Pressable role="button" onPress={() => onPress()} className={cn(summaryClass, "active:bg-muted")}>
           {summary}
         </Pressable>
       ) : (
-        <View className={SUMMARY_CLASS}>{summary}</View>
+        <View className={summaryClass}>{summary}</View>
       )}
       {onChange && <Button variant="link" label={t("keys.change")} onPress={onChange} />}
     </Card>

@@ -23,6 +23,8 @@ export function KeyDialog({ initialText, onImport, onClose }: KeyDialogProps): R
     onImport(await keys.importPrivateKey(text, passphrase));
     onClose();
   });
+  const isComplete = (initialText ? passphrase : text) !== "";
+  const passphraseHint = initialText ? t("keys.requiredPassphraseHint") : t("keys.passphraseHint");
 
   return (
     <FormDialog
@@ -31,7 +33,7 @@ export function KeyDialog({ initialText, onImport, onClose }: KeyDialogProps): R
       onSubmit={run}
       onClose={onClose}
       isSubmitting={isPending}
-      isSubmitDisabled={!text}
+      isSubmitDisabled={!isComplete}
       error={error}
     >
       {!initialText && (
@@ -49,10 +51,10 @@ export function KeyDialog({ initialText, onImport, onClose }: KeyDialogProps): R
         kind="secret"
         autoFocus={initialText !== ""}
         label={t("keys.passphrase")}
-        hint={isPending && passphrase ? t("keys.unlocking") : t("keys.passphraseHint")}
+        hint={isPending && passphrase ? t("keys.unlocking") : passphraseHint}
         value={passphrase}
         onChangeText={setPassphrase}
-        onSubmitEditing={() => run()}
+        onSubmitEditing={() => isComplete && run()}
       />
     </FormDialog>
   );

@@ -1,7 +1,7 @@
 import Eye from "lucide-react-native/icons/eye";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Plus from "lucide-react-native/icons/plus";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useImperativeHandle, useState } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,7 +9,7 @@ import { ActionSheet } from "@/components/ui/action-sheet";
 import { Banner } from "@/components/ui/banner";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
-import { Text } from "@/components/ui/text";
+import { FieldError } from "@/components/ui/text-field";
 import type { ServerForm } from "@/core/servers/server-form";
 import { useDialogs } from "@/hooks/use-dialogs";
 import { useServices } from "@/hooks/use-services";
@@ -25,7 +25,7 @@ export function KeyField(): ReactNode {
   const { showError } = useDialogs();
   const form = useFormContext<ServerForm>();
   const {
-    field: { value: privateKey, onChange },
+    field: { ref, value: privateKey, onChange },
     fieldState,
   } = useController<ServerForm, "privateKey">({ name: "privateKey" });
   const keySources = useKeySources(onChange);
@@ -33,6 +33,8 @@ export function KeyField(): ReactNode {
   const [shownPublicKey, setShownPublicKey] = useState<string>();
   const [installValues, setInstallValues] = useState<ServerForm>();
   const [installedKey, setInstalledKey] = useState<string>();
+  // A submission focuses its first invalid field, whose error can be out of view.
+  useImperativeHandle(ref, () => ({ focus: () => setIsMenuOpen(true) }), []);
 
   function showPublicKey(key: string): void {
     keys.describePrivateKey(key).then(({ publicKey }) => setShownPublicKey(publicKey), showError);
@@ -56,7 +58,10 @@ export function KeyField(): ReactNode {
   ];
 
   return (
-    <View>
+    <View className="gap-2">
+      {installedKey === privateKey && (
+        <Banner tone="success" title={t("keys.install.doneTitle")} message={t("keys.install.doneMessage")} />
+      )}
       {privateKey ? (
         <KeyCard
           privateKey={privateKey}
@@ -68,19 +73,7 @@ export function KeyField(): ReactNode {
           <ListRow icon={KeyRound} label={t("keys.add")} onPress={() => setIsMenuOpen(true)} />
         </ListSection>
       )}
-      {fieldState.error && (
-        <Text variant="meta" role="alert" className="px-0.5 pt-1.5 text-destructive-text">
-          {t("serverEditor.errors.keyRequired")}
-        </Text>
-      )}
-      {installedKey === privateKey && (
-        <Banner
-          tone="success"
-          title={t("keys.install.doneTitle")}
-          message={t("keys.install.doneMessage")}
-          className="mt-2"
-        />
-      )}
+      {fieldState.error && <FieldError message={t("serverEditor.errors.keyRequired")} />}
       {isMenuOpen && <ActionSheet title={t("keys.title")} actions={menuActions} onClose={() => setIsMenuOpen(false)} />}
       {keySources.dialog}
       {shownPublicKey !== undefined && (

@@ -4,6 +4,7 @@ import ServerIcon from "lucide-react-native/icons/server";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { MenuAction } from "@/components/ui/action-sheet";
+import { decodeLosslessUtf8 } from "@/core/encoding/lossless-utf8";
 import { readLocalFile } from "@/core/files/local-file-content";
 import type { LocalEntry } from "@/core/files/local-files";
 import { KeyError } from "@/core/keys/key-error";
@@ -31,7 +32,7 @@ export function useKeySources(onSelect: (privateKey: string) => void): KeySource
 
   async function importKeyFile([file]: LocalEntry[]): Promise<void> {
     if (file.size > MAX_KEY_FILE_BYTES) throw new KeyError("unknown-format", `size=${file.size}`);
-    const text = new TextDecoder().decode(await readLocalFile(localFiles, file));
+    const text = decodeLosslessUtf8(await readLocalFile(localFiles, file));
     await keys.importPrivateKey(text, "").then(onSelect, (error) => {
       if (!(error instanceof KeyError && error.code === "passphrase-required")) throw error;
       setDialogText(text);

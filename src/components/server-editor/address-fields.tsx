@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { SegmentedControl } from "@/components/ui/segmented-control";
+import { FieldHint } from "@/components/ui/text-field";
 import { useHasLargeText } from "@/components/ui/use-has-large-text";
 import { PROTOCOLS } from "@/core/servers/server";
 import { applyHostAddress, applyProtocol, getLoginMethod, type ServerForm } from "@/core/servers/server-form";
@@ -31,12 +32,15 @@ export function AddressFields({ onSubmit }: { onSubmit(): void }): ReactNode {
         onChange={(value) => updateForm(form, (values) => applyProtocol(values, { protocol: value }))}
       />
       {protocol === "ftps" && (
-        <SegmentedControl
-          label={t("serverEditor.ftpsMode.label")}
-          value={ftpsMode}
-          options={FTPS_MODES.map((value) => ({ value, label: t(`serverEditor.ftpsMode.${value}`) }))}
-          onChange={(value) => updateForm(form, (values) => applyProtocol(values, { ftpsMode: value }))}
-        />
+        <View className="gap-1.5">
+          <SegmentedControl
+            label={t("serverEditor.ftpsMode.label")}
+            value={ftpsMode}
+            options={FTPS_MODES.map((value) => ({ value, label: t(`serverEditor.ftpsMode.${value}`) }))}
+            onChange={(value) => updateForm(form, (values) => applyProtocol(values, { ftpsMode: value }))}
+          />
+          <FieldHint message={t("serverEditor.ftpsMode.hint")} />
+        </View>
       )}
       {protocol === "ftp" && (
         <Banner
@@ -45,7 +49,12 @@ export function AddressFields({ onSubmit }: { onSubmit(): void }): ReactNode {
           message={t("serverEditor.unencrypted.message")}
         />
       )}
-      <FormTextField name="name" nextName="host" label={t("serverEditor.name")} placeholder={host} />
+      <FormTextField
+        name="name"
+        nextName="host"
+        label={t("serverEditor.name")}
+        placeholder={host || t("serverEditor.optional")}
+      />
       <View className="flex-row gap-2">
         <FormTextField
           name="host"

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { Pressable, ScrollView, View } from "react-native";
 import { useStore } from "zustand";
-import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
 import type { ServerForm } from "@/core/servers/server-form";
 import { groupServers } from "@/core/servers/server-groups";
 import { useStores } from "@/hooks/use-stores";
@@ -30,13 +30,16 @@ export function GroupField({ onSubmit }: { onSubmit(): void }): ReactNode {
           contentContainerClassName="gap-2 px-5"
         >
           {suggestions.map((name) => (
-            <Button
+            <Pressable
               key={name}
-              variant="secondary"
-              className="rounded-full"
-              label={name}
+              role="button"
               onPress={() => setValue("group", name, { shouldDirty: true })}
-            />
+              className="min-h-11 min-w-11 max-w-60 justify-center rounded-full bg-muted px-4 active:opacity-70"
+            >
+              <Text variant="label" numberOfLines={1}>
+                {name}
+              </Text>
+            </Pressable>
           ))}
         </ScrollView>
       )}

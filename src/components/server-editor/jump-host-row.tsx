@@ -2,10 +2,10 @@ import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
-import { SheetTitle } from "@/components/ui/action-sheet";
 import { ListRow, RadioRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { Sheet } from "@/components/ui/sheet";
+import { SheetTitle } from "@/components/ui/sheet-title";
 import { sortByName } from "@/core/browser/sort-entries";
 import { formatServerAddress } from "@/core/servers/server";
 import type { ServerForm } from "@/core/servers/server-form";
@@ -24,7 +24,7 @@ export function JumpHostRow({ serverId }: { serverId?: string }): ReactNode {
   );
   const label = t("serverEditor.jumpHost.label");
   const description = t("serverEditor.jumpHost.description");
-  const placeholder = jumpServerId ? t("errors.remote.jump-host-missing.title") : t("serverEditor.jumpHost.none");
+  const jumpServerName = jumpServer?.name ?? t("errors.remote.jump-host-missing.title");
 
   function selectJumpHost(selectedId: string): void {
     onChange(selectedId);
@@ -35,8 +35,8 @@ export function JumpHostRow({ serverId }: { serverId?: string }): ReactNode {
     <>
       <ListRow
         label={label}
-        description={description}
-        value={jumpServer?.name ?? placeholder}
+        description={jumpServerId ? jumpServerName : description}
+        value={jumpServerId ? undefined : t("serverEditor.jumpHost.none")}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
@@ -52,7 +52,7 @@ export function JumpHostRow({ serverId }: { serverId?: string }): ReactNode {
               <RadioRow
                 key={server.id}
                 label={server.name}
-                description={formatServerAddress(server)}
+                location={formatServerAddress(server)}
                 isSelected={server.id === jumpServerId}
                 onSelect={() => selectJumpHost(server.id)}
               />

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { AuthMethodControl } from "@/components/connection/auth-method-control";
 import { KeyField } from "@/components/keys/key-field";
 import { SectionTitle } from "@/components/ui/list-section";
-import { SegmentedControl } from "@/components/ui/segmented-control";
 import { getLoginMethod, type ServerForm } from "@/core/servers/server-form";
 import { FormTextField } from "./form-controls";
 
@@ -21,13 +21,8 @@ export function LoginFields({ onSubmit }: { onSubmit(): void }): ReactNode {
   return (
     <View className="gap-2">
       <SectionTitle title={t("serverEditor.authMethod")} />
-      <SegmentedControl
-        label={t("serverEditor.authMethod")}
+      <AuthMethodControl
         value={authMethod}
-        options={[
-          { value: "password", label: t("serverEditor.password") },
-          { value: "key", label: t("serverEditor.key") },
-        ]}
         onChange={(value) => setValue("authMethod", value, { shouldDirty: true })}
       />
       {loginMethod === "key" ? <KeyField /> : passwordField}

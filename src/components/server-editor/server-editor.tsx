@@ -19,10 +19,11 @@ import { useStores } from "@/hooks/use-stores";
 import { playHaptic } from "@/lib/feedback";
 import { navigateBack } from "@/lib/navigation";
 import { AddressFields } from "./address-fields";
-import { ConnectionTestResult, useConnectionTest } from "./connection-test";
+import { ConnectionTestResult } from "./connection-test-result";
 import { updateForm } from "./form-controls";
 import { LoginFields } from "./login-fields";
 import { OptionFields } from "./option-fields";
+import { useConnectionTest } from "./use-connection-test";
 
 interface ServerEditorProps {
   title: string;
@@ -52,6 +53,7 @@ export function ServerEditor({ title, serverId, initialValues }: ServerEditorPro
       title: t("serverEditor.discard.title"),
       message: t("serverEditor.discard.message"),
       confirmLabel: t("serverEditor.discard.confirm"),
+      dismissLabel: t("editor.leave.stay"),
       isDestructive: true,
     });
   });
