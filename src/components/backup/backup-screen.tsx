@@ -1,18 +1,13 @@
 import Archive from "lucide-react-native/icons/archive";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import ShareIcon from "lucide-react-native/icons/share";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { Keyboard } from "react-native";
 import { NewPasswordFields, useNewPasswordForm } from "@/components/sync/new-password-fields";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { FormScreen } from "@/components/ui/form-screen";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
-import { CONTENT_COLUMN_CLASS, Screen } from "@/components/ui/screen";
-import { ScreenHeader } from "@/components/ui/screen-header";
-import { StatePanel } from "@/components/ui/state-panel";
 import { writeBackup } from "@/core/backup/write-backup";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useDialogs } from "@/hooks/use-dialogs";
@@ -20,8 +15,8 @@ import { useServerQuota } from "@/hooks/use-server-quota";
 import { useServices } from "@/hooks/use-services";
 import { useStores } from "@/hooks/use-stores";
 import { playHaptic } from "@/lib/feedback";
-import { navigateBack } from "@/lib/navigation";
 import { waitForPaint } from "@/lib/wait-for-paint";
+import { BackupReady } from "./backup-ready";
 
 export function BackupScreen(): ReactNode {
   const { t } = useTranslation();
@@ -47,25 +42,7 @@ export function BackupScreen(): ReactNode {
   const backupAction = useAsyncAction((password: string) => createBackup(password).catch(showError));
   const submitForm = form.handleSubmit(({ password }) => backupAction.run(password));
 
-  // The share sheet does not report whether the file was saved, so the user can open it again.
-  if (backupPath) {
-    return (
-      <Screen>
-        <View className={CONTENT_COLUMN_CLASS}>
-          <ScreenHeader title={t("import.backup.title")} navigation="close" />
-        </View>
-        <StatePanel
-          icon={CircleCheck}
-          tone="success"
-          title={t("import.backup.ready.title")}
-          message={t("import.backup.ready.message")}
-        >
-          <Button icon={ShareIcon} label={t("import.backup.ready.share")} onPress={() => shareBackup(backupPath)} />
-          <Button variant="link" label={t("import.backup.ready.done")} onPress={navigateBack} />
-        </StatePanel>
-      </Screen>
-    );
-  }
+  if (backupPath) return <BackupReady onShare={() => shareBackup(backupPath)} />;
   return (
     <FormScreen
       title={t("import.backup.title")}

@@ -40,7 +40,7 @@ export function UnlockBackupDialog({ backup, respond }: UnlockRequest): ReactNod
         label={t("import.backup.password")}
         value={password}
         onChangeText={setPassword}
-        onSubmitEditing={() => run()}
+        onSubmitEditing={() => password && run()}
       />
     </FormDialog>
   );

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Banner } from "@/components/ui/banner";
+import { Banner, BannerButton } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { SectionTitle } from "@/components/ui/list-section";
 import { BottomBar, CONTENT_COLUMN_CLASS, Screen } from "@/components/ui/screen";
@@ -74,12 +74,7 @@ export function ImportPreview({ fileNames, plan, onBack }: ImportPreviewProps): 
           title={t("import.preview.overLimit.title", { tier: t(`servers.tiers.${tier}`), serverLimit })}
           message={t("import.preview.overLimit.message")}
         >
-          <Button
-            variant="link"
-            className="-mb-2.5 -ml-4 self-start"
-            label={t("browser.seePlans")}
-            onPress={() => router.push("/plans")}
-          />
+          <BannerButton label={t("browser.seePlans")} onPress={() => router.push("/plans")} />
         </Banner>
       )}
     </>

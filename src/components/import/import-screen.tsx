@@ -61,9 +61,17 @@ export function ImportScreen(): ReactNode {
     <FormScreen
       title={t("import.title")}
       navigation="close"
-      footer={<Button className="flex-1" label={t("import.chooseFiles")} isBusy={isPending} onPress={chooseFiles} />}
+      footer={
+        <Button
+          className="flex-1"
+          label={t("import.chooseFiles")}
+          isBusy={isPending && !unlockRequest}
+          onPress={chooseFiles}
+        />
+      }
+      alert={error ? <ErrorBanner error={error} /> : null}
     >
-      {error ? <ErrorBanner error={error} /> : <Text className="text-muted-foreground">{t("import.intro")}</Text>}
+      <Text className="text-muted-foreground">{t("import.intro")}</Text>
       <ListSection title={t("import.sources.title")}>
         {SOURCES.map(({ key, icon }) => (
           <ListRow

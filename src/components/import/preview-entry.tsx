@@ -10,6 +10,7 @@ import { PROTOCOL_BADGES } from "@/components/servers/protocol-badges";
 import { Badge } from "@/components/ui/badge";
 import { IconTile } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useHasLargeText } from "@/components/ui/use-has-large-text";
 import type { ImportedServer } from "@/core/import/site-servers";
 import { hasLoginSecret } from "@/core/servers/login-options";
 import { formatServerAddress } from "@/core/servers/server";
@@ -41,6 +42,7 @@ function ServerDetails({ server, isNew }: { server: ImportedServer; isNew: boole
 
 export function PreviewEntry({ section, entry, isFirst, isLast }: EntryRow): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const isSkipped = "skipped" in entry;
   const { name, group } = isSkipped ? entry : entry.settings;
   return (
@@ -54,8 +56,8 @@ export function PreviewEntry({ section, entry, isFirst, isLast }: EntryRow): Rea
     >
       <IconTile size="small" {...SECTION_TILES[section]} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="label" numberOfLines={1} className="flex-1">
+        <View className={hasLargeText ? "items-start gap-1" : "flex-row items-center justify-between gap-2"}>
+          <Text variant="label" numberOfLines={1} className="max-w-full shrink">
             {name}
             {group ? <Text variant="meta">{` · ${group}`}</Text> : null}
           </Text>
