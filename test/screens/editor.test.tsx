@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
+import { KeyboardController } from "react-native-keyboard-controller";
 import { openEditor } from "@/lib/server-routes";
 import { READY_MESSAGE } from "@/webviews/ready-message";
 import { renderApp } from "../support/render-app";
+import { openKeyboardInEachTest } from "../support/soft-keyboard";
 import { addTrustedServer, createTestDevice } from "../support/test-device";
 import { waitUntil } from "../support/wait-until";
 
@@ -41,6 +43,11 @@ async function openFile() {
   act(() => openEditor(serverId, PATH));
   act(() => getPage().postMessage(READY_MESSAGE));
   await waitFor(() => expect(getLastCommand("load")).toBeDefined());
+}
+
+function postStatus() {
+  const status = { line: 1, column: 1, lineCount: 2, encoding: "utf8", lineEndings: "lf" };
+  act(() => getPage().postMessage(JSON.stringify({ type: "status", status })));
 }
 
 function typeAtStart(insert) {
@@ -110,6 +117,22 @@ test("Save in the leave prompt writes the file", async () => {
   expect(device.services.host.files.readText(PATH)).toBe("# listen 80;\n");
 });
 
+test("Try again after a failed save writes the file", async () => {
+  await openFile();
+  typeAtStart("# ");
+  const changedPassword = jest.replaceProperty(device.services.host, "password", "another password");
+  await act(() => device.services.host.dropConnections());
+  await pressButton("Save");
+  await readDraft();
+  await screen.findByText(/Your changes are still in the Editor/);
+  changedPassword.restore();
+
+  await pressButton("Try again");
+
+  await act(() => waitUntil(() => device.services.host.files.getNode(PATH) !== file));
+  expect(device.services.host.files.readText(PATH)).toBe("# listen 80;\n");
+});
+
 test("shows the differences of a conflict", async () => {
   await openFile();
   typeAtStart("# ");
@@ -138,8 +161,7 @@ test.each([
 
 test("the menu changes the page's font size", async () => {
   await openFile();
-  const status = { line: 1, column: 1, lineCount: 2, encoding: "utf8", lineEndings: "lf" };
-  act(() => getPage().postMessage(JSON.stringify({ type: "status", status })));
+  postStatus();
 
   await pressButton("More");
   await pressButton("Larger text");
@@ -154,4 +176,23 @@ test("the find field sends its text to the page", async () => {
   fireEvent.changeText(screen.getByLabelText("Find"), "listen");
 
   expect(getLastCommand("setFindQuery").query.search).toBe("listen");
+});
+
+describe("with a keyboard that leaves 190 pt", () => {
+  openKeyboardInEachTest(190);
+
+  test("hides the header", async () => {
+    await openFile();
+
+    expect(screen.queryByRole("heading", { name: "nginx.conf" })).toBeNull();
+  });
+
+  test("Hide keyboard dismisses it", async () => {
+    await openFile();
+    postStatus();
+
+    await pressButton("Hide keyboard");
+
+    expect(KeyboardController.dismiss).toHaveBeenCalledTimes(1);
+  });
 });

@@ -15,6 +15,7 @@ function toPageDocument(document: EditorDocument, path: string, cursorOffset: nu
     text,
     savedText: savedText === text ? undefined : savedText,
     language: window?.isBinary ? null : detectLanguage(path, text),
+    isHexDump: window?.isBinary ?? false,
     // The number of lines before a later window is unknown.
     showsLineNumbers: !window || (window.offset === 0 && !window.isBinary),
     cursorOffset: window ? anchorOffset : cursorOffset,

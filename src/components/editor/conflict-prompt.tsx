@@ -79,7 +79,7 @@ export function ConflictPrompt({
         ) : (
           choices
         )}
-        <Button variant="ghost" label={t("common.cancel")} onPress={onClose} />
+        <Button variant={isDeleted ? "secondary" : "ghost"} label={t("common.cancel")} onPress={onClose} />
       </View>
     </Dialog>
   );

@@ -72,10 +72,12 @@ export function DiffSheet({ name, serverText, text, actions, onClose }: DiffShee
   return (
     <Sheet size="tall" label={t("editor.differences.title")} onClose={onClose}>
       <ScreenHeader title={t("editor.differences.title")} subtitle={name} navigation="close" onNavigate={onClose} />
-      <View className="flex-row flex-wrap gap-2 border-b border-border px-5 pb-3">
-        <Badge tone="destructive" icon={Minus} label={t("editor.differences.removed")} />
-        <Badge tone="success" icon={Plus} label={t("editor.differences.added")} />
-      </View>
+      {rows && (
+        <View className="flex-row flex-wrap gap-2 border-b border-border px-5 pb-3">
+          <Badge tone="destructive" icon={Minus} label={t("editor.differences.removed")} />
+          <Badge tone="success" icon={Plus} label={t("editor.differences.added")} />
+        </View>
+      )}
       {rows ? (
         <BottomSheetFlatList<DiffRow>
           tabIndex={0}

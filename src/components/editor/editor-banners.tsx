@@ -1,18 +1,13 @@
 import Lock from "lucide-react-native/icons/lock";
-import Pencil from "lucide-react-native/icons/pencil";
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
-import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
+import { Banner, BannerButton } from "@/components/ui/banner";
 import { type EditorState, getViewReason } from "@/core/editor/editor-state";
-import { AsyncButton } from "./async-button";
+import { useAsyncAction } from "@/hooks/use-async-action";
 import type { EditorCommands } from "./use-editor-commands";
 
 const BANNER_CLASS = "mx-5 mb-3";
-const ACTION_CLASS = "mt-2 self-start";
 
 interface EditorBannersProps {
   state: EditorState;
@@ -23,6 +18,7 @@ interface EditorBannersProps {
 /** Says why the file is in view mode, and warns if unsaved text has no draft. */
 export function EditorBanners({ state, commands, onEditAnyway }: EditorBannersProps): ReactNode {
   const { t } = useTranslation();
+  const sudoAction = useAsyncAction(commands.enableSudo);
   const reason = state.document && getViewReason(state);
   return (
     <ScrollView className="max-h-[40%] grow-0">
@@ -35,23 +31,11 @@ export function EditorBanners({ state, commands, onEditAnyway }: EditorBannersPr
           className={BANNER_CLASS}
         >
           {reason === "requires-sudo" && (
-            <AsyncButton
-              icon={ShieldCheck}
-              label={t("editor.sudo.edit")}
-              onPress={commands.enableSudo}
-              className={ACTION_CLASS}
-            />
+            <BannerButton label={t("editor.sudo.edit")} isBusy={sudoAction.isPending} onPress={sudoAction.run} />
           )}
-          {reason === "presumed-read-only" && (
-            <Button icon={Pencil} label={t("editor.editAnyway")} onPress={onEditAnyway} className={ACTION_CLASS} />
-          )}
+          {reason === "presumed-read-only" && <BannerButton label={t("editor.editAnyway")} onPress={onEditAnyway} />}
           {reason === "incomplete" && (
-            <AsyncButton
-              icon={RefreshCw}
-              label={t("editor.menu.reload")}
-              onPress={commands.reloadFile}
-              className={ACTION_CLASS}
-            />
+            <BannerButton label={t("editor.menu.reload")} isBusy={state.isReloading} onPress={commands.reloadFile} />
           )}
         </Banner>
       )}

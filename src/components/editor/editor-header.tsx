@@ -35,14 +35,10 @@ export function EditorHeader({ server, name, state, onFind, onSave }: EditorHead
   const isCompact = useIsCompact(MIN_FULL_LABEL_WIDTH_PT);
   const usesShortLabel = isCompact || state.usesSudo;
   const sudoDetail = state.usesSudo ? "sudo" : undefined;
-  const saveProps = {
-    label: t("common.save"),
-    isBusy: state.isSaving,
-    isDisabled: !hasUnsavedChanges(state),
-    onPress: onSave,
-  };
+  const saveProps = { label: t("common.save"), isDisabled: status !== "unsaved", onPress: onSave };
+  // A spinner would widen the labelled button and truncate the status.
   const saveButton = isCompact ? (
-    <IconButton {...saveProps} variant="primary" icon={Save} />
+    <IconButton {...saveProps} variant="primary" icon={Save} isBusy={state.isSaving} />
   ) : (
     <Button {...saveProps} />
   );

@@ -1,20 +1,18 @@
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
-import { ConnectionErrorPanel } from "@/components/connection/connection-error-panel";
 import { Button } from "@/components/ui/button";
 import { KeyboardScreen } from "@/components/ui/keyboard-screen";
 import { canRestorePreviousVersion, hasUnsavedChanges, isEditable } from "@/core/editor/editor-state";
 import { toDisplayText } from "@/core/encoding/lossless-utf8";
 import { getBaseName } from "@/core/remote/remote-path";
 import type { Server } from "@/core/servers/server";
+import { useIsShortAboveKeyboard } from "@/hooks/use-is-short-above-keyboard";
 import { useLeaveGuard } from "@/hooks/use-leave-guard";
 import type { FindQuery } from "@/webviews/editor/messages";
-import { AsyncButton } from "./async-button";
 import { CodeSkeleton } from "./code-skeleton";
 import { CodeView } from "./code-view";
 import { EditorBanners } from "./editor-banners";
@@ -22,6 +20,7 @@ import { EditorHeader } from "./editor-header";
 import { type EditorOverlay, EditorOverlays } from "./editor-overlays";
 import { EMPTY_FIND_QUERY, FindBar } from "./find-bar";
 import { FindKeyBar } from "./find-key-bar";
+import { LoadFailure } from "./load-failure";
 import { StatusRow } from "./status-row";
 import { SymbolBar } from "./symbol-bar";
 import { useEditorCommands } from "./use-editor-commands";
@@ -29,6 +28,9 @@ import { useEditorPage } from "./use-editor-page";
 import { useEditorSession } from "./use-editor-session";
 import { usePageOptions } from "./use-page-options";
 import { WindowBar } from "./window-bar";
+
+/** With less room above the keyboard, the header is hidden. */
+const MIN_REGULAR_HEIGHT_PT = 280;
 
 export function EditorScreen({ server, path }: { server: Server; path: string }): ReactNode {
   const { t } = useTranslation();
@@ -42,6 +44,7 @@ export function EditorScreen({ server, path }: { server: Server; path: string })
   const commands = useEditorCommands(session, name, () => setOverlay("sudo"));
   const pageOptions = usePageOptions(name, state);
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const isShort = useIsShortAboveKeyboard(MIN_REGULAR_HEIGHT_PT);
   const offersPreviousVersion =
     canRestorePreviousVersion(state) && !hasUnsavedChanges(state) && !findQuery && !isKeyboardVisible;
 
@@ -57,25 +60,15 @@ export function EditorScreen({ server, path }: { server: Server; path: string })
 
   return (
     <KeyboardScreen>
-      {findProps ? (
-        <FindBar {...findProps} />
-      ) : (
+      {findProps && <FindBar {...findProps} />}
+      {!findProps && !isShort && (
         <>
           <EditorHeader server={server} name={name} state={state} onFind={openFind} onSave={commands.saveFile} />
           <EditorBanners state={state} commands={commands} onEditAnyway={session.ignoreWriteProtection} />
         </>
       )}
       {loadError ? (
-        <ConnectionErrorPanel server={server} error={loadError} onRetry={session.open}>
-          {state.permission === "requires-sudo" && (
-            <AsyncButton
-              variant="secondary"
-              icon={ShieldCheck}
-              label={t("editor.sudo.open")}
-              onPress={commands.enableSudo}
-            />
-          )}
-        </ConnectionErrorPanel>
+        <LoadFailure server={server} session={session} commands={commands} />
       ) : (
         <View className="flex-1 border-t border-border">
           <CodeView
@@ -96,10 +89,10 @@ export function EditorScreen({ server, path }: { server: Server; path: string })
           icon={RotateCcw}
           label={t("editor.previousVersion.restore")}
           onPress={commands.restorePreviousVersion}
-          className="rounded-none bg-card"
+          className="rounded-none border-t border-border bg-card"
         />
       )}
-      {status && (
+      {status && !(findProps && isKeyboardVisible) && (
         <StatusRow
           status={status}
           window={document?.window}

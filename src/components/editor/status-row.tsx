@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { IconButton } from "@/components/ui/button";
+import { HideKeyboardButton } from "@/components/ui/hide-keyboard-button";
 import { Text } from "@/components/ui/text";
 import type { FileWindow } from "@/core/editor/file-window";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -36,7 +37,7 @@ export function StatusRow({ status, window, onGoToLine, onOpenMenu }: StatusRowP
   ].join(" · ");
 
   return (
-    <View className="flex-row items-center pr-2.5">
+    <View className="flex-row items-center border-t border-border bg-card pr-2.5">
       {window ? (
         <WindowRange window={window} />
       ) : (
@@ -51,9 +52,10 @@ export function StatusRow({ status, window, onGoToLine, onOpenMenu }: StatusRowP
           </Text>
         </Pressable>
       )}
-      <Text variant="mono" numberOfLines={1} className="flex-1 text-right text-muted-foreground">
+      <Text variant="mono" numberOfLines={2} className="flex-1 text-right text-muted-foreground">
         {window ? window.isBinary && t("editor.status.hex") : textFormat}
       </Text>
+      <HideKeyboardButton />
       <IconButton variant="link" icon={Ellipsis} label={t("common.more")} onPress={onOpenMenu} />
     </View>
   );

@@ -3,12 +3,13 @@ import type { EditorSession } from "@/core/editor/editor-session";
 import { hasUnsavedChanges, isEditable } from "@/core/editor/editor-state";
 import { hasSudoErrorCode } from "@/core/editor/sudo-error";
 import { useDialogs } from "@/hooks/use-dialogs";
+import { describeError } from "@/i18n/describe-error";
 import { playHaptic, showToast } from "@/lib/feedback";
 
 /** The session's operations with their prompts and feedback. None rejects. */
 export interface EditorCommands {
-  saveFile(): Promise<boolean>;
-  overwriteFile(): Promise<boolean>;
+  saveFile(): Promise<void>;
+  overwriteFile(): Promise<void>;
   reloadFile(): Promise<boolean>;
   confirmAndReloadFile(): Promise<void>;
   restorePreviousVersion(): Promise<void>;
@@ -17,12 +18,16 @@ export interface EditorCommands {
   confirmLeave(): Promise<boolean>;
 }
 
+function needsSudoPassword(error: unknown): boolean {
+  return hasSudoErrorCode(error, "password-required", "wrong-password");
+}
+
 export function useEditorCommands(session: EditorSession, name: string, askSudoPassword: () => void): EditorCommands {
   const { t } = useTranslation();
   const { askChoice, askConfirmation, showError } = useDialogs();
 
   function reportFailure(error: unknown): false {
-    if (hasSudoErrorCode(error, "password-required", "wrong-password")) askSudoPassword();
+    if (needsSudoPassword(error)) askSudoPassword();
     else showError(error);
     return false;
   }
@@ -31,10 +36,27 @@ export function useEditorCommands(session: EditorSession, name: string, askSudoP
     return operation.then(() => true, reportFailure);
   }
 
-  async function saveText(overwritesConflict: boolean): Promise<boolean> {
-    const isSaved = await session.save({ overwritesConflict }).catch(reportFailure);
-    if (isSaved) playHaptic("success");
-    return isSaved;
+  async function confirmSaveRetry(error: unknown): Promise<boolean> {
+    const { title, hint, details } = describeError(error, t);
+    playHaptic("error");
+    const choice = await askChoice({
+      title,
+      details,
+      message: `${hint}\n\n${t("editor.saveFailed")}`,
+      choices: [{ value: "retry", label: t("common.retry") }],
+      dismissLabel: t("editor.leave.stay"),
+    });
+    return choice === "retry";
+  }
+
+  async function saveText(overwritesConflict: boolean): Promise<void> {
+    try {
+      if (await session.save({ overwritesConflict })) playHaptic("success");
+    } catch (error) {
+      if (needsSudoPassword(error)) askSudoPassword();
+      // The file can change again while the dialog is open, so a retry checks for a conflict anew.
+      else if (await confirmSaveRetry(error)) await saveText(false);
+    }
   }
 
   function reloadFile(): Promise<boolean> {
@@ -84,7 +106,7 @@ export function useEditorCommands(session: EditorSession, name: string, askSudoP
       choices: [
         ...(isEditable(session.getState()) ? [{ value: "save", label: t("common.save") } as const] : []),
         { value: "keep", label: t("editor.leave.keepDraft"), variant: "secondary" },
-        { value: "discard", label: t("editor.discard"), variant: "destructive" },
+        { value: "discard", label: t("editor.discard"), variant: "destructiveLink" },
       ],
       dismissLabel: t("editor.leave.stay"),
     });

@@ -2,6 +2,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { type EditorState, isEditable } from "@/core/editor/editor-state";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { useScaledFontSize } from "@/hooks/use-scaled-font-size";
 import { useStores } from "@/hooks/use-stores";
 import { useTheme } from "@/theme/theme";
@@ -9,14 +10,18 @@ import type { PageOptions } from "@/webviews/editor/messages";
 
 /** CodeMirror replaces it with a phrase's value. */
 const PHRASE_PLACEHOLDER = "$";
+/** Fits a row, at the default text size, into a window of 320 pt. */
+const COMPACT_HEX_DUMP_SCALE = 0.85;
 
 /** The result changes only when one of its values does. */
 export function usePageOptions(name: string, state: EditorState): PageOptions {
   const { t } = useTranslation();
   const { scheme, colors } = useTheme();
   const settings = useStore(useStores().editorSettings);
-  const fontSize = useScaledFontSize(settings.fontSize);
-  const wrapsLines = settings.wrapsLines && state.document?.restriction !== "binary";
+  const isHexDump = state.document?.restriction === "binary";
+  const fontScale = useIsCompact() && isHexDump ? COMPACT_HEX_DUMP_SCALE : 1;
+  const fontSize = useScaledFontSize(settings.fontSize * fontScale);
+  const wrapsLines = settings.wrapsLines && !isHexDump;
   const isReadOnly = !isEditable(state) || state.isReloading;
   return useMemo(
     () => ({

@@ -9,6 +9,7 @@ export interface PageDocument {
   /** The changed-line gutter marks the differences from this text. Defaults to `text`. */
   savedText?: string;
   language: LanguageName | null;
+  isHexDump: boolean;
   showsLineNumbers: boolean;
   /** Clamped to the length of the document. */
   cursorOffset: number;

@@ -12,7 +12,7 @@ import {
   undoDepth,
 } from "@codemirror/commands";
 import { bracketMatching, indentOnInput, indentUnit } from "@codemirror/language";
-import { findNext, findPrevious, replaceAll, replaceNext } from "@codemirror/search";
+import { findNext, findPrevious, replaceAll, replaceNext, searchPanelOpen } from "@codemirror/search";
 import { Compartment, EditorState, type Extension } from "@codemirror/state";
 import {
   EditorView,
@@ -28,6 +28,7 @@ import { createChangeGutter, setSavedText } from "./change-gutter";
 import { createLanguage } from "./create-language";
 import { createFileState, getFileEdit, getFormatSummary } from "./file-format";
 import { createFindExtension, setFindQuery } from "./find";
+import { hexDumpLanguage } from "./hex-dump-language";
 import { detectIndentUnit, insertIndent, insertText } from "./indentation";
 import type {
   EditorCommand,
@@ -109,11 +110,12 @@ function moveCursor(offset: number): void {
 }
 
 function loadDocument(pageDocument: PageDocument): void {
-  const { text, savedText, language, showsLineNumbers, cursorOffset } = pageDocument;
+  const { text, savedText, language, isHexDump, showsLineNumbers, cursorOffset } = pageDocument;
   view.setState(
     createFileState(text, [
       optionsCompartment.of(optionExtensions),
       language ? createLanguage(language, text) : [],
+      isHexDump ? hexDumpLanguage : [],
       showsLineNumbers ? lineNumbers() : [],
       indentUnit.of(detectIndentUnit(text, language)),
       history(),
@@ -171,8 +173,8 @@ function handleCommand(command: EditorCommand): void {
   }
 }
 
-// The web view shrinks when the keyboard opens, which can hide the line that was just tapped.
+// The web view shrinks when the keyboard opens, which can hide the line that was just tapped, or the match.
 window.addEventListener("resize", () => {
-  if (view.hasFocus) view.dispatch({ scrollIntoView: true });
+  if (view.hasFocus || searchPanelOpen(view.state)) view.dispatch({ scrollIntoView: true });
 });
 listenForCommands(handleCommand);
