@@ -132,6 +132,14 @@ describe("Console", () => {
     expect(shell.terminals).toHaveLength(2);
   });
 
+  test("makes the terminal read-only when its session ends", async () => {
+    shell.terminals[0].exit.reject(new RemoteError("connection-lost"));
+
+    await screen.findByRole("button", { name: "Reconnect" });
+
+    expect(getPage().commands.findLast(({ type }) => type === "configure").appearance.isReadOnly).toBe(true);
+  });
+
   test("deletes one command from the history", async () => {
     await postEvent({ type: "command", command: "uptime" });
     await postEvent({ type: "command", command: "ls" });

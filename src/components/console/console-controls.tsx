@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { useStore } from "zustand";
 import { IconButton } from "@/components/ui/button";
+import { HideKeyboardButton } from "@/components/ui/hide-keyboard-button";
 import { Icon } from "@/components/ui/icon";
 import { MAX_FONT_SCALE } from "@/components/ui/text";
 import { VERBATIM_INPUT_PROPS } from "@/components/ui/text-field";
@@ -101,6 +102,7 @@ export function ConsoleControls({
               isMasked ? "font-sans" : "font-mono",
             )}
           />
+          <HideKeyboardButton />
         </View>
         <IconButton
           variant="primary"

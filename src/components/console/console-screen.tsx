@@ -4,8 +4,7 @@ import History from "lucide-react-native/icons/history";
 import Power from "lucide-react-native/icons/power";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import type { MenuAction } from "@/components/ui/action-sheet";
 import { IconButton } from "@/components/ui/button";
@@ -14,6 +13,8 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 import type { TerminalEvent } from "@/core/console/terminal-messages";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { useDialogs } from "@/hooks/use-dialogs";
+import { useIsCompact } from "@/hooks/use-is-compact";
+import { useIsShortAboveKeyboard } from "@/hooks/use-is-short-above-keyboard";
 import { useStores } from "@/hooks/use-stores";
 import { ConsoleControls } from "./console-controls";
 import { HistorySheet } from "./history-sheet";
@@ -22,8 +23,9 @@ import { SessionStatusLine } from "./session-status-line";
 import type { ShellScreenProps } from "./shell-route";
 import { TerminalMenu } from "./terminal-menu";
 import { TerminalView } from "./terminal-view";
+import { useHasSessionEnded } from "./use-has-session-ended";
 
-/** With less room above the keyboard, as on a phone in landscape, the header and the suggestions are hidden. */
+/** With less room above the keyboard, the header and the suggestions are hidden. */
 const MIN_REGULAR_HEIGHT_PT = 380;
 
 export function ConsoleScreen({ server, directory }: ShellScreenProps): ReactNode {
@@ -33,11 +35,13 @@ export function ConsoleScreen({ server, directory }: ShellScreenProps): ReactNod
   const [session] = useState(() => getConsoleSession(server.id));
   const { terminal } = session;
   const isConnected = useStore(terminal, ({ status }) => status === "connected");
+  const hasEnded = useHasSessionEnded(terminal);
   const history = useAsyncValue(server.id, () => getCommandHistory(server.id));
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const [isTypingInTerminal, setIsTypingInTerminal] = useState(false);
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
-  const isCompact = useWindowDimensions().height - keyboardHeight < MIN_REGULAR_HEIGHT_PT && keyboardHeight > 0;
+  const isShort = useIsShortAboveKeyboard(MIN_REGULAR_HEIGHT_PT);
+  // A narrow header has no room for the server's name after the status.
+  const isCompact = useIsCompact();
 
   useEffect(() => {
     connections.allowRetry(server.id);
@@ -93,14 +97,14 @@ export function ConsoleScreen({ server, directory }: ShellScreenProps): ReactNod
 
   return (
     <KeyboardScreen>
-      <View className={isCompact ? "hidden" : "flex"}>
+      <View className={isShort ? "hidden" : "flex"}>
         <ScreenHeader
-          title={t("console.title")}
+          title={isCompact ? server.name : t("console.title")}
           subtitle={
             <SessionStatusLine
               terminal={terminal}
               connectedLabel={t("connection.status.connected")}
-              detail={server.name}
+              detail={isCompact ? undefined : server.name}
             />
           }
           navigation="back"
@@ -123,13 +127,13 @@ export function ConsoleScreen({ server, directory }: ShellScreenProps): ReactNod
         controls={
           <ConsoleControls
             session={session}
-            history={isCompact ? undefined : history.value}
+            history={isShort ? undefined : history.value}
             isTypingInTerminal={isTypingInTerminal}
             onInputFocus={handleInputFocus}
           />
         }
       >
-        <TerminalView terminal={terminal} onEvent={handleEvent} onPaste={handlePaste} />
+        <TerminalView terminal={terminal} onEvent={handleEvent} onPaste={hasEnded ? undefined : handlePaste} />
       </SessionBoundary>
       {isHistoryOpen && history.value && (
         <HistorySheet session={session} history={history.value} onClose={() => setIsHistoryOpen(false)} />

@@ -17,6 +17,7 @@ import { useCopyText } from "@/hooks/use-copy-text";
 import { useDialogs } from "@/hooks/use-dialogs";
 import { useIsCompact } from "@/hooks/use-is-compact";
 import { HistoryRow } from "./history-row";
+import { useHasSessionEnded } from "./use-has-session-ended";
 
 interface HistorySheetProps {
   session: ConsoleSession;
@@ -31,7 +32,7 @@ function HistoryContent({ session, history, onClose }: HistorySheetProps): React
   const copyText = useCopyText();
   const entries = useStore(history);
   const { historyError } = useStore(session);
-  const { status } = useStore(session.terminal);
+  const hasEnded = useHasSessionEnded(session.terminal);
   const [query, setQuery] = useState("");
   const matches = searchHistory(entries, query);
   const emptyState = entries.length === 0 ? "empty" : "noMatches";
@@ -39,7 +40,7 @@ function HistoryContent({ session, history, onClose }: HistorySheetProps): React
   function selectCommand(command: string): void {
     session.inputLine.replaceText(command);
     // The input line is hidden until the user reconnects.
-    if (status === "exited" || status === "failed") void copyText(command);
+    if (hasEnded) void copyText(command);
     onClose();
   }
 
@@ -64,7 +65,7 @@ function HistoryContent({ session, history, onClose }: HistorySheetProps): React
     <>
       <ScreenHeader
         title={t("console.history.title")}
-        subtitle={t("console.history.count", { count: entries.length })}
+        subtitle={entries.length > 0 && t("console.history.count", { count: entries.length })}
         navigation="close"
         onNavigate={onClose}
         actions={entries.length > 0 && deleteAllButton}

@@ -24,6 +24,7 @@ export function TerminalMenu({ title, terminal, actions = [] }: TerminalMenuProp
   const { consoleSettings } = useStores();
   const { showError } = useDialogs();
   const settings = useStore(consoleSettings);
+  const hasNoTerminal = useStore(terminal, ({ status, hasOutput }) => status === "failed" && !hasOutput);
   const [isOpen, setIsOpen] = useState(false);
   const selectAllAction: MenuAction = {
     label: t("console.selection.selectAll"),
@@ -43,7 +44,7 @@ export function TerminalMenu({ title, terminal, actions = [] }: TerminalMenuProp
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={t("common.more")} onPress={openMenu} />
+      <IconButton icon={Ellipsis} label={t("common.more")} isDisabled={hasNoTerminal} onPress={openMenu} />
       {isOpen && (
         <ActionSheet title={title} actions={[selectAllAction, ...actions]} onClose={() => setIsOpen(false)}>
           <ListSection>

@@ -13,7 +13,9 @@ const MIN_SCALE_PERCENT = 10;
 export function CpuSparkline({ samples }: { samples: number[] }): ReactNode {
   const { colors } = useTheme();
   const values = samples.length === 1 ? [samples[0], samples[0]] : samples;
-  const scale = (VIEW_HEIGHT - 2 * VERTICAL_PADDING) / Math.max(MIN_SCALE_PERCENT, ...values);
+  // A steady load is drawn at half height, so that it does not look like a full one.
+  const topPercent = Math.max(MIN_SCALE_PERCENT, Math.max(...values) + Math.min(...values));
+  const scale = (VIEW_HEIGHT - 2 * VERTICAL_PADDING) / topPercent;
   const points = values
     .map(
       (value, index) =>

@@ -66,7 +66,7 @@ export function ProcessCard({ process, cpuSamples, pendingAction, commands }: Pr
   return (
     <Card role="group" aria-label={name} className="gap-2.5">
       <View className="-my-2 -mr-2.5 flex-row items-center">
-        <Text variant="cardTitle" role="heading" numberOfLines={2} className="flex-1 py-2 pr-2">
+        <Text variant="cardTitle" role="heading" numberOfLines={2} className="my-2 flex-1 pr-2">
           {name}
         </Text>
         <Badge hasDot tone={STATUS_TONES[process.status]} label={t(`processes.status.${process.status}`)} />

@@ -4,37 +4,13 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
-import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
-import { CONTENT_COLUMN_CLASS } from "@/components/ui/screen";
-import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import type { ProcessMonitor } from "@/core/processes/process-monitor";
 import { useAsyncAction } from "@/hooks/use-async-action";
-import { cn } from "@/lib/cn";
 import { useTheme } from "@/theme/theme";
 import { ProcessCard } from "./process-card";
 import type { ProcessCommands } from "./use-process-commands";
-
-const LIST_CLASS = cn(CONTENT_COLUMN_CLASS, "gap-2 px-5 pb-4");
-const SKELETON_TITLE_CLASSES = ["w-24", "w-32", "w-20"];
-
-export function ProcessListSkeleton(): ReactNode {
-  return (
-    <Skeleton className={LIST_CLASS}>
-      {SKELETON_TITLE_CLASSES.map((titleClass) => (
-        <Card key={titleClass} className="gap-3">
-          <View className="flex-row justify-between">
-            <SkeletonBlock className={cn("h-5", titleClass)} />
-            <SkeletonBlock className="h-5 w-16 rounded-full" />
-          </View>
-          <SkeletonBlock className="h-[72px]" />
-          <SkeletonBlock className="h-11 rounded-xl" />
-        </Card>
-      ))}
-    </Skeleton>
-  );
-}
 
 export function ProcessList({ monitor, commands }: { monitor: ProcessMonitor; commands: ProcessCommands }): ReactNode {
   const { t } = useTranslation();
@@ -59,7 +35,7 @@ export function ProcessList({ monitor, commands }: { monitor: ProcessMonitor; co
       onRefresh={refreshAction.run}
       initialNumToRender={5}
       windowSize={3}
-      contentContainerClassName={LIST_CLASS}
+      contentContainerClassName="gap-2 px-5 pb-4"
       ListFooterComponent={
         <View className="pt-2" style={{ paddingBottom: bottom }}>
           <ListSection>

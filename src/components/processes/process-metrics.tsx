@@ -8,7 +8,7 @@ import { useIsCompact } from "@/hooks/use-is-compact";
 import { cn } from "@/lib/cn";
 
 export const NO_VALUE = "–";
-const METRIC_COLUMN_CLASSES = ["min-w-[20%] pr-2", "min-w-[28%] pr-2", "min-w-[31%] pr-2", ""];
+const METRIC_COLUMN_CLASSES = ["min-w-[23%] pr-2", "min-w-[26%] pr-2", "min-w-[30%] pr-2", ""];
 
 export function ProcessMetrics({ process }: { process: NodeProcess }): ReactNode {
   const { t } = useTranslation();

@@ -4,22 +4,21 @@ import PackageSearch from "lucide-react-native/icons/package-search";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useStore } from "zustand";
+import { ConnectionErrorBanner } from "@/components/connection/connection-error-banner";
 import { ConnectionErrorPanel } from "@/components/connection/connection-error-panel";
 import type { ShellScreenProps } from "@/components/console/shell-route";
-import { Banner } from "@/components/ui/banner";
 import { Button, IconButton } from "@/components/ui/button";
-import { CONTENT_COLUMN_CLASS, Screen } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { StatePanel } from "@/components/ui/state-panel";
 import { Pm2NotFoundError } from "@/core/processes/pm2-client";
 import { isPermanentFailure } from "@/core/processes/process-monitor";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useStores } from "@/hooks/use-stores";
-import { describeError } from "@/i18n/describe-error";
 import { encodePathParameter } from "@/lib/path-parameter";
-import { ProcessList, ProcessListSkeleton } from "./process-list";
+import { ProcessList } from "./process-list";
+import { ProcessListSkeleton } from "./process-list-skeleton";
 import { useIsVisible } from "./use-is-visible";
 import { useProcessCommands } from "./use-process-commands";
 
@@ -81,34 +80,19 @@ export function ProcessesScreen({ server, directory }: ShellScreenProps): ReactN
 
   return (
     <Screen>
-      <View className={CONTENT_COLUMN_CLASS}>
-        <ScreenHeader
-          title={t("processes.title")}
-          subtitle={summary.join(" · ") || server.name}
-          navigation="back"
-          actions={
-            Boolean(processes?.length) && (
-              <IconButton variant="primary" icon={Plus} label={t("processes.start.title")} onPress={openStartForm} />
-            )
-          }
-        />
-        {processes && error !== undefined && (
-          <Banner
-            tone="warning"
-            title={describeError(error, t).title}
-            message={t("processes.stale")}
-            className="mx-5 mb-2"
-          >
-            <Button
-              variant="link"
-              className="-mb-2 self-start px-0"
-              label={t("common.retry")}
-              isBusy={retryAction.isPending}
-              onPress={retryAction.run}
-            />
-          </Banner>
-        )}
-      </View>
+      <ScreenHeader
+        title={t("processes.title")}
+        subtitle={summary.join(" · ") || server.name}
+        navigation="back"
+        actions={
+          Boolean(processes?.length) && (
+            <IconButton variant="primary" icon={Plus} label={t("processes.start.title")} onPress={openStartForm} />
+          )
+        }
+      />
+      {processes && error !== undefined && (
+        <ConnectionErrorBanner serverId={server.id} error={error} onRetry={retryAction.run} className="mx-5 mb-2" />
+      )}
       {renderContent()}
     </Screen>
   );

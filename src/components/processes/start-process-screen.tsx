@@ -4,19 +4,28 @@ import { Controller, useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { TextInputProps } from "react-native";
 import type { ShellScreenProps } from "@/components/console/shell-route";
+import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { ErrorBanner } from "@/components/ui/error-views";
 import { FormScreen } from "@/components/ui/form-screen";
 import { TextField } from "@/components/ui/text-field";
 import { type StartRequest, type StartRequestError, startRequestSchema } from "@/core/processes/start-request";
+import { hasErrorCode } from "@/core/remote/remote-error";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useDialogs } from "@/hooks/use-dialogs";
 import { useLeaveGuard } from "@/hooks/use-leave-guard";
 import { useStores } from "@/hooks/use-stores";
+import { describeError } from "@/i18n/describe-error";
 import { playHaptic } from "@/lib/feedback";
 import { navigateBack } from "@/lib/navigation";
 
 const FIELD_NAMES = ["scriptPath", "name", "workingDirectory"] as const;
+
+function StartFailure({ error }: { error: unknown }): ReactNode {
+  const { t } = useTranslation();
+  if (!hasErrorCode(error, "not-found")) return <ErrorBanner error={error} />;
+  return <Banner tone="destructive" title={describeError(error, t).title} message={t("processes.start.checkPaths")} />;
+}
 
 export function StartProcessScreen({ server, directory = "" }: ShellScreenProps): ReactNode {
   const { t } = useTranslation();
@@ -60,7 +69,7 @@ export function StartProcessScreen({ server, directory = "" }: ShellScreenProps)
       title={t("processes.start.title")}
       subtitle={server.name}
       navigation="close"
-      alert={startAction.error !== undefined && <ErrorBanner error={startAction.error} />}
+      alert={startAction.error !== undefined && <StartFailure error={startAction.error} />}
       footer={
         <Button
           className="flex-1"

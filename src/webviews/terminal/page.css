@@ -41,8 +41,11 @@ main {
 .selection-handle::before {
   content: "";
   position: absolute;
+  top: 3px;
   width: 18px;
   height: 18px;
+  border-radius: 0 50% 50%;
+  transform: rotate(45deg);
   background: var(--accent);
 }
 
@@ -55,11 +58,9 @@ main {
 }
 
 .selection-handle.start::before {
-  right: 10px;
-  border-radius: 50% 0 50% 50%;
+  right: 1px;
 }
 
 .selection-handle.end::before {
-  left: 10px;
-  border-radius: 0 50% 50%;
+  left: 1px;
 }

@@ -56,6 +56,14 @@ function reportSelection(): void {
   postTerminalEvent({ type: "selection", half: start ? half : null });
 }
 
+/** Unlike `terminal.selectAll`, it leaves out the empty rows below the text. */
+function selectAllText(): void {
+  const buffer = terminal.buffer.active;
+  let lastRow = buffer.length - 1;
+  while (lastRow > 0 && !buffer.getLine(lastRow)?.translateToString(true)) lastRow -= 1;
+  terminal.selectLines(0, lastRow);
+}
+
 function handleCommand(command: TerminalCommand): void {
   switch (command.type) {
     case "configure":
@@ -72,7 +80,7 @@ function handleCommand(command: TerminalCommand): void {
       terminal.blur();
       break;
     case "selectAll":
-      terminal.selectAll();
+      selectAllText();
       break;
     case "copySelection":
       postTerminalEvent({ type: "copy", text: terminal.getSelection().trimEnd() });
