@@ -62,6 +62,14 @@ describe("Account", () => {
     await waitFor(() => expect(device.stores.settings.getState()).toMatchObject(expected));
   });
 
+  test("names the saved server of a trusted key", async () => {
+    await addTrustedServer(device);
+
+    renderApp(device, "/trusted-servers");
+
+    expect(await screen.findByText("Production")).toBeOnTheScreen();
+  });
+
   test("forgets a trusted server", async () => {
     await addTrustedServer(device);
     renderApp(device, "/trusted-servers");
@@ -87,6 +95,12 @@ describe("the sign-in code", () => {
     await pressButton("Paste code");
 
     expect(await screen.findByRole("button", { name: "Sign out" })).toBeOnTheScreen();
+  });
+
+  test("keeps two digits that arrive in one event", async () => {
+    await fillField("Six-digit code", "12");
+
+    expect(screen.getByLabelText("Six-digit code")).toHaveDisplayValue("12");
   });
 
   test("is cleared and reported when it is wrong", async () => {
@@ -140,6 +154,16 @@ describe("Plans", () => {
     await pressButton("Buy Personal");
 
     expect(await screen.findByText("The store isn't available")).toBeOnTheScreen();
+  });
+
+  test("leads from a purchase made while signed in to the setup of sync", async () => {
+    await signIn(device);
+    renderApp(device, "/plans");
+    await pressButton("Buy Personal");
+
+    await pressButton("Set up sync");
+
+    expect(screen).toHavePathname("/sync/set-up");
   });
 
   test("restores an earlier purchase", async () => {

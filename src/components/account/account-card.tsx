@@ -58,6 +58,9 @@ export function AccountCard(): ReactNode {
         />
       )}
       {backend && !account && <Button label={t("account.signIn.title")} onPress={() => router.push("/sign-in")} />}
+      {lockedCount > 0 && (
+        <Button variant="secondary" label={t("browser.seePlans")} onPress={() => router.push("/plans")} />
+      )}
     </Card>
   );
 }

@@ -46,7 +46,8 @@ export function CodeInput({ isInvalid, ...inputProps }: CodeInputProps): ReactNo
       accessibilityRole={undefined}
       maxLength={CODE_LENGTH}
       pattern={/^\d+$/}
-      pasteTransformer={extractCode}
+      // The library also treats two digits that arrive in one event as pasted.
+      pasteTransformer={(text) => (text.length < CODE_LENGTH ? text : extractCode(text))}
       clearTextOnFocus={false}
       pointerEvents="auto"
       style={HIDDEN_INPUT_STYLE}

@@ -56,9 +56,13 @@ export function SignInScreen(): ReactNode {
     />
   );
   return (
-    <FormScreen title={t("account.signIn.title")} navigation="close" footer={footer}>
+    <FormScreen
+      title={t("account.signIn.title")}
+      navigation="close"
+      alert={codeRequest.error ? <ErrorBanner error={codeRequest.error} /> : null}
+      footer={footer}
+    >
       <StepIntro icon={Mail} heading={t("account.signIn.heading")} message={t("account.signIn.message")} />
-      {codeRequest.error ? <ErrorBanner error={codeRequest.error} /> : null}
       <TextField
         ref={ref}
         label={t("account.signIn.email")}

@@ -1,4 +1,4 @@
-import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
+import FingerprintPattern from "lucide-react-native/icons/fingerprint-pattern";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
@@ -25,7 +25,7 @@ export function AppLockRow(): ReactNode {
 
   return (
     <SwitchRow
-      icon={LockKeyhole}
+      icon={FingerprintPattern}
       label={t("lock.setting.label")}
       description={t("lock.setting.description")}
       isOn={isEnabled}

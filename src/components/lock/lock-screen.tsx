@@ -1,17 +1,19 @@
-import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { Image, ScrollView, View } from "react-native";
 import { KeyboardController, KeyboardEvents } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 import { Button } from "@/components/ui/button";
 import { ErrorBanner } from "@/components/ui/error-views";
-import { IconTile } from "@/components/ui/icon";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useAsyncAction } from "@/hooks/use-async-action";
 import { useServices } from "@/hooks/use-services";
 import { useStores } from "@/hooks/use-stores";
+import { useTheme } from "@/theme/theme";
+
+const LOGOS = { light: require("../../../assets/splash.png"), dark: require("../../../assets/splash-dark.png") };
+const LOGO_SIZE_PT = 128;
 
 /** A covered field or web view can have the focus, or take it when a prompt opens. */
 function useSuppressedKeyboard(): void {
@@ -24,6 +26,7 @@ function useSuppressedKeyboard(): void {
 
 export function LockScreen(): ReactNode {
   const { t } = useTranslation();
+  const { scheme } = useTheme();
   const { appLock } = useStores();
   const needsPrompt = useStore(appLock, (state) => state.needsPrompt);
   const isForeground = useStore(useServices().deviceStatus, (status) => status.isForeground);
@@ -39,7 +42,7 @@ export function LockScreen(): ReactNode {
     <Screen>
       <ScrollView contentContainerClassName="grow items-center justify-center p-5">
         <View className="w-full max-w-[320px] items-center gap-3">
-          <IconTile icon={LockKeyhole} tone="primary" size="hero" />
+          <Image aria-hidden source={LOGOS[scheme]} style={{ width: LOGO_SIZE_PT, height: LOGO_SIZE_PT }} />
           <Text variant="tabTitle" role="heading" className="text-center">
             {t("lock.locked.title")}
           </Text>

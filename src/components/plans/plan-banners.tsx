@@ -1,16 +1,11 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
-import type { PaidTier } from "@/core/account/billing";
 import { useServerQuota } from "@/hooks/use-server-quota";
 import { useServices } from "@/hooks/use-services";
 import { useStores } from "@/hooks/use-stores";
-
-export type StoreResult =
-  { status: "purchased" | "restored" | "pending"; tier: PaidTier } | { status: "nothingToRestore" };
+import type { StoreResult } from "./use-store-requests";
 
 /** Says why the current tier is not enough, if it is not. */
 export function LimitBanner(): ReactNode {
@@ -41,11 +36,7 @@ export function StoreResultBanner({ result }: { result: StoreResult }): ReactNod
     return <Banner tone="info" title={t("plans.results.pending")} message={t("plans.results.pendingHint", { tier })} />;
   }
   const title = t(`plans.results.${result.status}`, { tier });
-  if (account || !backend) return <Banner tone="success" title={title} />;
   return (
-    <>
-      <Banner tone="success" title={title} message={t("plans.results.signInHint")} />
-      <Button label={t("account.signIn.title")} onPress={() => router.replace("/sign-in")} />
-    </>
+    <Banner tone="success" title={title} message={backend && !account ? t("plans.results.signInHint") : undefined} />
   );
 }

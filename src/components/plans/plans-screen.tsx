@@ -1,7 +1,10 @@
-import { type ReactNode, useState } from "react";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { Badge } from "@/components/ui/badge";
+import { BannerButton } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { ErrorBanner } from "@/components/ui/error-views";
 import { FormScreen } from "@/components/ui/form-screen";
@@ -9,44 +12,24 @@ import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { PaidTier, Product } from "@/core/account/billing";
 import { isHigherTier, SERVER_LIMITS, TIERS, type Tier } from "@/core/account/tiers";
-import { useAsyncAction } from "@/hooks/use-async-action";
 import { useAsyncValue } from "@/hooks/use-async-value";
-import { useDialogs } from "@/hooks/use-dialogs";
 import { useServerQuota } from "@/hooks/use-server-quota";
+import { useServices } from "@/hooks/use-services";
 import { useStores } from "@/hooks/use-stores";
-import { playHaptic } from "@/lib/feedback";
-import { LimitBanner, type StoreResult, StoreResultBanner } from "./plan-banners";
+import { LimitBanner, StoreResultBanner } from "./plan-banners";
 import { PlanCard } from "./plan-card";
-
-/** The tier to buy, or "restore". */
-type StoreRequest = PaidTier | "restore";
+import { useStoreRequests } from "./use-store-requests";
 
 export function PlansScreen(): ReactNode {
   const { t } = useTranslation();
-  const { purchases } = useStores();
-  const { showError } = useDialogs();
+  const { backend } = useServices();
+  const { purchases, sync } = useStores();
+  const syncBlocker = useStore(sync, (status) => status.blocker);
   const { tier: currentTier, serverCount } = useServerQuota();
   const products = useAsyncValue("products", purchases.getProducts);
-  const [lastRequest, setLastRequest] = useState<StoreRequest>();
-  const [result, setResult] = useState<StoreResult>();
+  const { result, getButtonProps } = useStoreRequests();
   const nextTier = TIERS.find((tier) => isHigherTier(tier, currentTier) && SERVER_LIMITS[tier] >= serverCount);
   const suggestedTier = result && "tier" in result ? undefined : nextTier;
-
-  async function sendRequest(request: StoreRequest): Promise<StoreResult | undefined> {
-    if (request === "restore") {
-      const tier = await purchases.restorePurchase();
-      return tier ? { status: "restored", tier } : { status: "nothingToRestore" };
-    }
-    const status = await purchases.buyTier(request);
-    if (status === "purchased") playHaptic("success");
-    return status === "cancelled" ? undefined : { status, tier: request };
-  }
-
-  const storeAction = useAsyncAction((request: StoreRequest) => {
-    setLastRequest(request);
-    setResult(undefined);
-    return sendRequest(request).then(setResult, showError);
-  });
 
   function findProduct(tier: Tier): Product | undefined {
     return products.value?.find((product) => product.tier === tier);
@@ -54,14 +37,6 @@ export function PlansScreen(): ReactNode {
 
   function canBuy(tier: Tier): tier is PaidTier {
     return isHigherTier(tier, currentTier) && (!products.value || findProduct(tier) !== undefined);
-  }
-
-  function getButtonProps(request: StoreRequest): { isBusy: boolean; isDisabled: boolean; onPress(): void } {
-    return {
-      isBusy: storeAction.isPending && request === lastRequest,
-      isDisabled: storeAction.isPending && request !== lastRequest,
-      onPress: () => storeAction.run(request),
-    };
   }
 
   function renderAccessory(tier: Tier): ReactNode {
@@ -87,21 +62,34 @@ export function PlansScreen(): ReactNode {
     );
   }
 
-  const footer = result && (
-    <View className="flex-1 gap-3">
-      <StoreResultBanner result={result} />
-    </View>
-  );
+  function renderNextStep(): ReactNode {
+    if (!backend || !result || result.status === "pending") return null;
+    if (syncBlocker !== "signed-out" && syncBlocker !== "not-set-up") return null;
+    const isSignedOut = syncBlocker === "signed-out";
+    return (
+      <Button
+        className="flex-1"
+        label={isSignedOut ? t("account.signIn.title") : t("sync.setUp.title")}
+        variant={suggestedTier ? "secondary" : "primary"}
+        onPress={() => router.replace(isSignedOut ? "/sign-in" : "/sync/set-up")}
+      />
+    );
+  }
 
   return (
-    <FormScreen title={t("plans.title")} subtitle={t("plans.subtitle")} navigation="close" footer={footer}>
+    <FormScreen
+      title={t("plans.title")}
+      subtitle={t("plans.subtitle")}
+      navigation="close"
+      alert={result && <StoreResultBanner result={result} />}
+      footer={renderNextStep()}
+    >
       <View className="gap-3">
         <LimitBanner />
         {products.error ? (
-          <>
-            <ErrorBanner error={products.error} />
-            <Button variant="secondary" label={t("common.retry")} onPress={products.reload} />
-          </>
+          <ErrorBanner error={products.error}>
+            <BannerButton label={t("common.retry")} onPress={products.reload} />
+          </ErrorBanner>
         ) : null}
         {TIERS.map((tier) => (
           <PlanCard key={tier} tier={tier} isHighlighted={tier === suggestedTier} accessory={renderAccessory(tier)}>

@@ -21,7 +21,11 @@ export function DialogHost(): ReactNode {
         {choices.map(({ value, label, variant }) => (
           <Button key={value} label={label} variant={variant} onPress={() => prompt.respond(value)} />
         ))}
-        <Button variant="secondary" label={dismissLabel ?? t("common.cancel")} onPress={() => prompt.respond(null)} />
+        <Button
+          variant={choices.length > 1 ? "ghost" : "secondary"}
+          label={dismissLabel ?? t("common.cancel")}
+          onPress={() => prompt.respond(null)}
+        />
       </View>
     </Dialog>
   );

@@ -1,4 +1,4 @@
-import { type Href, router } from "expo-router";
+import { router } from "expo-router";
 import Cloud from "lucide-react-native/icons/cloud";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
@@ -11,11 +11,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { Badge } from "@/components/ui/badge";
+import { Banner, BannerButton } from "@/components/ui/banner";
 import { ErrorBanner } from "@/components/ui/error-views";
 import type { IconComponent } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
-import { ListSection } from "@/components/ui/list-section";
+import { ListSection, SectionTitle } from "@/components/ui/list-section";
 import type { SyncBlocker, SyncProgress } from "@/core/sync/sync-scheduler";
+import { useAsyncAction } from "@/hooks/use-async-action";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useStores } from "@/hooks/use-stores";
 import type { Tone } from "@/theme/tones";
@@ -28,21 +30,17 @@ const PROGRESS_STYLES: Record<SyncProgress, { icon: IconComponent; tone: Tone }>
   failed: { icon: CloudAlert, tone: "destructive" },
 };
 
-const BLOCKER_ROUTES: Record<SyncBlocker, Href> = {
-  "signed-out": "/sign-in",
-  "tier-required": "/plans",
-  "not-set-up": "/sync/set-up",
-  locked: "/sync/unlock",
-};
+const SET_UP_ROUTES = { "signed-out": "/sign-in", "tier-required": "/plans", "not-set-up": "/sync/set-up" } as const;
 
-function BlockerRow({ blocker }: { blocker: SyncBlocker }): ReactNode {
+/** Leads to the next thing that sync needs. */
+function SetUpRow({ blocker }: { blocker: Exclude<SyncBlocker, "locked"> }): ReactNode {
   const { t } = useTranslation();
   return (
     <ListRow
-      icon={blocker === "locked" ? Lock : Cloud}
-      label={blocker === "locked" ? t("sync.unlock.title") : t("sync.setUp.title")}
+      icon={Cloud}
+      label={t("sync.setUp.title")}
       description={t(`sync.hints.${blocker}`)}
-      onPress={() => router.push(BLOCKER_ROUTES[blocker])}
+      onPress={() => router.push(SET_UP_ROUTES[blocker])}
     />
   );
 }
@@ -69,11 +67,25 @@ function ProgressRow({ progress }: { progress: SyncProgress }): ReactNode {
 
 export function SyncSection(): ReactNode {
   const { t } = useTranslation();
-  const { blocker, progress, error } = useStore(useStores().sync);
+  const { sync } = useStores();
+  const { blocker, progress, error } = useStore(sync);
+  const retryAction = useAsyncAction(sync.requestSync);
   return (
     <View className="gap-2">
-      <ListSection title={t("sync.section")}>
-        {blocker ? <BlockerRow blocker={blocker} /> : <ProgressRow progress={progress} />}
+      <SectionTitle title={t("sync.section")} />
+      {blocker === "locked" && (
+        <Banner tone="warning" icon={Lock} title={t("sync.errors.vault-locked.title")} message={t("sync.hints.locked")}>
+          <BannerButton label={t("sync.unlock.title")} onPress={() => router.push("/sync/unlock")} />
+        </Banner>
+      )}
+      {error !== undefined && !blocker && progress !== "offline" && (
+        <ErrorBanner error={error}>
+          <BannerButton label={t("common.retry")} isBusy={retryAction.isPending} onPress={retryAction.run} />
+        </ErrorBanner>
+      )}
+      <ListSection>
+        {blocker && blocker !== "locked" && <SetUpRow blocker={blocker} />}
+        {!blocker && <ProgressRow progress={progress} />}
         {!blocker && (
           <ListRow
             icon={Lock}
@@ -85,7 +97,6 @@ export function SyncSection(): ReactNode {
           <ListRow icon={KeyRound} label={t("sync.recover.title")} onPress={() => router.push("/sync/recover")} />
         )}
       </ListSection>
-      {error && !blocker ? <ErrorBanner error={error} /> : null}
     </View>
   );
 }

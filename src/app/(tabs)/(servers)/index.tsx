@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { NoServerSelected } from "@/components/servers/server-panes";
+import { NoServerSelected } from "@/components/servers/no-server-selected";
 import { ServersScreen } from "@/components/servers/servers-screen";
 import { useIsTwoPane } from "@/hooks/use-is-two-pane";
 
