@@ -8,8 +8,8 @@ const PRODUCTS: Product[] = [
 ];
 
 export interface FakeBilling extends Billing {
-  /** "fail" applies to every call, and the others to `buy`. */
-  mode: "grant" | "fail" | "cancel" | "defer";
+  /** "fail" and "stall" apply to every call, and the others to `buy`. A stalled call never settles. */
+  mode: "grant" | "fail" | "stall" | "cancel" | "defer";
 }
 
 declare global {
@@ -25,23 +25,24 @@ function createPurchase(tier: PaidTier): Purchase {
 
 /** Grants a purchase instantly and keeps the last grant in `storage`. */
 export function createFakeBilling(storage: KeyValueStorage): FakeBilling {
-  function checkReachability(): void {
+  async function waitForStore(): Promise<void> {
+    if (billing.mode === "stall") await new Promise(() => undefined);
     if (billing.mode === "fail") throw new Error('fakeBilling.mode is "fail"');
   }
 
   async function readGrant(): Promise<Purchase | null> {
-    checkReachability();
+    await waitForStore();
     return JSON.parse((await storage.getItem(GRANT_KEY)) ?? "null");
   }
 
   const billing: FakeBilling = {
     mode: "grant",
     async getProducts() {
-      checkReachability();
+      await waitForStore();
       return PRODUCTS;
     },
     async buy(tier) {
-      checkReachability();
+      await waitForStore();
       if (billing.mode === "cancel") return { status: "cancelled" };
       if (billing.mode === "defer") return { status: "pending" };
       const purchase = createPurchase(tier);

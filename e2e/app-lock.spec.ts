@@ -1,24 +1,11 @@
+import { answerAuthentication, enableAppLock, setVisibility } from "./support/device";
 import { expect, test } from "./support/fixtures";
 import { getButton, getRow, selectMenuAction } from "./support/gestures";
-
-function answerAuthentication(page, answer) {
-  return getButton(page.getByRole("dialog", { name: "Device authentication" }), answer).click();
-}
-
-function setVisibility(page, visibilityState) {
-  return page.evaluate((value) => {
-    Object.defineProperty(document, "visibilityState", { value, configurable: true });
-    document.dispatchEvent(new Event("visibilitychange"));
-  }, visibilityState);
-}
 
 test.beforeEach(async ({ page, openBrowser }) => {
   await openBrowser();
   await getButton(page, "Back").click();
-  await page.getByRole("tab", { name: "Account" }).click();
-  await page.getByRole("switch", { name: "App lock" }).click();
-  await answerAuthentication(page, "Authenticate");
-  await expect(page.getByRole("switch", { name: "App lock" })).toBeChecked();
+  await enableAppLock(page);
 });
 
 test("the app starts locked and opens only after authentication", async ({ page }) => {

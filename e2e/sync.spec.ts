@@ -1,23 +1,16 @@
 import { execFileSync } from "node:child_process";
 import {
-  buyPlan,
   createSeedServers,
   EMAIL,
   fillField,
   openTab,
   SYNC_PASSWORD,
-  setUpSync,
+  setUpFirstDevice,
   signIn,
   unlockSync,
 } from "./support/account-flows";
 import { expect, test } from "./support/api-fixtures";
 import { getButton, getRow, selectMenuAction } from "./support/gestures";
-
-async function setUpFirstDevice(page, apiServer) {
-  await signIn(page, apiServer);
-  await buyPlan(page, "Personal");
-  return setUpSync(page);
-}
 
 /** Returns `text` followed by the decoding of each of its hexadecimal and base64 runs. */
 function appendDecodings(text) {

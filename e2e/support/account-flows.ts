@@ -28,17 +28,17 @@ export async function fillField(page: Page, name: string, value: string): Promis
   await page.getByRole("textbox", { name, exact: true }).fill(value);
 }
 
-async function requestCode(page: Page): Promise<void> {
+export async function requestCode(page: Page, email: string): Promise<void> {
   await openTab(page, "Account");
   await getButton(page, "Sign in").click();
-  await fillField(page, "Email", EMAIL);
+  await fillField(page, "Email", email);
   await getButton(page, "Send code").click();
 }
 
 /** Ends on the Account tab, where the other flows start. */
-export async function signIn(page: Page, apiServer: ApiServer): Promise<void> {
-  await requestCode(page);
-  await fillField(page, "Six-digit code", await apiServer.waitForCode(EMAIL));
+export async function signIn(page: Page, apiServer: ApiServer, email = EMAIL): Promise<void> {
+  await requestCode(page, email);
+  await fillField(page, "Six-digit code", await apiServer.waitForCode(email));
   await expect(getButton(page, "Sign out")).toBeVisible();
 }
 
@@ -49,18 +49,36 @@ export async function buyPlan(page: Page, planName: "Personal" | "Pro"): Promise
   await getButton(page, "Close").click();
 }
 
-/** Returns the Recovery Key as it is displayed. */
-export async function setUpSync(page: Page): Promise<string> {
-  await page.getByRole("button", { name: "Set up sync" }).click();
+/** Completes the first step of a setup or a reset. Returns the Recovery Key as the second step displays it. */
+export async function chooseSyncPassword(page: Page): Promise<string> {
   await fillField(page, "Sync password", SYNC_PASSWORD);
   await fillField(page, "Repeat password", SYNC_PASSWORD);
   await getButton(page, "Continue").click();
-  const recoveryKey = await page.getByText(/^(\w{4}\s){7}\w{4}$/).innerText();
+  return page.getByText(/^(\w{4}\s){7}\w{4}$/).innerText();
+}
+
+/** Fills in all steps of a setup or a reset, but does not submit the last. Returns the Recovery Key. */
+export async function fillSetUpSteps(page: Page): Promise<string> {
+  const recoveryKey = await chooseSyncPassword(page);
   await getButton(page, "I've saved it").click();
   await fillField(page, "Last group", recoveryKey.slice(-4));
+  return recoveryKey;
+}
+
+/** Returns the Recovery Key. */
+export async function setUpSync(page: Page): Promise<string> {
+  await page.getByRole("button", { name: "Set up sync" }).click();
+  const recoveryKey = await fillSetUpSteps(page);
   await getButton(page, "Turn on sync").click();
   await expect(page.getByText("Up to date")).toBeVisible();
   return recoveryKey;
+}
+
+/** Signs in, buys Personal and turns on sync. Returns the Recovery Key. */
+export async function setUpFirstDevice(page: Page, apiServer: ApiServer): Promise<string> {
+  await signIn(page, apiServer);
+  await buyPlan(page, "Personal");
+  return setUpSync(page);
 }
 
 export async function enterSyncPassword(page: Page, password = SYNC_PASSWORD): Promise<void> {
@@ -68,8 +86,8 @@ export async function enterSyncPassword(page: Page, password = SYNC_PASSWORD): P
   await fillField(page, "Sync password", password);
 }
 
-export async function unlockSync(page: Page, password = SYNC_PASSWORD): Promise<void> {
-  await enterSyncPassword(page, password);
+export async function unlockSync(page: Page): Promise<void> {
+  await enterSyncPassword(page);
   await getButton(page, "Unlock").click();
   await expect(page.getByText("Up to date")).toBeVisible();
 }
