@@ -71,6 +71,7 @@ export function DirectoryMenu({ server, path, showOverlay, onOpenDirectory, onCl
       title={toDisplayText(getBaseName(path))}
       location={toDisplayText(path)}
       actions={actions}
+      tileCount={3}
       onClose={onClose}
     >
       {server.bookmarks.length > 0 && (

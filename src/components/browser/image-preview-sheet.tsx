@@ -6,7 +6,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useTransferActions } from "@/components/transfers/use-transfer-actions";
-import { Button, PAIRED_BUTTON_CLASS } from "@/components/ui/button";
+import { Button, IconButton } from "@/components/ui/button";
 import { ErrorPanel } from "@/components/ui/error-views";
 import { BottomBar } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -23,28 +23,11 @@ import { useAsyncValue } from "@/hooks/use-async-value";
 import { useStores } from "@/hooks/use-stores";
 import { useEntrySummary } from "./use-entry-summary";
 
-interface RemoteImageProps {
-  serverId: string;
-  entry: BrowserEntry;
-}
-
-function RemoteImage({ serverId, entry }: RemoteImageProps): ReactNode {
+/** `uri` is undefined while the image loads. */
+function PreviewImage({ uri, name }: { uri: string | undefined; name: string }): ReactNode {
   const { t } = useTranslation();
-  const stores = useStores();
   const [isUndecodable, setIsUndecodable] = useState(false);
-  const {
-    value: uri,
-    error,
-    reload,
-  } = useAsyncValue(entry.path, async (signal) => {
-    const content = await readAfterRecovery(stores, { serverId, path: entry.path }, (client) =>
-      readFileContent(client, entry.path, { endOffset: MAX_PREVIEW_BYTES, signal }),
-    );
-    // Image decoders identify the format by its content, whatever the declared type.
-    return `data:image/png;base64,${toBuffer(content).toString("base64")}`;
-  });
 
-  if (error) return <ErrorPanel error={error} onRetry={reload} />;
   if (isUndecodable)
     return (
       <StatePanel
@@ -59,7 +42,7 @@ function RemoteImage({ serverId, entry }: RemoteImageProps): ReactNode {
       {uri ? (
         <Image
           source={{ uri }}
-          accessibilityLabel={toDisplayText(entry.name)}
+          accessibilityLabel={name}
           contentFit="scale-down"
           cachePolicy="none"
           onError={() => setIsUndecodable(true)}
@@ -74,29 +57,48 @@ function RemoteImage({ serverId, entry }: RemoteImageProps): ReactNode {
   );
 }
 
-export function ImagePreviewSheet({ serverId, entry, onClose }: RemoteImageProps & { onClose(): void }): ReactNode {
+interface ImagePreviewSheetProps {
+  serverId: string;
+  entry: BrowserEntry;
+  onClose(): void;
+}
+
+export function ImagePreviewSheet({ serverId, entry, onClose }: ImagePreviewSheetProps): ReactNode {
   const { t } = useTranslation();
   const { downloadEntries, shareEntry } = useTransferActions(serverId);
+  const stores = useStores();
+  const {
+    value: uri,
+    error,
+    reload,
+  } = useAsyncValue(entry.path, async (signal) => {
+    const content = await readAfterRecovery(stores, { serverId, path: entry.path }, (client) =>
+      readFileContent(client, entry.path, { endOffset: MAX_PREVIEW_BYTES, signal }),
+    );
+    // Image decoders identify the format by its content, whatever the declared type.
+    return `data:image/png;base64,${toBuffer(content).toString("base64")}`;
+  });
   const name = toDisplayText(entry.name);
+
   return (
     <Sheet size="tall" label={name} onClose={onClose}>
       <ScreenHeader title={name} subtitle={useEntrySummary(entry)} navigation="close" onNavigate={onClose} />
-      <RemoteImage serverId={serverId} entry={entry} />
-      <BottomBar>
-        <Button
-          variant="secondary"
-          className={PAIRED_BUTTON_CLASS}
-          icon={Share}
-          label={t("browser.actions.share")}
-          onPress={() => shareEntry(entry)}
-        />
-        <Button
-          className={PAIRED_BUTTON_CLASS}
-          icon={Download}
-          label={t("browser.actions.download")}
-          onPress={() => downloadEntries([entry])}
-        />
-      </BottomBar>
+      {error ? (
+        <ErrorPanel error={error} onRetry={reload} />
+      ) : (
+        <>
+          <PreviewImage uri={uri} name={name} />
+          <BottomBar>
+            <IconButton icon={Share} label={t("browser.actions.share")} onPress={() => shareEntry(entry)} />
+            <Button
+              className="flex-1"
+              icon={Download}
+              label={t("browser.actions.download")}
+              onPress={() => downloadEntries([entry])}
+            />
+          </BottomBar>
+        </>
+      )}
     </Sheet>
   );
 }

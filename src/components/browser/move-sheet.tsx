@@ -1,6 +1,7 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Folder from "lucide-react-native/icons/folder";
+import FolderOpen from "lucide-react-native/icons/folder-open";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
@@ -10,6 +11,7 @@ import { Icon, IconTile } from "@/components/ui/icon";
 import { BottomBar } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Sheet } from "@/components/ui/sheet";
+import { StatePanel } from "@/components/ui/state-panel";
 import { Text } from "@/components/ui/text";
 import { type BrowserEntry, opensAsDirectory } from "@/core/browser/browser-entry";
 import { toDisplayText } from "@/core/encoding/lossless-utf8";
@@ -45,15 +47,24 @@ function SubdirectoryList({ serverId, path, excludedPaths, onSelect }: Subdirect
   const { entries, sortedEntries, sortMoreEntries, error, refresh } = useListing(serverId, path);
   if (error) return <ErrorPanel error={error} onRetry={refresh} />;
   if (!entries) return <EntryListSkeleton />;
+
+  const subdirectories = sortedEntries.filter((entry) => opensAsDirectory(entry) && !excludedPaths.has(entry.path));
+  if (subdirectories.length === 0) {
+    return (
+      <StatePanel
+        icon={FolderOpen}
+        tone="neutral"
+        title={t("browser.move.noDirectories")}
+        message={t("browser.move.noDirectoriesHint")}
+      />
+    );
+  }
   return (
     <BottomSheetFlatList<BrowserEntry>
       onEndReached={sortMoreEntries}
-      data={sortedEntries.filter((entry) => opensAsDirectory(entry) && !excludedPaths.has(entry.path))}
+      data={subdirectories}
       keyExtractor={(entry) => entry.path}
       renderItem={({ item }) => <SubdirectoryRow name={toDisplayText(item.name)} onPress={() => onSelect(item.path)} />}
-      ListEmptyComponent={
-        <Text className="p-8 text-center text-muted-foreground">{t("browser.move.noDirectories")}</Text>
-      }
       style={{ flex: 1 }}
     />
   );

@@ -10,9 +10,12 @@ import { Button, IconButton } from "@/components/ui/button";
 import { BottomBar } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import type { BrowserEntry } from "@/core/browser/browser-entry";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import type { Overlay } from "./overlay";
 import type { DirectoryCommands } from "./use-directory-commands";
 import type { Selection } from "./use-selection";
+
+const LABELED_BUTTONS_MIN_WIDTH_PT = 900;
 
 export function SelectionHeader({
   selection,
@@ -50,6 +53,7 @@ export function SelectionBar({ serverId, selection, commands, showOverlay }: Sel
   const { downloadEntries } = useTransferActions(serverId);
   const { entries } = selection;
   const isEmpty = entries.length === 0;
+  const SecondaryButton = useIsCompact(LABELED_BUTTONS_MIN_WIDTH_PT) ? IconButton : Button;
 
   async function deleteSelection(): Promise<void> {
     if (await commands.confirmAndDelete(entries)) selection.end();
@@ -67,7 +71,7 @@ export function SelectionBar({ serverId, selection, commands, showOverlay }: Sel
 
   return (
     <BottomBar>
-      <IconButton
+      <SecondaryButton
         variant="destructiveLink"
         className="bg-destructive/[0.14]"
         icon={Trash}
@@ -76,7 +80,12 @@ export function SelectionBar({ serverId, selection, commands, showOverlay }: Sel
         onPress={deleteSelection}
       />
       <View className="flex-1" />
-      <IconButton icon={FolderInput} label={t("browser.actions.move")} isDisabled={isEmpty} onPress={moveSelection} />
+      <SecondaryButton
+        icon={FolderInput}
+        label={t("browser.actions.move")}
+        isDisabled={isEmpty}
+        onPress={moveSelection}
+      />
       <Button icon={Download} label={t("browser.actions.download")} isDisabled={isEmpty} onPress={downloadSelection} />
     </BottomBar>
   );

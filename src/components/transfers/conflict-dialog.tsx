@@ -34,14 +34,14 @@ function SideRow({
   const { formatBytes, formatDateTime } = useFormatters();
   const size = side.isDirectory ? t("transfers.conflict.directory") : formatBytes(side.size);
   return (
-    <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-3.5 py-2.5">
-      <View className="max-w-full gap-0.5">
-        <Text>{label}</Text>
-        <Text variant="meta">
-          {side.modifiedAt === undefined ? size : `${size} · ${formatDateTime(side.modifiedAt)}`}
-        </Text>
+    <View accessible className="gap-0.5 px-3.5 py-2.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text className="max-w-full">{label}</Text>
+        {isNewer(side, otherSide) && <Badge tone="info" label={t("transfers.conflict.newer")} />}
       </View>
-      {isNewer(side, otherSide) && <Badge tone="info" label={t("transfers.conflict.newer")} />}
+      <Text variant="meta">
+        {side.modifiedAt === undefined ? size : `${size} · ${formatDateTime(side.modifiedAt)}`}
+      </Text>
     </View>
   );
 }
@@ -54,14 +54,15 @@ interface ConflictDialogProps {
 export function ConflictDialog({ request, onAnswer }: ConflictDialogProps): ReactNode {
   const { t } = useTranslation();
   const { remotePath, existing, incoming, canReplace, remainingCount } = request;
-  const server = useServerName(request.serverId);
+  const serverName = useServerName(request.serverId);
   const [appliesToAll, setAppliesToAll] = useState(false);
   const choices: ConflictChoice[] = canReplace ? ["replace", "keep-both", "skip"] : ["keep-both", "skip"];
 
   return (
     <Dialog
       title={t("transfers.conflict.title", { name: toDisplayText(getBaseName(remotePath)) })}
-      message={t("transfers.conflict.location", { directory: toDisplayText(getParentPath(remotePath)), server })}
+      message={serverName}
+      location={toDisplayText(getParentPath(remotePath))}
       onClose={() => onAnswer({ choice: "skip", appliesToAll: false })}
     >
       <ListSection>

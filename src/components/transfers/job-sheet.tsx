@@ -6,6 +6,7 @@ import { ErrorBanner } from "@/components/ui/error-views";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { toDisplayText } from "@/core/encoding/lossless-utf8";
+import { getBaseName } from "@/core/remote/remote-path";
 import { fromStoredError, type StoredError } from "@/core/transfers/stored-error";
 import type { TransferJob } from "@/core/transfers/transfer-job";
 import { useAsyncValue } from "@/hooks/use-async-value";
@@ -27,6 +28,10 @@ function JobError({ storedError }: { storedError: StoredError }): ReactNode {
   );
 }
 
+function omitDirectory(error: StoredError): StoredError {
+  return { ...error, path: error.path && getBaseName(error.path) };
+}
+
 function FileFailures({ job }: { job: TransferJob }): ReactNode {
   const { t } = useTranslation();
   const { transfers } = useStores();
@@ -42,7 +47,7 @@ function FileFailures({ job }: { job: TransferJob }): ReactNode {
         <ListRow
           key={failure.relativePath}
           label={toDisplayText(failure.relativePath)}
-          description={describeError(fromStoredError(failure.error), t).title}
+          description={describeError(fromStoredError(omitDirectory(failure.error)), t).title}
         />
       ))}
       {omittedCount > 0 && <ListRow label={t("transfers.files.more", { count: omittedCount })} />}

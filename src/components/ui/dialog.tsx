@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { useEscapeKey } from "@/hooks/use-escape-key";
 import { useStores } from "@/hooks/use-stores";
+import { Heading } from "./heading";
 import { useModalRegistration } from "./modal-background";
 import { Text } from "./text";
 
@@ -43,17 +44,17 @@ export function Dialog({ title, message, location, onClose, scrollRef, children 
                 <AlertDialog.Content className="gap-4 rounded-3xl border border-border bg-background p-5">
                   <View className="gap-1.5">
                     <AlertDialog.Title asChild>
-                      <Text variant="screenTitle">{title}</Text>
+                      <Heading>{title}</Heading>
                     </AlertDialog.Title>
-                    {location ? (
-                      <Text variant="mono" className="text-muted-foreground">
-                        {location}
-                      </Text>
-                    ) : null}
                     {message ? (
                       <AlertDialog.Description asChild>
                         <Text className="text-muted-foreground">{message}</Text>
                       </AlertDialog.Description>
+                    ) : null}
+                    {location ? (
+                      <Text variant="mono" className="text-muted-foreground">
+                        {location}
+                      </Text>
                     ) : null}
                   </View>
                   {children}

@@ -3,6 +3,7 @@ import { type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "./button";
+import { Heading } from "./heading";
 import { SheetCloseContext } from "./sheet";
 import { Text } from "./text";
 
@@ -20,9 +21,9 @@ export function SheetTitle({ title, subtitle, location }: SheetTitleProps): Reac
   return (
     <View className="gap-0.5 px-1 pt-2.5">
       <View className="flex-row items-start gap-1">
-        <Text variant="screenTitle" role="heading" numberOfLines={4} className="min-w-0 flex-1">
+        <Heading numberOfLines={4} className="min-w-0 flex-1">
           {title}
-        </Text>
+        </Heading>
         {closeSheet && (
           <IconButton
             variant="ghost"

@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 import { useIsCompact } from "@/hooks/use-is-compact";
 import { cn } from "@/lib/cn";
 import type { Tone } from "@/theme/tones";
+import { Heading } from "./heading";
 import { type IconComponent, IconTile } from "./icon";
 import { Text } from "./text";
 
@@ -31,9 +32,7 @@ export function StatePanel({ icon, title, message, tone = "primary", children }:
         )}
       >
         <IconTile icon={icon} tone={tone} size="hero" />
-        <Text variant="screenTitle" role="heading" className="max-w-full text-center">
-          {title}
-        </Text>
+        <Heading className="max-w-full text-center">{title}</Heading>
         <Text className="max-w-full text-center text-muted-foreground">{message}</Text>
         <View className="gap-2 self-stretch pt-1.5">{children}</View>
       </View>
