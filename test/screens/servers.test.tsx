@@ -34,6 +34,40 @@ test("shows 'Server not reachable' after 15 seconds without an answer", async ()
   expect(screen.getByRole("heading", { name: "Server not reachable" })).toBeOnTheScreen();
 });
 
+describe("after a connection that failed offline", () => {
+  let host;
+  let deviceStatus;
+  beforeEach(() => {
+    ({ host, deviceStatus } = device.services);
+    deviceStatus.setState({ isOnline: false });
+  });
+
+  test("lists the files once the network is back", async () => {
+    host.files.addFile("/home/deploy/index.php");
+    host.isResponsive = false;
+    renderApp(device, `/servers/${await addTrustedServer(device)}`);
+    await act(() => jest.advanceTimersByTimeAsync(15_000));
+    expect(screen.getByRole("heading", { name: /offline/ })).toBeOnTheScreen();
+
+    host.isResponsive = true;
+    act(() => deviceStatus.setState({ isOnline: true }));
+
+    expect(await screen.findByRole("button", { name: /^index\.php/ })).toBeOnTheScreen();
+  });
+
+  test("does not repeat a refused login", async () => {
+    const serverId = await addTrustedServer(device);
+    host.password = "rotated";
+    renderApp(device, `/servers/${serverId}`);
+    await screen.findByRole("heading", { name: "Login refused" });
+
+    await act(async () => deviceStatus.setState({ isOnline: true }));
+    await screen.findByRole("heading", { name: "Login refused" });
+
+    expect(host.loginAttemptCount).toBe(1);
+  });
+});
+
 test("shows 'Login refused' for a wrong password", async () => {
   const serverId = await addTrustedServer(device);
   device.services.host.password = "rotated";
@@ -69,6 +103,28 @@ describe("the server editor", () => {
     expect(await screen.findByText("Enter the server's address")).toBeOnTheScreen();
     expect(screen.getByText("Enter your username")).toBeOnTheScreen();
     expect(screen.getByText("Enter your password")).toBeOnTheScreen();
+  });
+
+  test("hides the result of a Test if a field changed while it ran", async () => {
+    device.services.host.isResponsive = false;
+    renderApp(device, `/server-editor?editedServerId=${await addTrustedServer(device)}`);
+    fireEvent.press(await screen.findByRole("button", { name: "Test" }));
+    await screen.findByRole("button", { name: "Test", busy: true });
+
+    fireEvent.changeText(screen.getByLabelText("Port"), "2222");
+    await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+    expect(screen.getByRole("button", { name: "Test" })).not.toBeBusy();
+    expect(screen.queryByText("Server not reachable")).toBeNull();
+  });
+
+  test("opens the key menu when only the key is missing", async () => {
+    renderApp(device, `/server-editor?editedServerId=${await addServer(device)}`);
+    fireEvent.press(await screen.findByRole("radio", { name: "Key" }));
+
+    fireEvent.press(screen.getByRole("button", { name: "Save" }));
+
+    expect(await screen.findByRole("button", { name: "Paste a key" })).toBeOnTheScreen();
   });
 
   test("asks before discarding typed text", async () => {
