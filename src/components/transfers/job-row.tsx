@@ -14,6 +14,7 @@ import { useStore } from "zustand";
 import { Badge } from "@/components/ui/badge";
 import { IconButton } from "@/components/ui/button";
 import { type IconComponent, IconTile } from "@/components/ui/icon";
+import { RowMenuButton } from "@/components/ui/row-menu-button";
 import { SwipeRow } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
 import { getDoneFraction } from "@/core/background/transfer-totals";
@@ -22,6 +23,7 @@ import { getParentPath } from "@/core/remote/remote-path";
 import { isJobFinished, type TransferJob } from "@/core/transfers/transfer-job";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useIsCompact } from "@/hooks/use-is-compact";
+import { useIsTwoPane } from "@/hooks/use-is-two-pane";
 import { useServices } from "@/hooks/use-services";
 import { useStores } from "@/hooks/use-stores";
 import { cn } from "@/lib/cn";
@@ -61,6 +63,7 @@ export const JobRow = memo(function JobRow({ job, actions, onPress, onLongPress 
   const isOnline = useStore(useServices().deviceStatus, (deviceStatus) => deviceStatus.isOnline);
   const { summary, notice } = useJobDescription(job, progress);
   const isCompact = useIsCompact();
+  const hasMenuButton = useIsTwoPane();
   const name = toDisplayText(job.name);
   const status = getJobStatus(job, progress, isOnline);
   const showsProgress = !isJobFinished(job) && (hasJobStarted(job) || status === "paused");
@@ -82,13 +85,18 @@ export const JobRow = memo(function JobRow({ job, actions, onPress, onLongPress 
   const statusBadge = badge && (
     <Badge icon={badge.icon} tone={badge.tone} label={t(`transfers.status.${badge.status}`)} />
   );
-  const primaryButton = primaryAction && (
-    <IconButton
-      icon={primaryAction.icon}
-      label={t("transfers.actionOnJob", { action: primaryAction.label, name })}
-      onPress={primaryAction.onSelect}
-      className="absolute right-3.5 top-3"
-    />
+  const buttons = (
+    <>
+      {primaryAction && (
+        <IconButton
+          icon={primaryAction.icon}
+          label={t("transfers.actionOnJob", { action: primaryAction.label, name })}
+          onPress={primaryAction.onSelect}
+          className={cn("absolute top-3", hasMenuButton ? "right-[54px]" : "right-3.5")}
+        />
+      )}
+      {hasMenuButton && <RowMenuButton name={name} onPress={() => onLongPress(job)} className="right-1.5 top-3" />}
+    </>
   );
 
   return (
@@ -97,18 +105,20 @@ export const JobRow = memo(function JobRow({ job, actions, onPress, onLongPress 
         itemKey={job.id}
         aria-label={[name, ...labelParts].filter(Boolean).join(", ")}
         actions={actions.getSwipeActions(job)}
-        accessory={primaryButton}
+        accessory={buttons}
         onPress={() => onPress(job)}
         onLongPress={() => onLongPress(job)}
         className="bg-card px-3.5 py-3 active:bg-muted"
       >
-        <View className={cn("min-h-11 flex-row items-center gap-3", primaryAction && "pr-[52px]")}>
+        <View
+          className={cn("min-h-11 flex-row items-center gap-3", primaryAction && "pr-[52px]", hasMenuButton && "mr-10")}
+        >
           <IconTile icon={(job.isDirectory ? DIRECTORY_ICONS : FILE_ICONS)[job.direction]} />
           <View className="flex-1 gap-0.5">
             <Text variant="label" numberOfLines={1} ellipsizeMode="middle" className="text-left">
               {name}
             </Text>
-            <Text variant="meta" numberOfLines={3} className="text-left">
+            <Text variant="meta" numberOfLines={2} className="text-left">
               {isFinishedDownload(job) && (
                 <Text
                   variant="meta"

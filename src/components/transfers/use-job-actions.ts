@@ -46,7 +46,7 @@ export interface JobActions {
 export function useJobActions(): JobActions {
   const { t } = useTranslation();
   const { transfers } = useStores();
-  const { askChoice } = useDialogs();
+  const { askConfirmation } = useDialogs();
   const downloads = useDownloadCommands();
 
   function createAction(name: ActionName, onSelect: () => void): MenuAction {
@@ -54,11 +54,12 @@ export function useJobActions(): JobActions {
     return { label, icon: ACTION_ICONS[name], isDestructive: DESTRUCTIVE_ACTIONS.includes(name), onSelect };
   }
 
-  function confirmCancellation(count: number): Promise<"confirm" | null> {
-    return askChoice({
+  function confirmCancellation(count: number): Promise<boolean> {
+    return askConfirmation({
       title: t("transfers.confirmCancel.title", { count }),
       message: t("transfers.confirmCancel.message"),
-      choices: [{ value: "confirm", label: t("transfers.confirmCancel.confirm", { count }), variant: "destructive" }],
+      confirmLabel: t("transfers.confirmCancel.confirm", { count }),
+      isDestructive: true,
       dismissLabel: t("transfers.confirmCancel.dismiss"),
     });
   }
@@ -88,12 +89,15 @@ export function useJobActions(): JobActions {
   function getMenuActions(job: TransferJob): MenuAction[] {
     const isDownloaded = isFinishedDownload(job);
     const canRetry = job.state === "cancelled" || (job.state === "queued" && job.retryAt !== undefined);
+    const dismissLabel = isJobFinished(job)
+      ? t("transfers.actions.removeFromList")
+      : t("transfers.confirmCancel.confirm", { count: 1 });
     return [
       isDownloaded && !job.isDirectory && createAction("share", () => downloads.shareDownload(job)),
       getPrimaryAction(job),
       canRetry && createAction("retry", () => transfers.retryJob(job.id)),
       job.state === "queued" && !hasJobStarted(job) && createAction("pause", () => transfers.pauseJob(job.id)),
-      getDismissAction(job),
+      { ...getDismissAction(job), label: dismissLabel },
       isDownloaded && createAction("deleteDownload", () => downloads.deleteDownload(job)),
     ].filter((action) => typeof action === "object");
   }

@@ -9,7 +9,7 @@ import { describeError } from "@/i18n/describe-error";
 import { wasJobSkipped } from "./job-status";
 
 interface JobDescription {
-  /** "Production · 212 of 300 files" */
+  /** "212 of 300 files · Production". The server's name is last, since it can be cut short. */
   summary: string;
   /** Why the job failed, waits or started over. */
   notice?: { text: string; tone: "destructive" | "warning" };
@@ -44,11 +44,11 @@ export function useJobDescription(job: TransferJob, progress: TransferProgress |
   if (wasJobSkipped(job)) return { summary: serverName };
   const resumedFraction = getDoneFraction(progress?.resumedFromBytes ?? 0, job.totalBytes);
   const summaryParts = [
-    serverName,
     job.isDirectory && job.fileCount !== undefined && describeFiles(job.fileCount),
     job.skippedFileCount > 0 && t("transfers.files.skipped", { count: job.skippedFileCount }),
     job.state === "done" && formatBytes(job.totalBytes),
     resumedFraction > 0 && t("transfers.resumedFrom", { percent: formatPercent(resumedFraction) }),
+    serverName,
   ];
   return { summary: summaryParts.filter(Boolean).join(" · "), notice: getNotice() };
 }
