@@ -8,6 +8,7 @@ import { TransferSummary } from "@/components/transfers/transfer-summary";
 import { Button, IconButton } from "@/components/ui/button";
 import { BottomBar, Screen } from "@/components/ui/screen";
 import { StatusLine } from "@/components/ui/status-line";
+import { Text } from "@/components/ui/text";
 import type { BrowserEntry } from "@/core/browser/browser-entry";
 import { getOpenAction } from "@/core/browser/open-action";
 import type { Server } from "@/core/servers/server";
@@ -103,10 +104,12 @@ export function DirectoryView({
     );
   }
 
+  const entryCount = listing.visibleEntries.length;
+  const entryCountText = entryCount > 0 && <Text variant="meta">{t("browser.entryCount", { count: entryCount })}</Text>;
   const activity = commands.pendingOperation ? (
     <StatusLine tone="info" label={t(`browser.${commands.pendingOperation}.pending`)} />
   ) : (
-    <TransferSummary serverId={server.id} />
+    <TransferSummary serverId={server.id} fallback={entryCountText} />
   );
   const uploadButton = (
     <Button icon={Upload} label={t("browser.upload")} onPress={() => showOverlay({ type: "upload-menu" })} />

@@ -7,7 +7,7 @@ export function useEntrySummary({ type, size, modifiedAt, linkText, linkTarget }
   const { t } = useTranslation();
   const { formatBytes, formatDateTime } = useFormatters();
   const parts = linkText
-    ? [`→ ${toDisplayText(linkText)}`, !linkTarget && t("browser.brokenLink")]
+    ? [!linkTarget && t("browser.brokenLink"), `→ ${toDisplayText(linkText)}`]
     : [type === "file" && formatBytes(size), modifiedAt !== undefined && formatDateTime(modifiedAt)];
   return parts.filter(Boolean).join(" · ");
 }

@@ -59,15 +59,15 @@ function ActiveSummary({ jobs }: { jobs: TransferJob[] }): ReactNode {
   );
 }
 
-/** The state of one server's jobs, as a link to the Transfers tab. */
-export function TransferSummary({ serverId }: { serverId: string }): ReactNode {
+/** The state of one server's jobs, as a link to the Transfers tab. Without a recent job, it shows `fallback`. */
+export function TransferSummary({ serverId, fallback }: { serverId: string; fallback?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const jobs = useStore(useStores().transfers.jobs).filter((job) => job.serverId === serverId);
   if (jobs.some(isJobActive)) return <ActiveSummary jobs={jobs} />;
 
   const shownJobs = jobs.filter(shouldShowJob);
   const idleState = IDLE_STATES_BY_PRIORITY.find(({ state }) => shownJobs.some((job) => job.state === state));
-  if (!idleState) return null;
+  if (!idleState) return fallback;
   const count = shownJobs.filter((job) => job.state === idleState.state).length;
   const label = t(`transfers.count.${idleState.state}`, { count });
   return (
