@@ -22,9 +22,9 @@ const ACCESS_TYPES = ["read", "write", "execute"] as const;
 function PermissionGrid({ mode, onChange }: { mode: number; onChange(mode: number): void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card className="pb-1 pr-1">
+    <Card className="pb-1 pl-2.5 pr-0.5">
       <View className="flex-row">
-        <View className="flex-[1.3]" />
+        <View className="flex-[1.45]" />
         {ACCESS_TYPES.map((access) => (
           <Text key={access} variant="meta" numberOfLines={1} adjustsFontSizeToFit className="flex-1 text-center">
             {t(`browser.permissions.${access}`)}
@@ -33,7 +33,7 @@ function PermissionGrid({ mode, onChange }: { mode: number; onChange(mode: numbe
       </View>
       {PERMISSION_SUBJECTS.map(({ subject, shift }) => (
         <View key={subject} className="flex-row items-center">
-          <Text variant="subtitle" numberOfLines={1} adjustsFontSizeToFit className="flex-[1.3] text-foreground">
+          <Text variant="subtitle" numberOfLines={1} adjustsFontSizeToFit className="flex-[1.45] text-foreground">
             {t(`browser.permissions.${subject}`)}
           </Text>
           {ACCESS_TYPES.map((access) => {
@@ -83,7 +83,6 @@ export function PermissionsDialog({ entry, onSubmit, onClose }: PermissionsDialo
       isSubmitDisabled={mode === null}
       error={error}
     >
-      <PermissionGrid mode={mode ?? originalMode} onChange={(nextMode) => setOctalText(formatOctalMode(nextMode))} />
       <TextField
         kind="technical"
         keyboardType="number-pad"
@@ -94,6 +93,7 @@ export function PermissionsDialog({ entry, onSubmit, onClose }: PermissionsDialo
         suffix={mode === null ? undefined : formatSymbolicMode(mode)}
         error={mode === null ? t("browser.permissions.octalInvalid") : undefined}
       />
+      <PermissionGrid mode={mode ?? originalMode} onChange={(nextMode) => setOctalText(formatOctalMode(nextMode))} />
     </FormDialog>
   );
 }

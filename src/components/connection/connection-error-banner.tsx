@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/ui/banner";
 import { IconButton } from "@/components/ui/button";
+import { useHasLargeText } from "@/components/ui/use-has-large-text";
 import { describeError } from "@/i18n/describe-error";
 import { useConnectionRetry } from "./use-connection-retry";
 
@@ -19,13 +20,14 @@ interface ConnectionErrorBannerProps {
 /** Goes above rows that were loaded before the connection failed, and leaves most of the screen to them. */
 export function ConnectionErrorBanner({ serverId, error, onRetry, className }: ConnectionErrorBannerProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { isOffline, retryConnection } = useConnectionRetry(serverId, error, onRetry);
   return (
     <Banner
       tone="warning"
       icon={isOffline ? WifiOff : Unplug}
       title={isOffline ? t("connection.offline.title") : describeError(error, t).title}
-      message={t("connection.outdated")}
+      message={hasLargeText ? undefined : t("connection.outdated")}
       accessory={
         <IconButton icon={RefreshCw} label={t("common.retry")} onPress={retryConnection} className="bg-background" />
       }

@@ -5,7 +5,7 @@ import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import Unplug from "lucide-react-native/icons/unplug";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { isNetworkError, RemoteError, type RemoteErrorCode } from "@/core/remote/remote-error";
+import { hasErrorCode, isNetworkError, RemoteError, type RemoteErrorCode } from "@/core/remote/remote-error";
 import { describeError } from "@/i18n/describe-error";
 import { Banner } from "./banner";
 import { Button } from "./button";
@@ -40,8 +40,9 @@ interface ErrorPanelProps {
 export function ErrorPanel({ error, onRetry, children }: ErrorPanelProps): ReactNode {
   const { t } = useTranslation();
   const { title, hint, details } = describeError(error, t);
+  const tone = hasErrorCode(error, "cancelled", "server-missing") ? "neutral" : "destructive";
   return (
-    <StatePanel icon={getErrorIcon(error)} tone="destructive" title={title} message={hint}>
+    <StatePanel icon={getErrorIcon(error)} tone={tone} title={title} message={hint}>
       {onRetry && <Button label={t("common.retry")} onPress={onRetry} />}
       {children}
       {details ? <DetailsDisclosure details={details} isCentered /> : null}

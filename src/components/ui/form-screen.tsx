@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { cn } from "@/lib/cn";
 import { BottomBar, CONTENT_COLUMN_CLASS, Screen } from "./screen";
 import { ScreenHeader, type ScreenHeaderProps } from "./screen-header";
+import { useHasLargeText } from "./use-has-large-text";
 
 /** Room for the bottom bar and a field's error between the caret and the keyboard. */
 const CARET_OFFSET_PT = 120;
@@ -24,6 +25,7 @@ interface FormScreenProps extends ScreenHeaderProps {
 /** A scrolling screen of limited width that keeps the focused field visible. For forms and settings. */
 export function FormScreen({ footer, alert, children, ...headerProps }: FormScreenProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [isScrolled, setIsScrolled] = useState(false);
   return (
@@ -50,7 +52,8 @@ export function FormScreen({ footer, alert, children, ...headerProps }: FormScre
         </View>
       </KeyboardAwareScrollView>
       {footer && (
-        <KeyboardStickyView offset={{ opened: bottom }}>
+        // With large text the buttons stack, and above the keyboard they would cover the focused field.
+        <KeyboardStickyView enabled={!hasLargeText} offset={{ opened: bottom }}>
           <BottomBar className={CONTENT_COLUMN_CLASS}>{footer}</BottomBar>
         </KeyboardStickyView>
       )}
