@@ -81,6 +81,7 @@ export function SelectionBar({ serverId, selection, commands, showOverlay }: Sel
       />
       <View className="flex-1" />
       <SecondaryButton
+        variant="secondary"
         icon={FolderInput}
         label={t("browser.actions.move")}
         isDisabled={isEmpty}

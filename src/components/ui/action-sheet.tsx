@@ -22,7 +22,7 @@ function ActionTile({ label, icon, onPress }: { label: string; icon: IconCompone
     <Pressable
       role="button"
       onPress={onPress}
-      className={cn(CARD_CLASS, "flex-1 items-center gap-1.5 px-0 py-3 active:bg-muted")}
+      className={cn(CARD_CLASS, "flex-1 items-center gap-1.5 px-1 py-3 active:bg-muted")}
     >
       <Icon icon={icon} size={20} color="primary-text" />
       <Text variant="meta" className="max-w-full text-center font-medium text-foreground">
