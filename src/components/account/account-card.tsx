@@ -10,6 +10,7 @@ import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
+import { useHasLargeText } from "@/components/ui/use-has-large-text";
 import { useIsCompact } from "@/hooks/use-is-compact";
 import { useServerQuota } from "@/hooks/use-server-quota";
 import { useServices } from "@/hooks/use-services";
@@ -22,6 +23,7 @@ export function AccountCard(): ReactNode {
   const { account } = useStore(useStores().session);
   const { tier, serverCount, serverLimit } = useServerQuota();
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const isLimited = Number.isFinite(serverLimit);
   const lockedCount = serverCount - serverLimit;
 
@@ -36,9 +38,9 @@ export function AccountCard(): ReactNode {
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <IconTile icon={User} size="avatar" tone={account ? "primary" : "neutral"} />
+        {!hasLargeText && <IconTile icon={User} size="avatar" tone={account ? "primary" : "neutral"} />}
         <View className={cn("flex-1", isCompact && "gap-1")}>
-          <Text variant="cardTitle" numberOfLines={3}>
+          <Text variant="cardTitle">
             {account?.email ?? (backend ? t("account.signedOut") : t("account.localOnly"))}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

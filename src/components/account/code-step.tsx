@@ -16,6 +16,7 @@ import { useAsyncAction } from "@/hooks/use-async-action";
 import { useDialogs } from "@/hooks/use-dialogs";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { useStores } from "@/hooks/use-stores";
+import { describeError } from "@/i18n/describe-error";
 import { playHaptic, showToast } from "@/lib/feedback";
 import { CodeInput } from "./code-input";
 import { StepIntro } from "./step-intro";
@@ -78,6 +79,14 @@ export function CodeStep({ email, onResend, onBack, onSignedIn }: CodeStepProps)
     else setHasPasteFailed(true);
   });
 
+  // A refusal stays next to the code, where the keyboard does not cover it.
+  const refusal = isCodeRefused(signIn.error) ? describeError(signIn.error, t) : undefined;
+
+  function renderAlert(): ReactNode {
+    if (hasPasteFailed) return <Banner tone="info" title={t("account.signIn.noCodeCopied")} />;
+    return signIn.error && !refusal ? <ErrorBanner error={signIn.error} /> : null;
+  }
+
   const footer = (
     <Button
       className="flex-1"
@@ -89,15 +98,31 @@ export function CodeStep({ email, onResend, onBack, onSignedIn }: CodeStepProps)
   );
 
   return (
-    <FormScreen title={t("account.signIn.title")} navigation="back" onNavigate={onBack} footer={footer}>
+    <FormScreen
+      title={t("account.signIn.title")}
+      navigation="back"
+      onNavigate={onBack}
+      alert={renderAlert()}
+      footer={footer}
+    >
       <StepIntro
         icon={MailCheck}
         heading={t("account.signIn.codeHeading")}
         message={t("account.signIn.codeMessage", { email })}
       />
-      <CodeInput ref={input} isInvalid={isCodeRefused(signIn.error)} onChange={handleChange} onComplete={signIn.run} />
-      {signIn.error ? <ErrorBanner error={signIn.error} /> : null}
-      {hasPasteFailed && <Banner tone="info" title={t("account.signIn.noCodeCopied")} />}
+      <View className="gap-2">
+        <CodeInput ref={input} isInvalid={refusal !== undefined} onChange={handleChange} onComplete={signIn.run} />
+        {refusal && (
+          <View role="alert" aria-live="polite">
+            <Text variant="label" className="text-center text-destructive-text">
+              {refusal.title}
+            </Text>
+            <Text variant="subtitle" className="text-center">
+              {refusal.hint}
+            </Text>
+          </View>
+        )}
+      </View>
       <View className="items-center gap-1">
         <Button variant="secondary" icon={ClipboardPaste} label={t("account.signIn.paste")} onPress={paste.run} />
         {remainingSeconds > 0 ? (

@@ -12,6 +12,7 @@ import { VERBATIM_INPUT_PROPS } from "@/components/ui/text-field";
 import type { CommandHistory } from "@/core/console/command-history";
 import type { ConsoleSession } from "@/core/console/console-session";
 import type { ArrowDirection } from "@/core/console/key-encoding";
+import { useIsCompact } from "@/hooks/use-is-compact";
 import { cn } from "@/lib/cn";
 import { useTheme } from "@/theme/theme";
 import { ConsoleKeyBar } from "./console-key-bar";
@@ -42,6 +43,8 @@ export function ConsoleControls({
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const caret = useCaret(inputLine);
+  const isCompact = useIsCompact();
+  const label = isMasked ? t("console.input.password") : t("console.input.command");
 
   function handleControl(): void {
     inputLine.toggleControl();
@@ -81,8 +84,8 @@ export function ConsoleControls({
             {...caret.inputProps}
             ref={inputRef}
             value={text}
-            aria-label={isMasked ? t("console.input.password") : t("console.input.command")}
-            placeholder={isMasked ? t("console.input.passwordPlaceholder") : t("console.input.command")}
+            aria-label={label}
+            placeholder={isMasked && !isCompact ? t("console.input.passwordPlaceholder") : label}
             placeholderTextColor={colors["muted-foreground"]}
             cursorColor={colors.primary}
             maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { Text } from "@/components/ui/text";
+import { useHasLargeText } from "@/components/ui/use-has-large-text";
 import { type CommandHistory, getSuggestions } from "@/core/console/command-history";
 import type { ConsoleSession } from "@/core/console/console-session";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -21,6 +22,7 @@ export function Suggestions({ session, history, onSelect }: SuggestionsProps): R
   const { suggestedCommand } = useStore(session);
   const { text, isMasked } = useStore(session.inputLine);
   const entries = useStore(history);
+  const hasLargeText = useHasLargeText();
   if (isMasked) return null;
 
   const suggestions =
@@ -42,7 +44,7 @@ export function Suggestions({ session, history, onSelect }: SuggestionsProps): R
           {command.slice(text.length)}
         </Text>
       </Text>
-      <Text variant="meta">{detail}</Text>
+      {!hasLargeText && <Text variant="meta">{detail}</Text>}
     </CommandButton>
   ));
 }

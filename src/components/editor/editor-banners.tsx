@@ -2,6 +2,7 @@ import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { Banner, BannerButton } from "@/components/ui/banner";
 import { type EditorState, getViewReason } from "@/core/editor/editor-state";
 import { useAsyncAction } from "@/hooks/use-async-action";
@@ -19,6 +20,7 @@ interface EditorBannersProps {
 export function EditorBanners({ state, commands, onEditAnyway }: EditorBannersProps): ReactNode {
   const { t } = useTranslation();
   const sudoAction = useAsyncAction(commands.enableSudo);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const reason = state.document && getViewReason(state);
   return (
     <ScrollView className="max-h-[40%] grow-0">
@@ -43,7 +45,7 @@ export function EditorBanners({ state, commands, onEditAnyway }: EditorBannersPr
         <Banner
           tone="warning"
           title={t("editor.draft.notStored.title")}
-          message={t("editor.draft.notStored.message")}
+          message={isKeyboardVisible ? undefined : t("editor.draft.notStored.message")}
           className={BANNER_CLASS}
         />
       ) : null}

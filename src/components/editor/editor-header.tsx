@@ -35,12 +35,18 @@ export function EditorHeader({ server, name, state, onFind, onSave }: EditorHead
   const isCompact = useIsCompact(MIN_FULL_LABEL_WIDTH_PT);
   const usesShortLabel = isCompact || state.usesSudo;
   const sudoDetail = state.usesSudo ? "sudo" : undefined;
-  const saveProps = { label: t("common.save"), isDisabled: status !== "unsaved", onPress: onSave };
+  const saveProps = { label: t("common.save"), onPress: onSave };
   // A spinner would widen the labelled button and truncate the status.
   const saveButton = isCompact ? (
-    <IconButton {...saveProps} variant="primary" icon={Save} isBusy={state.isSaving} />
+    <IconButton
+      {...saveProps}
+      variant="primary"
+      icon={Save}
+      isDisabled={!hasUnsavedChanges(state)}
+      isBusy={state.isSaving}
+    />
   ) : (
-    <Button {...saveProps} />
+    <Button {...saveProps} isDisabled={status !== "unsaved"} />
   );
   return (
     <ScreenHeader

@@ -29,7 +29,7 @@ import { useEditorSession } from "./use-editor-session";
 import { usePageOptions } from "./use-page-options";
 import { WindowBar } from "./window-bar";
 
-/** With less room above the keyboard, the header is hidden. */
+/** With less room above the keyboard, as on a phone in landscape, the header is hidden and Find takes one row. */
 const MIN_REGULAR_HEIGHT_PT = 280;
 
 export function EditorScreen({ server, path }: { server: Server; path: string }): ReactNode {
@@ -60,7 +60,7 @@ export function EditorScreen({ server, path }: { server: Server; path: string })
 
   return (
     <KeyboardScreen>
-      {findProps && <FindBar {...findProps} />}
+      {findProps && <FindBar {...findProps} isShort={isShort} />}
       {!findProps && !isShort && (
         <>
           <EditorHeader server={server} name={name} state={state} onFind={openFind} onSave={commands.saveFile} />

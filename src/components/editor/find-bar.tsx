@@ -14,6 +14,8 @@ import { cn } from "@/lib/cn";
 import { useTheme } from "@/theme/theme";
 import type { FindQuery, FindResult, PageAction } from "@/webviews/editor/messages";
 
+const MIN_SINGLE_ROW_WIDTH_PT = 560;
+
 export const EMPTY_FIND_QUERY: FindQuery = { search: "", caseSensitive: false, regexp: false };
 
 function describeResult({ isValid, matchCount, hasMoreMatches, matchNumber }: FindResult, t: TFunction): string {
@@ -61,13 +63,13 @@ export interface FindControlsProps {
   onAction(action: PageAction): void;
 }
 
-function ReplaceRow({ query, result, onChange, onAction }: FindControlsProps): ReactNode {
+function ReplaceControls({ query, result, onChange, onAction }: FindControlsProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const isDisabled = !result?.matchCount;
   const nextProps = { label: t("editor.find.replace"), isDisabled, onPress: (): void => onAction("replaceNext") };
   return (
-    <View className="flex-row items-center gap-2">
+    <>
       <FindField
         label={t("editor.find.replaceWith")}
         value={query.replace}
@@ -87,26 +89,29 @@ function ReplaceRow({ query, result, onChange, onAction }: FindControlsProps): R
         isDisabled={isDisabled}
         onPress={() => onAction("replaceAll")}
       />
-    </View>
+    </>
   );
 }
 
 /** Replaces the header during a search, which leaves the most lines visible above the keyboard. */
-export function FindBar(props: FindControlsProps): ReactNode {
+export function FindBar({ isShort, ...props }: FindControlsProps & { isShort: boolean }): ReactNode {
   const { query, result, onChange, onAction } = props;
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
+  const isSingleRow = !useIsCompact(MIN_SINGLE_ROW_WIDTH_PT) && isShort;
   const closeFind = (): void => onChange(null);
   useScreenBack(closeFind);
 
+  const rowClass = cn("flex-row items-center gap-2", isSingleRow && "flex-1");
+  const closeButton = <IconButton icon={X} label={t("editor.find.close")} onPress={closeFind} />;
   const resultText = query.search !== "" && result && (
     <Text variant="meta" aria-live="polite" className={cn("pr-3", !result.matchCount && "text-destructive-text")}>
       {describeResult(result, t)}
     </Text>
   );
   return (
-    <View className="gap-2 px-5 py-[11px]">
-      <View className="flex-row items-center gap-2">
+    <View className={cn("gap-2 px-5 py-[11px]", isSingleRow && "flex-row items-center")}>
+      <View className={rowClass}>
         <FindField
           autoFocus
           label={t("editor.find.label")}
@@ -117,10 +122,15 @@ export function FindBar(props: FindControlsProps): ReactNode {
         >
           {!hasLargeText && resultText}
         </FindField>
-        <IconButton icon={X} label={t("editor.find.close")} onPress={closeFind} />
+        {!isSingleRow && closeButton}
       </View>
       {hasLargeText && resultText}
-      {query.replace !== undefined && <ReplaceRow {...props} />}
+      {query.replace !== undefined && (
+        <View className={rowClass}>
+          <ReplaceControls {...props} />
+        </View>
+      )}
+      {isSingleRow && closeButton}
     </View>
   );
 }

@@ -2,9 +2,11 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { IconButton } from "@/components/ui/button";
 import { HideKeyboardButton } from "@/components/ui/hide-keyboard-button";
 import { Text } from "@/components/ui/text";
+import { useHasLargeText } from "@/components/ui/use-has-large-text";
 import type { FileWindow } from "@/core/editor/file-window";
 import { useFormatters } from "@/hooks/use-formatters";
 import type { PageStatus } from "@/webviews/editor/messages";
@@ -29,12 +31,13 @@ interface StatusRowProps {
 
 export function StatusRow({ status, window, onGoToLine, onOpenMenu }: StatusRowProps): ReactNode {
   const { t } = useTranslation();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const hasLargeText = useHasLargeText();
   const position = t("editor.status.position", { line: status.line, column: status.column });
-  const textFormat = [
-    status.language ?? t("editor.status.plainText"),
-    t(`editor.status.encoding.${status.encoding}`),
-    t(`editor.status.lineEndings.${status.lineEndings}`),
-  ].join(" · ");
+  const language = status.language ?? t("editor.status.plainText");
+  const encoding = t(`editor.status.encoding.${status.encoding}`);
+  const lineEndings = t(`editor.status.lineEndings.${status.lineEndings}`);
+  const textFormat = isKeyboardVisible || hasLargeText ? language : `${language} · ${encoding} · ${lineEndings}`;
 
   return (
     <View className="flex-row items-center border-t border-border bg-card pr-2.5">

@@ -16,6 +16,7 @@ import type { IconComponent } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { ListSection } from "@/components/ui/list-section";
 import { Text } from "@/components/ui/text";
+import { useHasLargeText } from "@/components/ui/use-has-large-text";
 import { toDisplayText } from "@/core/encoding/lossless-utf8";
 import type { NodeProcess, ProcessStatus } from "@/core/processes/node-process";
 import type { ProcessAction } from "@/core/processes/pm2-client";
@@ -56,20 +57,22 @@ interface ProcessCardProps {
 export function ProcessCard({ process, cpuSamples, pendingAction, commands }: ProcessCardProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const name = getProcessTitle(process);
   const isInactive = process.status === "stopped" || process.status === "errored";
   const buttonActions: ProcessAction[] = isInactive ? ["start"] : ["restart", "stop"];
   const menuActions: ProcessAction[] = isInactive ? ["delete"] : ["reload", "delete"];
   const getAccessibilityLabel = (action: string): string => t("processes.actions.label", { action, name });
+  const badge = <Badge hasDot tone={STATUS_TONES[process.status]} label={t(`processes.status.${process.status}`)} />;
 
   return (
     <Card role="group" aria-label={name} className="gap-2.5">
       <View className="-my-2 -mr-2.5 flex-row items-center">
-        <Text variant="cardTitle" role="heading" numberOfLines={2} className="my-2 flex-1 pr-2">
+        <Text variant="cardTitle" role="heading" numberOfLines={2} className="my-2 min-w-0 flex-1 pr-2">
           {name}
         </Text>
-        <Badge hasDot tone={STATUS_TONES[process.status]} label={t(`processes.status.${process.status}`)} />
+        {!hasLargeText && badge}
         <IconButton
           variant="ghost"
           icon={Ellipsis}
@@ -78,6 +81,7 @@ export function ProcessCard({ process, cpuSamples, pendingAction, commands }: Pr
           onPress={() => setIsMenuOpen(true)}
         />
       </View>
+      {hasLargeText && <View className="flex-row">{badge}</View>}
       <ProcessMetrics process={process} />
       {process.status === "online" && <CpuSparkline samples={cpuSamples ?? [process.cpuPercent]} />}
       <View className="flex-row flex-wrap gap-2">

@@ -175,6 +175,9 @@ function handleCommand(command: EditorCommand): void {
 
 // The web view shrinks when the keyboard opens, which can hide the line that was just tapped, or the match.
 window.addEventListener("resize", () => {
-  if (view.hasFocus || searchPanelOpen(view.state)) view.dispatch({ scrollIntoView: true });
+  if (view.hasFocus) view.dispatch({ scrollIntoView: true });
+  else if (searchPanelOpen(view.state)) {
+    view.dispatch({ effects: EditorView.scrollIntoView(view.state.selection.main, { y: "center" }) });
+  }
 });
 listenForCommands(handleCommand);
