@@ -1,6 +1,7 @@
 import { getFtpSeedServer } from "@dev/demo-host/demo-host";
 import { checkState } from "../support/check-state";
 import { getButton } from "../support/gestures";
+import { holdLink } from "../support/hold-link";
 import { expect, test } from "../support/link-fixtures";
 import { getCommandInput, getTerminal, openConsole, submitCommand } from "../support/terminal";
 
@@ -55,7 +56,7 @@ test("suggestions and the history", async ({ page, openBrowser }) => {
 
 test("a session that does not start", async ({ page, openBrowser, link, linkedServer }) => {
   await openBrowser(linkedServer);
-  link.stall();
+  holdLink(link);
   await getButton(page, "Console").click();
   await page.frameLocator("iframe").getByLabel("Type in the terminal").waitFor({ state: "attached" });
   await checkState(page, "console-connecting");

@@ -3,6 +3,7 @@ import { getFtpSeedServer } from "@dev/demo-host/demo-host";
 import { fillField } from "../support/account-flows";
 import { checkState } from "../support/check-state";
 import { getButton, getRow, selectMenuAction } from "../support/gestures";
+import { holdLink } from "../support/hold-link";
 import { test } from "../support/link-fixtures";
 
 const LONG_NAME = "www.boulangerie-patisserie-du-vieux-port.example.production-with-redirects.conf";
@@ -50,7 +51,7 @@ test("finding text and going to a line", async ({ page, openBrowser }) => {
 
 test("a file that does not load", async ({ page, openBrowser, link, linkedServer }) => {
   await openBrowser(linkedServer);
-  link.stall();
+  holdLink(link);
   await getRow(page, "nginx.conf").click();
   await page.frameLocator("iframe").locator(".cm-editor").waitFor({ state: "attached" });
   await checkState(page, "editor-loading");
@@ -63,7 +64,7 @@ test("a file that does not load", async ({ page, openBrowser, link, linkedServer
 test("a save that fails", async ({ page, openBrowser, link, linkedServer }) => {
   await openBrowser(linkedServer);
   await editFile(page);
-  link.stall();
+  holdLink(link);
   await getButton(page, "Save").click();
   await page.getByText("Saving", { exact: true }).waitFor();
   await checkState(page, "editor-saving");

@@ -3,16 +3,19 @@ import { startDemoProcesses, stopDemoProcesses } from "@dev/demo-host/demo-proce
 import { fillField } from "../support/account-flows";
 import { checkState } from "../support/check-state";
 import { getButton } from "../support/gestures";
+import { holdLink } from "../support/hold-link";
 import { test } from "../support/link-fixtures";
+import { DARK_TABLET } from "../support/state-data";
 import { getTerminal } from "../support/terminal";
 
 const LONG_NAME = "boulangerie-du-vieux-port-order-confirmation-and-newsletter-worker";
 
+test.use(DARK_TABLET);
 test.afterEach(({ demoHost }) => stopDemoProcesses(demoHost.homeDirectory));
 
 test("a list that does not load", async ({ page, openBrowser, link, linkedServer }) => {
   await openBrowser(linkedServer);
-  link.stall();
+  holdLink(link);
   await getButton(page, "Processes").click();
   await page.getByRole("progressbar", { name: "Loading" }).waitFor();
   await checkState(page, "processes-loading");
