@@ -7,7 +7,7 @@ import {
 } from "@gorhom/bottom-sheet";
 import { createContext, type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, useWindowDimensions, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useEscapeKey } from "@/hooks/use-escape-key";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { MAX_CONTENT_WIDTH_PT } from "@/theme/tokens";
@@ -57,7 +57,7 @@ interface SheetProps {
 }
 
 function SheetContent({ label, onClose, size, children }: SheetProps): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
   return (
     <View
       role="dialog"
@@ -65,11 +65,14 @@ function SheetContent({ label, onClose, size, children }: SheetProps): ReactNode
       aria-label={label}
       onAccessibilityEscape={onClose}
       className={size === "tall" ? "flex-1" : undefined}
-      style={{ paddingBottom: bottom }}
+      style={{ paddingBottom: insets.bottom }}
     >
-      <SheetCloseContext value={onClose}>
-        {size === "tall" ? children : <View className="gap-3 px-5 pb-4">{children}</View>}
-      </SheetCloseContext>
+      {/* The padding clears the home indicator, so a BottomBar inside must not. */}
+      <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
+        <SheetCloseContext value={onClose}>
+          {size === "tall" ? children : <View className="gap-3 px-5 pb-4">{children}</View>}
+        </SheetCloseContext>
+      </SafeAreaInsetsContext>
     </View>
   );
 }
