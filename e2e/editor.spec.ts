@@ -84,18 +84,20 @@ test("replaces each match of a regular expression", async ({ page, openBrowser }
   await expect(getContent(page)).toContainText(/grpc_pass.*grpc_set_header/);
 });
 
-test("the selected match stays in view when the window shrinks", async ({ page, openBrowser }) => {
+test("a match in a long file stays in view when the window shrinks", async ({ page, openBrowser, demoHost }) => {
+  const comments = "#\n".repeat(100);
+  writeFileSync(`${demoHost.siteDirectory}/nginx.conf`, `${comments}gzip on;\n${comments}`);
   const selectedMatch = getContent(page).locator(".cm-searchMatch-selected");
   await openBrowser();
   await getRow(page, "nginx.conf").click();
   await getButton(page, "Find").click();
-  await page.getByRole("textbox", { name: "Find" }).fill("proxy_set_header");
-  await selectedMatch.waitFor();
+  await page.getByRole("textbox", { name: "Find" }).fill("gzip");
+  await expect(selectedMatch).toBeInViewport({ ratio: 1 });
 
-  await page.setViewportSize({ width: 390, height: 400 });
+  await page.setViewportSize({ width: 390, height: 300 });
 
-  await expect(getContent(page).getByText("upstream")).not.toBeInViewport();
-  await expect(selectedMatch).toBeInViewport();
+  await expect.poll(() => getContent(page).evaluate(() => innerHeight)).toBeLessThan(300);
+  await expect(selectedMatch).toBeInViewport({ ratio: 1 });
 });
 
 test("a symbol key types on the line that Go to line selected", async ({ page, openBrowser }) => {

@@ -33,8 +33,9 @@ function countMatches(state: EditorState): FindResult {
 export function createFindExtension(onResult: (result: FindResult) => void): Extension {
   return [
     search({
-      // The fields are native, but CodeMirror highlights matches only while a panel is open.
-      createPanel: () => ({ dom: document.createElement("div") }),
+      // The fields are native, but CodeMirror highlights matches only while a panel is open. At the bottom, the hidden
+      // panel would count as covering the whole view, and matches would be scrolled past the top edge.
+      createPanel: () => ({ dom: document.createElement("div"), top: true }),
       scrollToMatch: (range) => EditorView.scrollIntoView(range, { y: "center" }),
     }),
     createDebouncedListener(
