@@ -79,3 +79,20 @@ test("folding keeps the shell", async ({ page }) => {
 
   await expect(getTerminal(page)).toContainText("deploying v2");
 });
+
+test("folding keeps the search text", async ({ page }) => {
+  await page.getByRole("searchbox").fill("CDN");
+
+  await foldAndUnfold(page);
+
+  await expect(page.getByRole("searchbox")).toHaveValue("CDN");
+});
+
+test("folding keeps a server's menu open", async ({ page }) => {
+  await getButton(page, "Actions for CDN").click();
+
+  await page.setViewportSize(FOLDED_VIEWPORT);
+  await getButton(page, "Edit").click();
+
+  await expect(page.getByRole("textbox", { name: "Name", exact: true })).toHaveValue("CDN");
+});
