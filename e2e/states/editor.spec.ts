@@ -9,6 +9,10 @@ import { test } from "../support/link-fixtures";
 const LONG_NAME = "www.boulangerie-patisserie-du-vieux-port.example.production-with-redirects.conf";
 const LOG_LINE = '203.0.113.7 - - [09/Jan/2027:09:41:07 +0000] "GET /sourdough HTTP/1.1" 200 5120\n';
 
+function waitForContent(page) {
+  return page.getByText("Ln 1, Col 1").waitFor();
+}
+
 /** Opens the file and types a "#" at its start. */
 async function editFile(page, name = "nginx.conf") {
   await getRow(page, name).click();
@@ -119,6 +123,7 @@ test("the draft of a file with a long name", async ({ page, openBrowser, demoHos
 
   await page.getByRole("button", { name: "Unsaved changes in" }).click();
   await getButton(page, "Restore changes").waitFor();
+  await waitForContent(page);
   await checkState(page, "editor-draft");
 });
 
@@ -148,5 +153,6 @@ test("a file that the server lists as read-only", async ({ page, openBrowser, de
   await openBrowser(getFtpSeedServer(demoHost));
   await getRow(page, "nginx.conf").click();
   await getButton(page, "Edit anyway").waitFor();
+  await waitForContent(page);
   await checkState(page, "editor-read-only");
 });
