@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Badge } from "@/components/ui/badge";
+import { BottomBar } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Sheet } from "@/components/ui/sheet";
 import { StatePanel } from "@/components/ui/state-panel";
@@ -94,7 +95,7 @@ export function DiffSheet({ name, serverText, text, actions, onClose }: DiffShee
           message={t("editor.differences.tooMany.message")}
         />
       )}
-      <View className="flex-row border-t border-border px-5 py-3">{actions}</View>
+      <BottomBar>{actions}</BottomBar>
     </Sheet>
   );
 }
