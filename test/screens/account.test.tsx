@@ -103,6 +103,14 @@ describe("the sign-in code", () => {
     expect(screen.getByLabelText("Six-digit code")).toHaveDisplayValue("12");
   });
 
+  test("signs in when it is pasted after some typed digits", async () => {
+    await fillField("Six-digit code", "99");
+
+    await fillField("Six-digit code", `99${SIGN_IN_CODE}`);
+
+    expect(await screen.findByRole("button", { name: "Sign out" })).toBeOnTheScreen();
+  });
+
   test("is cleared and reported when it is wrong", async () => {
     await fillField("Six-digit code", "000000");
 

@@ -12,6 +12,11 @@ import { cn } from "@/lib/cn";
  */
 const HIDDEN_INPUT_STYLE: TextStyle[] = [StyleSheet.absoluteFill, { opacity: 0.02, color: "transparent" }];
 
+/** `text` starts with any digits that were already typed. The library also treats two digits in one event as pasted. */
+function getDigitsAfterPaste(text: string): string {
+  return /^\d+$/.test(text) ? text.slice(-CODE_LENGTH) : extractCode(text);
+}
+
 function CodeSlot({ char, isActive, isInvalid }: SlotProps & { isInvalid: boolean }): ReactNode {
   return (
     <View
@@ -46,8 +51,7 @@ export function CodeInput({ isInvalid, ...inputProps }: CodeInputProps): ReactNo
       accessibilityRole={undefined}
       maxLength={CODE_LENGTH}
       pattern={/^\d+$/}
-      // The library also treats two digits that arrive in one event as pasted.
-      pasteTransformer={(text) => (text.length < CODE_LENGTH ? text : extractCode(text))}
+      pasteTransformer={getDigitsAfterPaste}
       clearTextOnFocus={false}
       pointerEvents="auto"
       style={HIDDEN_INPUT_STYLE}
