@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { SectionTitle } from "@/components/ui/list-section";
 import { ScreenList } from "@/components/ui/screen-list";
+import { useIsScrolling } from "@/components/ui/use-is-scrolling";
 import type { TransferJob } from "@/core/transfers/transfer-job";
 import { useStores } from "@/hooks/use-stores";
 import { SCREEN_GUTTER_PT } from "@/theme/tokens";
@@ -18,6 +19,7 @@ export function JobList({ items }: { items: JobListItem[] }): ReactNode {
   const { t } = useTranslation();
   const [menuJobId, setMenuJobId] = useState<string>();
   const menuJob = useStore(useStores().transfers.jobs, (jobs) => menuJobId && jobs.find((job) => job.id === menuJobId));
+  const [isScrolling, recordScrollEvent] = useIsScrolling();
   const actions = useJobActions();
   const { shareDownload } = useDownloadCommands();
 
@@ -40,6 +42,8 @@ export function JobList({ items }: { items: JobListItem[] }): ReactNode {
     <>
       <ScreenList
         data={items}
+        isFrozen={isScrolling}
+        onScrollOffsetChange={recordScrollEvent}
         renderItem={renderItem}
         keyExtractor={(item) => (typeof item === "string" ? item : item.id)}
         getItemType={(item) => typeof item}

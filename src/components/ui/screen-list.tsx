@@ -10,6 +10,8 @@ const OVERRIDE_PROPS = { initialDrawBatchSize: 24 };
 interface ScreenListProps<Item> extends FlashListProps<Item> {
   /** The list returns to its top when this changes. */
   orderKey?: string;
+  /** Keeps the previous `data`, so that rows do not move. */
+  isFrozen?: boolean;
   initialScrollOffset?: number;
   onScrollOffsetChange?(offset: number): void;
 }
@@ -18,6 +20,7 @@ interface ScreenListProps<Item> extends FlashListProps<Item> {
 export function ScreenList<Item>({
   data,
   orderKey,
+  isFrozen,
   initialScrollOffset,
   onScrollOffsetChange,
   ...props
@@ -27,7 +30,7 @@ export function ScreenList<Item>({
   // A covered screen has no layout, so FlashList would measure each new row as empty and mount all of them.
   const isFocused = useIsFocused();
   const [shownData, setShownData] = useState(isFocused ? data : []);
-  if (isFocused && shownData !== data) setShownData(data);
+  if (isFocused && !isFrozen && shownData !== data) setShownData(data);
 
   useLayoutEffect(() => {
     if (orderKey !== undefined) listRef.current?.scrollToTop();

@@ -18,21 +18,23 @@ export function getTransferTotals(
   jobs: readonly TransferJob[],
   progressByJobId: Partial<Record<string, TransferProgress>>,
 ): TransferTotals {
-  const activeJobs = jobs.filter(isJobActive);
-  const totals = { activeCount: activeJobs.length, doneBytes: 0, totalBytes: 0, bytesPerSecond: 0 };
-  if (activeJobs.length === 0) return totals;
+  const totals = { activeCount: 0, doneBytes: 0, totalBytes: 0, bytesPerSecond: 0 };
+  const firstActiveJob = jobs.find(isJobActive);
+  const lastActiveJob = jobs.findLast(isJobActive);
+  if (!firstActiveJob || !lastActiveJob) return totals;
 
-  const firstCreatedAt = activeJobs[0].createdAt;
-  const lastCreatedAt = activeJobs[activeJobs.length - 1].createdAt;
-  const doneJobs = jobs.filter(
-    ({ state, createdAt, finishedAt = 0 }) =>
-      state === "done" && createdAt <= lastCreatedAt && finishedAt >= firstCreatedAt,
-  );
-  for (const job of [...activeJobs, ...doneJobs]) {
-    const progress = progressByJobId[job.id];
-    totals.doneBytes += progress?.doneBytes ?? job.doneBytes;
-    totals.totalBytes += job.state === "done" ? job.doneBytes : job.totalBytes;
-    if (job.state === "running" && progress && !progress.isStalled) totals.bytesPerSecond += progress.bytesPerSecond;
+  for (const job of jobs) {
+    const { state, createdAt, finishedAt = 0 } = job;
+    if (isJobActive(job)) {
+      const progress = state === "running" ? progressByJobId[job.id] : undefined;
+      totals.activeCount += 1;
+      totals.doneBytes += progress?.doneBytes ?? job.doneBytes;
+      totals.totalBytes += job.totalBytes;
+      if (progress && !progress.isStalled) totals.bytesPerSecond += progress.bytesPerSecond;
+    } else if (state === "done" && createdAt <= lastActiveJob.createdAt && finishedAt >= firstActiveJob.createdAt) {
+      totals.doneBytes += job.doneBytes;
+      totals.totalBytes += job.doneBytes;
+    }
   }
   return totals;
 }
