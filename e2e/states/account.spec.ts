@@ -51,6 +51,14 @@ test("signing in with a long address", async ({ openDevice, apiServer }) => {
   await fillField(page, "Six-digit code", code.slice(0, 3));
   await checkState(page, "sign-in-code");
 
+  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+  await page.evaluate(() => navigator.clipboard.writeText("no digits"));
+  await getButton(page, "Paste code").click();
+  await page.getByText("There's no code on the clipboard").waitFor();
+  await page.clock.setSystemTime(Date.now() + 60_000);
+  await getButton(page, "Send a new code").waitFor();
+  await checkState(page, "sign-in-nothing-copied");
+
   await fillField(page, "Six-digit code", code === "000000" ? "111111" : "000000");
   await page.getByText("That code isn't right").waitFor();
   await checkState(page, "sign-in-wrong-code");
@@ -58,6 +66,12 @@ test("signing in with a long address", async ({ openDevice, apiServer }) => {
   await fillField(page, "Six-digit code", code);
   await getButton(page, "Sign out").waitFor();
   await checkState(page, "account-signed-in");
+
+  await getButton(page, "Plans and purchases").click();
+  await getButton(page, "Buy Pro").click();
+  await page.getByText("Pro is yours").waitFor();
+  await checkState(page, "plans-owned-signed-in");
+  await getButton(page, "Close").click();
 
   await getButton(page, "Delete account").click();
   await page.getByText("Delete your account?").waitFor();

@@ -1,5 +1,6 @@
 import { getFtpSeedServer } from "@dev/demo-host/demo-host";
 import { checkState } from "../support/check-state";
+import { writeStoredItem } from "../support/device";
 import { getButton } from "../support/gestures";
 import { holdLink } from "../support/hold-link";
 import { expect, test } from "../support/link-fixtures";
@@ -87,4 +88,14 @@ test("a link to the Console of a server without a shell", async ({ page, openBro
   await page.goto(`${new URL(page.url()).pathname}/console`);
   await page.getByText("This account has no shell").waitFor();
   await checkState(page, "console-no-shell");
+});
+
+test("a history that cannot be read", async ({ page, openBrowser }) => {
+  await openBrowser();
+  const serverId = new URL(page.url()).pathname.split("/").at(-1);
+  await writeStoredItem(page, `history.${serverId}`, "{ truncated");
+  await openConsole(page);
+  await getButton(page, "History").click();
+  await page.getByText("Could not read your saved data").waitFor();
+  await checkState(page, "console-history-unreadable");
 });

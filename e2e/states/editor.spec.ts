@@ -42,6 +42,11 @@ test("finding text and going to a line", async ({ page, openBrowser }) => {
   await page.getByText("No matches").waitFor();
   await checkState(page, "editor-find-no-matches");
 
+  await page.getByRole("switch", { name: "Regular expression" }).click();
+  await fillField(page, "Find", "proxy_(");
+  await page.getByText("Invalid pattern").waitFor();
+  await checkState(page, "editor-find-invalid");
+
   await fillField(page, "Find", "proxy_");
   await page.getByRole("switch", { name: "Replace" }).click();
   await page.getByText("1 of 2", { exact: true }).waitFor();

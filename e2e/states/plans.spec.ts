@@ -28,6 +28,10 @@ test("buying a plan at the server limit", async ({ page, openApp }) => {
   await getButton(page, "Buy Personal").click();
   await page.getByText("Personal is yours").waitFor();
   await checkState(page, "plans-owned");
+
+  await getButton(page, "Restore purchases").click();
+  await page.getByText("Personal is restored").waitFor();
+  await checkState(page, "plans-restored");
 });
 
 test("a store that does not answer, with locked servers", async ({ page, openApp }) => {
@@ -42,4 +46,9 @@ test("a store that does not answer, with locked servers", async ({ page, openApp
   await getButton(page, "Add").click();
   await getButton(page, "Try again").waitFor();
   await checkState(page, "plans-failed");
+
+  await page.evaluate(() => Object.assign(fakeBilling, { getProducts: async () => [] }));
+  await getButton(page, "Try again").click();
+  await page.getByText("Not available").first().waitFor();
+  await checkState(page, "plans-no-products");
 });

@@ -41,6 +41,17 @@ test("a server without pm2, then with its apps and their logs", async ({ page, o
   await checkState(page, "processes-logs");
 });
 
+test("an app that waits to restart", async ({ page, openBrowser, demoHost }) => {
+  await startDemoProcesses(demoHost.homeDirectory);
+  const pm2Path = `${demoHost.homeDirectory}/.local/bin/pm2`;
+  execFileSync(pm2Path, ["delete", "all"]);
+  execFileSync(pm2Path, ["start", "exit 1", "--name", "newsletter-worker", "--restart-delay", "600000"]);
+  await openBrowser();
+  await getButton(page, "Processes").click();
+  await page.getByText("Waiting to restart").waitFor();
+  await checkState(page, "processes-waiting");
+});
+
 test("a first app with a long name", async ({ page, openBrowser, demoHost, link, linkedServer }) => {
   await startDemoProcesses(demoHost.homeDirectory);
   execFileSync(`${demoHost.homeDirectory}/.local/bin/pm2`, ["delete", "all"]);
