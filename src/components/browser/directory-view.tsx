@@ -20,7 +20,7 @@ import { openEditor } from "@/lib/server-routes";
 import { BrowserHeader } from "./browser-header";
 import { DirectoryOverlays } from "./directory-overlays";
 import { EntryList } from "./entry-list";
-import { EntryRow, MIN_ROW_HEIGHT_PT } from "./entry-row";
+import { EntryRow } from "./entry-row";
 import type { Overlay } from "./overlay";
 import { PathBar } from "./path-bar";
 import { SelectionBar, SelectionHeader } from "./selection-bars";
@@ -55,7 +55,7 @@ export function DirectoryView({
   const { directories } = useStores();
   const [query, setQuery] = useState("");
   const [overlay, showOverlay] = useState<Overlay>();
-  const listing = useListing(server.id, path, query, Math.ceil(initialScrollOffset / MIN_ROW_HEIGHT_PT));
+  const listing = useListing(server.id, path, query, initialScrollOffset);
   const selection = useSelection(listing.visibleEntries);
   const { paths: selectedPaths, toggle: toggleSelection } = selection;
   const commands = useDirectoryCommands(server.id, path);

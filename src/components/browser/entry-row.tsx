@@ -23,8 +23,6 @@ import { toDisplayText } from "@/core/encoding/lossless-utf8";
 import { cn } from "@/lib/cn";
 import { useEntrySummary } from "./use-entry-summary";
 
-export const MIN_ROW_HEIGHT_PT = 60;
-
 const FILE_ICONS: Record<FileKind, IconComponent> = {
   image: Image,
   archive: FileArchive,

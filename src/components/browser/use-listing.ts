@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
 import type { BrowserEntry } from "@/core/browser/browser-entry";
 import { getListingKey, type Listing } from "@/core/browser/directory-cache";
@@ -7,8 +8,9 @@ import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useSettings } from "@/hooks/use-settings";
 import { useStores } from "@/hooks/use-stores";
 
-/** Until a new order has lasted for SETTLE_DELAY_MS, only enough rows to fill the tallest window are sorted. */
-const UNSETTLED_ROW_LIMIT = 60;
+const MIN_ROW_HEIGHT_PT = 60;
+const MIN_HEADER_HEIGHT_PT = 100;
+/** Until a new order has lasted this long, only the rows that fit in the window are sorted and rendered. */
 const SETTLE_DELAY_MS = 250;
 const INITIAL_ROW_LIMIT = 2000;
 
@@ -24,8 +26,8 @@ export interface VisibleListing extends Listing {
   refresh(): Promise<void>;
 }
 
-/** Returns the cached listing of `path` at once, and refreshes it. The list opens at `initialRowIndex`. */
-export function useListing(serverId: string, path: string, query = "", initialRowIndex = 0): VisibleListing {
+/** Returns the cached listing of `path` at once, and refreshes it. The list opens at `initialScrollOffset`. */
+export function useListing(serverId: string, path: string, query = "", initialScrollOffset = 0): VisibleListing {
   const { directories, connections } = useStores();
   const [{ sortKey, sortsDescending, showsHiddenFiles }] = useSettings();
   const { entries, error } = useStore(directories, (listings) => listings.get(getListingKey(serverId, path))) ?? {};
@@ -37,10 +39,12 @@ export function useListing(serverId: string, path: string, query = "", initialRo
     });
   }, [directories, serverId, path]);
 
+  const windowRowCount = Math.ceil((useWindowDimensions().height - MIN_HEADER_HEIGHT_PT) / MIN_ROW_HEIGHT_PT);
+  const initialRowIndex = Math.ceil(initialScrollOffset / MIN_ROW_HEIGHT_PT);
   const [settledRowLimit, setSettledRowLimit] = useState(INITIAL_ROW_LIMIT + initialRowIndex);
   const orderKey = JSON.stringify([entries !== undefined, query, sortKey, sortsDescending]);
   const isSettled = useDebouncedValue(orderKey, SETTLE_DELAY_MS) === orderKey;
-  const rowLimit = isSettled ? settledRowLimit : UNSETTLED_ROW_LIMIT;
+  const rowLimit = isSettled ? settledRowLimit : Math.max(1, windowRowCount);
   const filteredEntries = useMemo(
     () => filterEntries(entries ?? [], query, showsHiddenFiles),
     [entries, query, showsHiddenFiles],

@@ -89,6 +89,10 @@ test("filters by a substring in any letter case", () => {
   expect(getNames(filterEntries(createFiles("README.md", "index.php"), "adme", true))).toEqual(["README.md"]);
 });
 
+test("treats the query as text, not as a pattern", () => {
+  expect(getNames(filterEntries(createFiles("logo (1).png", "logo 1-png"), "(1).", true))).toEqual(["logo (1).png"]);
+});
+
 test("hides dot files on request", () => {
   expect(getNames(filterEntries(createFiles(".env", "index.php"), "", false))).toEqual(["index.php"]);
 });

@@ -1,3 +1,4 @@
+import escapeStringRegexp from "escape-string-regexp";
 import quickselect from "quickselect";
 import type { Settings } from "@/core/settings/settings";
 import { type BrowserEntry, opensAsDirectory } from "./browser-entry";
@@ -34,6 +35,6 @@ export function sortEntries(
 
 export function filterEntries(entries: BrowserEntry[], query: string, showsHiddenFiles: boolean): BrowserEntry[] {
   const shownEntries = showsHiddenFiles ? entries : entries.filter(({ name }) => !name.startsWith("."));
-  const lowercaseQuery = query.toLowerCase();
-  return query ? shownEntries.filter(({ name }) => name.toLowerCase().includes(lowercaseQuery)) : shownEntries;
+  const pattern = new RegExp(escapeStringRegexp(query), "i");
+  return query ? shownEntries.filter(({ name }) => pattern.test(name)) : shownEntries;
 }
