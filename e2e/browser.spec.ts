@@ -102,6 +102,15 @@ test("deleting a name that is not UTF-8 leaves the name that looks the same", as
   expect(existsSync(`${demoHost.siteDirectory}/caf\ufffd`)).toBe(true);
 });
 
+test("a duplicated directory holds the same files", async ({ page, demoHost }) => {
+  await selectMenuAction(getRow(page, "assets"), "Duplicate");
+  await getButton(page, "Show transfers: 1 done").waitFor();
+
+  expect(readFileSync(`${demoHost.siteDirectory}/assets (1)/site.css`)).toEqual(
+    readFileSync(`${demoHost.siteDirectory}/assets/site.css`),
+  );
+});
+
 test("an image opens in a preview", async ({ page }) => {
   await getRow(page, "hero.jpg").click();
 

@@ -77,3 +77,9 @@ test("a Test of a server with outdated encryption", async ({ page, stateDirector
   await checkState(page, "server-editor-test-outdated");
   await legacyHost.stop();
 });
+
+test("a server that no longer exists", async ({ page }) => {
+  await page.goto(`/server-editor?editedServerId=${crypto.randomUUID()}`);
+  await getButton(page, "Try again").waitFor();
+  await checkState(page, "server-editor-load-failed");
+});

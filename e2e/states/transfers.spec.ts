@@ -1,9 +1,11 @@
-import { mkdirSync, rmSync, truncateSync, writeFileSync } from "node:fs";
+import { mkdirSync, rmSync, symlinkSync, truncateSync, writeFileSync } from "node:fs";
 import { checkState } from "../support/check-state";
 import { getButton, getRow, openRowMenu, selectMenuAction } from "../support/gestures";
 import { expect, test } from "../support/link-fixtures";
 import { changeSettings, DARK_TABLET, LONG_FILE_NAME, LONG_SERVER_NAME } from "../support/state-data";
 import { createFile, getJobRow, getPercent, showTransfers, uploadFiles } from "../support/transfers";
+
+const DAY_MS = 24 * 3_600_000;
 
 function createSparseFile(path, sizeBytes) {
   writeFileSync(path, "");
@@ -87,6 +89,27 @@ test("a directory that merges, except for one file", async ({ page, openBrowser,
   await getJobRow(page, "assets").filter({ hasText: "1 file failed" }).click();
   await page.getByText(LONG_FILE_NAME, { exact: true }).waitFor();
   await checkState(page, "transfers-failed-files");
+});
+
+test("duplicated directories, on the next day", async ({ page, openBrowser, demoHost }) => {
+  symlinkSync("v2", `${demoHost.siteDirectory}/releases/latest`);
+  await openBrowser();
+  await selectMenuAction(getRow(page, "assets"), "Duplicate");
+  await getButton(page, "Show transfers: 1 done").waitFor();
+  await page.clock.setSystemTime(Date.now() + DAY_MS);
+  await selectMenuAction(getRow(page, "releases"), "Duplicate");
+  await getButton(page, "Show transfers: 1 failed").click();
+  await page.getByText("Earlier").waitFor();
+  await checkState(page, "transfers-duplicates");
+});
+
+test("a job that waits for its next attempt", async ({ page, openBrowser, link, linkedServer }) => {
+  await openBrowser(linkedServer);
+  link.refuse();
+  await selectMenuAction(getRow(page, "hero.jpg"), "Download");
+  await showTransfers(page);
+  await getJobRow(page, "hero.jpg").getByText("Trying again shortly").waitFor();
+  await checkState(page, "transfers-retrying");
 });
 
 test.describe("on a dark tablet", () => {
