@@ -80,6 +80,6 @@ test("a Test of a server with outdated encryption", async ({ page, stateDirector
 
 test("a server that no longer exists", async ({ page }) => {
   await page.goto(`/server-editor?editedServerId=${crypto.randomUUID()}`);
-  await getButton(page, "Try again").waitFor();
+  await page.getByText("This server was deleted").waitFor();
   await checkState(page, "server-editor-load-failed");
 });

@@ -1,12 +1,15 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/button";
 import { ErrorPanel } from "@/components/ui/error-views";
 import { FormScreen } from "@/components/ui/form-screen";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
+import { hasErrorCode } from "@/core/remote/remote-error";
 import { DEFAULT_SERVER_SETTINGS } from "@/core/servers/server";
 import { type ServerForm, toServerForm } from "@/core/servers/server-form";
 import { useAsyncValue } from "@/hooks/use-async-value";
 import { useStores } from "@/hooks/use-stores";
+import { navigateBack } from "@/lib/navigation";
 import { ServerEditor } from "./server-editor";
 
 interface ServerEditorScreenProps {
@@ -31,10 +34,13 @@ export function ServerEditorScreen({ editedServerId, copiedServerId }: ServerEdi
 
   const { value: initialValues, error, reload } = useAsyncValue(sourceServerId ?? "", loadInitialValues);
   if (initialValues) return <ServerEditor title={title} serverId={editedServerId} initialValues={initialValues} />;
+  const isDeleted = hasErrorCode(error, "server-missing");
   return (
     <FormScreen title={title} navigation="close">
       {error ? (
-        <ErrorPanel error={error} onRetry={reload} />
+        <ErrorPanel error={error} onRetry={isDeleted ? undefined : reload}>
+          {isDeleted && <Button label={t("common.close")} onPress={navigateBack} />}
+        </ErrorPanel>
       ) : (
         <Skeleton className="gap-9">
           <SkeletonBlock className="h-11 rounded-xl" />

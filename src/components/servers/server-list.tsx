@@ -43,7 +43,7 @@ export function ServerList({ groups }: { groups: ServerGroup[] }): ReactNode {
   }
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
-    if (typeof item === "string") return <SectionTitle title={item || t("servers.ungrouped")} className="py-2" />;
+    if (typeof item === "string") return <SectionTitle title={item || t("servers.ungrouped")} className="my-2" />;
     return (
       <View className="pb-2">
         <ServerCard
