@@ -30,7 +30,7 @@ async function startPipeline(options) {
   return pipeline;
 }
 
-async function resolveRequests(requests, result) {
+async function completeRequests(requests, result) {
   for (const request of requests) request.resolve(result ?? request.offset);
   await flushPromises();
 }
@@ -48,9 +48,9 @@ test("requests the whole range at once, with a short last chunk", async () => {
 test("delivers results in offset order, and none past a gap", async () => {
   const { requests, results } = await startPipeline();
 
-  await resolveRequests([requests[2], requests[0]]);
+  await completeRequests([requests[2], requests[0]]);
   expect(results).toEqual([0]);
-  await resolveRequests([requests[1]]);
+  await completeRequests([requests[1]]);
 
   expect(results).toEqual([0, 10, 20]);
 });
@@ -60,9 +60,9 @@ test("rejects only after the other requests have settled", async () => {
   const error = new Error("Write failed");
 
   pipeline.requests[0].reject(error);
-  await resolveRequests([pipeline.requests[1]]);
+  await completeRequests([pipeline.requests[1]]);
   expect(pipeline.outcome).toBe("pending");
-  await resolveRequests([pipeline.requests[2]]);
+  await completeRequests([pipeline.requests[2]]);
 
   expect(pipeline).toMatchObject({ outcome: error, results: [] });
 });
@@ -74,7 +74,7 @@ test("holds at most one window for a consumer that does not return", async () =>
     onResult: () => pDefer().promise,
   });
 
-  await resolveRequests(requests);
+  await completeRequests(requests);
 
   expect(requests).toHaveLength(8);
 });
@@ -84,7 +84,7 @@ test("sends no further request after an abort", async () => {
   const pipeline = await startPipeline({ endOffset: 100 * MIB, maxChunkBytes: MIB, signal: abortController.signal });
 
   abortController.abort();
-  await resolveRequests(pipeline.requests);
+  await completeRequests(pipeline.requests);
 
   expect(pipeline.requests).toHaveLength(8);
   expect(pipeline.outcome).toMatchObject({ code: "cancelled" });
@@ -94,8 +94,8 @@ test("without endOffset, deepens with each result until the consumer stops it", 
   const pipeline = await startPipeline({ endOffset: undefined });
   expect(pipeline.requests).toHaveLength(1);
 
-  await resolveRequests(pipeline.requests);
-  await resolveRequests(pipeline.requests, "end");
+  await completeRequests(pipeline.requests);
+  await completeRequests(pipeline.requests, "end");
 
   expect(pipeline.requests).toHaveLength(3);
   expect(pipeline).toMatchObject({ outcome: "resolved", results: [0, "end"] });
