@@ -16,7 +16,7 @@ async function submitDialog(page, text, buttonName) {
 }
 
 async function addDirectories(page, demoHost, directoryCount) {
-  for (let number = 1; number <= directoryCount; number += 1) mkdirSync(`${demoHost.siteDirectory}/site-${number}`);
+  for (let index = 1; index <= directoryCount; index += 1) mkdirSync(`${demoHost.siteDirectory}/site-${index}`);
   await selectDirectoryAction(page, "Refresh");
   await getRow(page, "site-1").hover();
 }

@@ -8,7 +8,9 @@ import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useSettings } from "@/hooks/use-settings";
 import { useStores } from "@/hooks/use-stores";
 
+/** The `min-h` class of EntryRow. */
 const MIN_ROW_HEIGHT_PT = 60;
+/** A lower bound for the header and the path above the rows. */
 const MIN_HEADER_HEIGHT_PT = 100;
 /** Until a new order has lasted this long, only the rows that fit in the window are sorted and rendered. */
 const SETTLE_DELAY_MS = 250;

@@ -28,7 +28,7 @@ interface SwipeableProps {
 
 /**
  * Slides its children with a horizontal pan. Gesture Handler's own Swipeable mounts six animated views and two
- * gestures for each row, which is most of the time that a list takes to appear.
+ * gestures for each row, which delays a list's first rows.
  */
 export function Swipeable({ ref, openWidth, isOpen, onSwipeStart, onClose, children }: SwipeableProps): ReactNode {
   const translateX = useSharedValue(0);
