@@ -16,21 +16,17 @@ export function sortEntries(
   limit = entries.length,
 ): BrowserEntry[] {
   const direction = isDescending ? -1 : 1;
-  function compareIndexes(firstIndex: number, secondIndex: number): number {
-    const first = entries[firstIndex];
-    const second = entries[secondIndex];
+  function compareEntries(first: BrowserEntry, second: BrowserEntry): number {
     const isFirstDirectory = opensAsDirectory(first);
     if (isFirstDirectory !== opensAsDirectory(second)) return isFirstDirectory ? -1 : 1;
     const difference = sortKey === "name" ? 0 : (first[sortKey] ?? 0) - (second[sortKey] ?? 0);
-    return direction * (difference || compareNames(first.name, second.name) || firstIndex - secondIndex);
+    // A server can list one name twice.
+    return direction * (difference || compareNames(first.name, second.name) || first.size - second.size);
   }
 
-  const indexes = entries.map((_entry, index) => index);
-  if (indexes.length > limit) quickselect(indexes, limit, 0, indexes.length - 1, compareIndexes);
-  return indexes
-    .slice(0, limit)
-    .sort(compareIndexes)
-    .map((index) => entries[index]);
+  const selectedEntries = entries.slice();
+  if (entries.length > limit) quickselect(selectedEntries, limit, 0, entries.length - 1, compareEntries);
+  return selectedEntries.slice(0, limit).sort(compareEntries);
 }
 
 export function filterEntries(entries: BrowserEntry[], query: string, showsHiddenFiles: boolean): BrowserEntry[] {
