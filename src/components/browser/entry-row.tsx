@@ -1,43 +1,19 @@
-import FileArchive from "lucide-react-native/icons/file-archive";
-import FileBraces from "lucide-react-native/icons/file-braces";
-import FileCode from "lucide-react-native/icons/file-code";
-import FileCog from "lucide-react-native/icons/file-cog";
-import FilePlay from "lucide-react-native/icons/file-play";
-import FileSymlink from "lucide-react-native/icons/file-symlink";
-import FileText from "lucide-react-native/icons/file-text";
-import Folder from "lucide-react-native/icons/folder";
-import FolderSymlink from "lucide-react-native/icons/folder-symlink";
-import Image from "lucide-react-native/icons/image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CheckboxIndicator } from "@/components/ui/checkbox";
-import { type IconComponent, IconTile } from "@/components/ui/icon";
 import { RowMenuButton } from "@/components/ui/row-menu-button";
 import { type SwipeAction, SwipeRow } from "@/components/ui/swipe-row";
 import { Text } from "@/components/ui/text";
-import { type BrowserEntry, opensAsDirectory } from "@/core/browser/browser-entry";
-import { type FileKind, getFileKind } from "@/core/browser/file-kind";
+import type { BrowserEntry } from "@/core/browser/browser-entry";
 import { formatOctalMode, formatSymbolicMode } from "@/core/browser/permissions";
 import { toDisplayText } from "@/core/encoding/lossless-utf8";
 import { cn } from "@/lib/cn";
+import { EntryIcon } from "./entry-icon";
 import { useEntrySummary } from "./use-entry-summary";
 
-const FILE_ICONS: Record<FileKind, IconComponent> = {
-  image: Image,
-  archive: FileArchive,
-  media: FilePlay,
-  document: FileText,
-  config: FileCog,
-  data: FileBraces,
-  code: FileCode,
-  text: FileText,
-};
-
-function getEntryIcon(entry: BrowserEntry): IconComponent {
-  if (entry.type === "symlink") return opensAsDirectory(entry) ? FolderSymlink : FileSymlink;
-  return entry.type === "directory" ? Folder : FILE_ICONS[getFileKind(entry.name)];
-}
+/** The `min-h` class of the row. */
+export const MIN_ROW_HEIGHT_PT = 60;
 
 interface EntryRowProps {
   entry: BrowserEntry;
@@ -82,7 +58,7 @@ export function EntryRow({
       )}
     >
       {isSelected !== undefined && <CheckboxIndicator isChecked={isSelected} />}
-      <IconTile icon={getEntryIcon(entry)} tone={opensAsDirectory(entry) ? "primary" : "neutral"} />
+      <EntryIcon entry={entry} />
       <View className="flex-1">
         <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
           {name}

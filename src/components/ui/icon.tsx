@@ -1,6 +1,7 @@
 import type Circle from "lucide-react-native/icons/circle";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import Svg, { Path } from "react-native-svg";
 import { cn } from "@/lib/cn";
 import { useTheme } from "@/theme/theme";
 import type { ColorToken } from "@/theme/tokens";
@@ -35,11 +36,38 @@ interface IconTileProps {
   size?: keyof typeof TILE_SIZES;
 }
 
+function getTileClass(size: keyof typeof TILE_SIZES, tone: Tone): string {
+  return cn("items-center justify-center", TILE_SIZES[size].className, TONES[tone].tintClass);
+}
+
 /** An icon on a tinted background. */
 export function IconTile({ icon, tone = "neutral", size = "medium" }: IconTileProps): ReactNode {
   return (
-    <View className={cn("items-center justify-center", TILE_SIZES[size].className, TONES[tone].tintClass)}>
+    <View className={getTileClass(size, tone)}>
       <Icon icon={icon} size={TILE_SIZES[size].iconSize} color={TONES[tone].iconColor} />
+    </View>
+  );
+}
+
+/**
+ * An IconTile for a recycled row whose icon changes. A new `path`, from `getIconPath`, updates one view, whereas a new
+ * IconComponent mounts a view for each of its shapes.
+ */
+export function PathIconTile({ path, tone }: { path: string; tone: Tone }): ReactNode {
+  const { colors } = useTheme();
+  const { iconSize } = TILE_SIZES.medium;
+  return (
+    <View className={getTileClass("medium", tone)}>
+      <Svg aria-hidden width={iconSize} height={iconSize} viewBox="0 0 24 24" style={ICON_STYLE}>
+        <Path
+          d={path}
+          fill="none"
+          stroke={colors[TONES[tone].iconColor]}
+          strokeWidth={2}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
     </View>
   );
 }
