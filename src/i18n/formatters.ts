@@ -44,11 +44,21 @@ function createFormatters(t: TFunction, languageTag: string): Formatters {
   });
   const dayFormat = new Intl.DateTimeFormat(languageTag, { day: "numeric", month: "short" });
   const dateFormat = new Intl.DateTimeFormat(languageTag, { day: "numeric", month: "short", year: "numeric" });
+  // Each row of a listing needs these texts, and `t` resolves the language and the key again in each call.
+  const templateOptions = { lng: languageTag, skipInterpolation: true };
+  const unitTemplates = BYTE_UNITS.map((unit) => t(`common.units.${unit}`, templateOptions));
+  const dayAndTimeTemplate = t("common.time.dayAndTime", templateOptions);
+  const todayText = t("common.time.today", templateOptions);
+  const yesterdayText = t("common.time.yesterday", templateOptions);
+
+  function joinDayAndTime(day: string, time: string): string {
+    return dayAndTimeTemplate.replace("{{day}}", day).replace("{{time}}", time);
+  }
 
   function formatDay(timestamp: number): string {
     const dayDifference = getCalendarDayDifference(timestamp);
-    if (dayDifference === 0) return t("common.time.today");
-    if (dayDifference === 1) return t("common.time.yesterday");
+    if (dayDifference === 0) return todayText;
+    if (dayDifference === 1) return yesterdayText;
     return (isCurrentYear(timestamp) ? dayFormat : dateFormat).format(timestamp);
   }
 
@@ -62,9 +72,10 @@ function createFormatters(t: TFunction, languageTag: string): Formatters {
         value /= BYTES_PER_UNIT;
         unitIndex += 1;
       }
-      return t(`common.units.${BYTE_UNITS[unitIndex]}`, {
-        value: decimalFormat.format(value < 100 ? value : Math.round(value)),
-      });
+      return unitTemplates[unitIndex].replace(
+        "{{value}}",
+        decimalFormat.format(value < 100 ? value : Math.round(value)),
+      );
     },
     formatDuration(durationMs) {
       const days = Math.floor(durationMs / DAY_MS);
@@ -77,11 +88,11 @@ function createFormatters(t: TFunction, languageTag: string): Formatters {
     },
     formatDateTime(timestamp) {
       const day = formatDay(timestamp);
-      return isCurrentYear(timestamp) ? t("common.time.dayAndTime", { day, time: timeFormat.format(timestamp) }) : day;
+      return isCurrentYear(timestamp) ? joinDayAndTime(day, timeFormat.format(timestamp)) : day;
     },
     formatDate: (timestamp) => dateFormat.format(timestamp),
     formatFullDateTime: (timestamp) =>
-      t("common.time.dayAndTime", { day: dateFormat.format(timestamp), time: preciseTimeFormat.format(timestamp) }),
+      joinDayAndTime(dateFormat.format(timestamp), preciseTimeFormat.format(timestamp)),
     formatRelativeTime(timestamp) {
       const elapsedMs = Date.now() - timestamp;
       if (elapsedMs < MINUTE_MS) return t("common.time.now");

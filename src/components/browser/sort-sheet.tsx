@@ -7,12 +7,12 @@ import { SheetTitle } from "@/components/ui/sheet-title";
 import { SORT_KEYS } from "@/core/settings/settings";
 import { useSettings } from "@/hooks/use-settings";
 
-export function SortSheet({ onClose }: { onClose(): void }): ReactNode {
+/** Separate from SortSheet, so that a change of the settings does not render the sheet. */
+function SortOptions(): ReactNode {
   const { t } = useTranslation();
   const [settings, changeSettings] = useSettings();
   return (
-    <Sheet label={t("browser.sort.title")} onClose={onClose}>
-      <SheetTitle title={t("browser.sort.title")} />
+    <>
       <ListSection>
         {SORT_KEYS.map((sortKey) => (
           <RadioRow
@@ -35,6 +35,16 @@ export function SortSheet({ onClose }: { onClose(): void }): ReactNode {
           onChange={(showsHiddenFiles) => changeSettings({ showsHiddenFiles })}
         />
       </ListSection>
+    </>
+  );
+}
+
+export function SortSheet({ onClose }: { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet label={t("browser.sort.title")} onClose={onClose}>
+      <SheetTitle title={t("browser.sort.title")} />
+      <SortOptions />
     </Sheet>
   );
 }
