@@ -81,6 +81,31 @@ test("progress renders only the row of its job", async () => {
   expect(useJobDescription.mock.calls.map(([job]) => job.name)).toEqual(["menu.pdf"]);
 });
 
+describe("while the list scrolls", () => {
+  beforeEach(async () => {
+    services.deviceStatus.setState({ isOnline: false });
+    await enqueueDownload("menu.pdf");
+    await enqueueDownload("other.pdf");
+    const [firstJob, secondJob] = transfers.jobs.getState();
+    transfers.jobs = createStore(() => [{ ...firstJob, state: "running" }, secondJob]);
+    renderApp(device, "/transfers");
+    fireEvent.scroll(await screen.findByText("menu.pdf"), { nativeEvent: { contentOffset: { x: 0, y: 10 } } });
+    act(() => transfers.jobs.setState([{ ...firstJob, state: "done", finishedAt: Date.now() }, secondJob], true));
+  });
+
+  test("a running job that finishes shows that it is done", () => {
+    expect(screen.getByRole("button", { name: /^menu\.pdf, Done/ })).toBeOnTheScreen();
+  });
+
+  test("a finished job moves to its section only after the scroll", () => {
+    expect(screen.queryByText("Today")).toBeNull();
+
+    act(() => jest.advanceTimersByTime(300));
+
+    expect(screen.getByText("Today")).toBeOnTheScreen();
+  });
+});
+
 test("a directory's sheet names the file that failed", async () => {
   services.host.files.addFile("/home/deploy/site/index.html", "content");
   services.host.files.addFile("/home/deploy/site/.env", "content").mode = 0;

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { SectionTitle } from "@/components/ui/list-section";
 import { ScreenList } from "@/components/ui/screen-list";
-import { useIsScrolling } from "@/components/ui/use-is-scrolling";
 import type { TransferJob } from "@/core/transfers/transfer-job";
 import { useStores } from "@/hooks/use-stores";
 import { SCREEN_GUTTER_PT } from "@/theme/tokens";
@@ -15,11 +14,10 @@ import { TransferBanner } from "./transfer-banner";
 import { useDownloadCommands } from "./use-download-commands";
 import { useJobActions } from "./use-job-actions";
 
-export function JobList({ items }: { items: JobListItem[] }): ReactNode {
+export function JobList({ items, onScroll }: { items: JobListItem[]; onScroll(): void }): ReactNode {
   const { t } = useTranslation();
   const [menuJobId, setMenuJobId] = useState<string>();
   const menuJob = useStore(useStores().transfers.jobs, (jobs) => menuJobId && jobs.find((job) => job.id === menuJobId));
-  const [isScrolling, recordScrollEvent] = useIsScrolling();
   const actions = useJobActions();
   const { shareDownload } = useDownloadCommands();
 
@@ -42,8 +40,7 @@ export function JobList({ items }: { items: JobListItem[] }): ReactNode {
     <>
       <ScreenList
         data={items}
-        isFrozen={isScrolling}
-        onScrollOffsetChange={recordScrollEvent}
+        onScrollOffsetChange={onScroll}
         renderItem={renderItem}
         keyExtractor={(item) => (typeof item === "string" ? item : item.id)}
         getItemType={(item) => typeof item}

@@ -30,6 +30,7 @@ import { cn } from "@/lib/cn";
 import { TONES, type Tone } from "@/theme/tones";
 import { JobProgress } from "./job-progress";
 import { getJobStatus, hasJobStarted, isFinishedDownload, type JobStatus } from "./job-status";
+import { useCurrentJob } from "./use-current-job";
 import type { JobActions } from "./use-job-actions";
 import { useJobDescription } from "./use-job-description";
 
@@ -56,8 +57,9 @@ interface JobRowProps {
  * Subscribes to the job's progress itself, so that an update renders no other row. It is memoized because each job that
  * finishes changes the index of all later rows, and FlashList then calls `renderItem` for them.
  */
-export const JobRow = memo(function JobRow({ job, actions, onPress, onLongPress }: JobRowProps): ReactNode {
+export const JobRow = memo(function JobRow({ job: listedJob, actions, onPress, onLongPress }: JobRowProps): ReactNode {
   const { t } = useTranslation();
+  const job = useCurrentJob(listedJob);
   const { formatPercent } = useFormatters();
   const progress = useStore(useStores().transfers.progress, (progressByJobId) => progressByJobId[job.id]);
   const isOnline = useStore(useServices().deviceStatus, (deviceStatus) => deviceStatus.isOnline);

@@ -4,7 +4,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { Banner, BannerButton } from "@/components/ui/banner";
-import { isJobActive } from "@/core/transfers/transfer-job";
 import { useServices } from "@/hooks/use-services";
 import { useStores } from "@/hooks/use-stores";
 
@@ -13,7 +12,7 @@ export function TransferBanner(): ReactNode {
   const { t } = useTranslation();
   const { deviceStatus, openAppSettings } = useServices();
   const { transfers, backgroundTransfers } = useStores();
-  const hasActiveJobs = useStore(transfers.jobs, (jobs) => jobs.some(isJobActive));
+  const hasActiveJobs = useStore(transfers.counts, ({ queued, running }) => queued + running > 0);
   const isOnline = useStore(deviceStatus, (status) => status.isOnline);
   const notificationPermission = useStore(backgroundTransfers.notificationPermission);
   if (!hasActiveJobs) return null;

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { Text } from "@/components/ui/text";
-import { isJobActive } from "@/core/transfers/transfer-job";
 import { useStores } from "@/hooks/use-stores";
 import { cn } from "@/lib/cn";
 
@@ -10,10 +9,11 @@ const MAX_SHOWN_COUNT = 99;
 
 /** Shows the number of active jobs on the tab's icon, or "!" if none is active and one has failed. */
 export function TransferCountBadge(): ReactNode {
-  const jobs = useStore(useStores().transfers.jobs);
-  const activeCount = jobs.filter(isJobActive).length;
+  const { counts } = useStores().transfers;
+  const activeCount = useStore(counts, ({ queued, running }) => Math.min(queued + running, MAX_SHOWN_COUNT + 1));
+  const hasFailedJobs = useStore(counts, ({ failed }) => failed > 0);
   const isIdle = activeCount === 0;
-  if (isIdle && !jobs.some((job) => job.state === "failed")) return null;
+  if (isIdle && !hasFailedJobs) return null;
 
   const countText = activeCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : activeCount;
   return (

@@ -1,14 +1,14 @@
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import { useStore } from "zustand";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { StatusLine } from "@/components/ui/status-line";
 import { Text } from "@/components/ui/text";
 import { getDoneFraction, getTransferTotals } from "@/core/background/transfer-totals";
 import { isJobActive, type TransferJob } from "@/core/transfers/transfer-job";
 import { useFormatters } from "@/hooks/use-formatters";
+import { usePausableStore } from "@/hooks/use-pausable-store";
 import { useStores } from "@/hooks/use-stores";
 import { wasJobSkipped } from "./job-status";
 
@@ -41,7 +41,8 @@ function TransfersLink({ summary, children }: { summary: string; children: React
 function ActiveSummary({ jobs }: { jobs: TransferJob[] }): ReactNode {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
-  const { activeCount, doneBytes, totalBytes } = getTransferTotals(jobs, useStore(useStores().transfers.progress));
+  const progress = usePausableStore(useStores().transfers.progress, !useIsFocused());
+  const { activeCount, doneBytes, totalBytes } = getTransferTotals(jobs, progress);
   const fraction = getDoneFraction(doneBytes, totalBytes);
   const label = t("transfers.count.active", { count: activeCount });
   return (
@@ -62,7 +63,8 @@ function ActiveSummary({ jobs }: { jobs: TransferJob[] }): ReactNode {
 /** The state of one server's jobs, as a link to the Transfers tab. Without a recent job, it shows `fallback`. */
 export function TransferSummary({ serverId, fallback }: { serverId: string; fallback?: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const jobs = useStore(useStores().transfers.jobs).filter((job) => job.serverId === serverId);
+  const allJobs = usePausableStore(useStores().transfers.jobs, !useIsFocused());
+  const jobs = allJobs.filter((job) => job.serverId === serverId);
   if (jobs.some(isJobActive)) return <ActiveSummary jobs={jobs} />;
 
   const shownJobs = jobs.filter(shouldShowJob);

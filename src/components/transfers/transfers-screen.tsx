@@ -1,16 +1,17 @@
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useStore } from "zustand";
 import { ActionSheet } from "@/components/ui/action-sheet";
 import { Button, IconButton } from "@/components/ui/button";
 import { CONTENT_COLUMN_CLASS, Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { StatePanel } from "@/components/ui/state-panel";
+import { useIsScrolling } from "@/components/ui/use-is-scrolling";
+import { usePausableStore } from "@/hooks/use-pausable-store";
 import { useStores } from "@/hooks/use-stores";
 import { cn } from "@/lib/cn";
 import { JobList } from "./job-list";
@@ -38,7 +39,10 @@ function EmptyPanel({ filter, onShowAll }: { filter: JobFilter; onShowAll(): voi
 
 export function TransfersScreen(): ReactNode {
   const { t } = useTranslation();
-  const jobs = useStore(useStores().transfers.jobs);
+  const isFocused = useIsFocused();
+  const [isScrolling, recordScrollEvent] = useIsScrolling();
+  // Rows must not move while the list scrolls.
+  const jobs = usePausableStore(useStores().transfers.jobs, isScrolling || !isFocused);
   const { getQueueActions } = useJobActions();
   const [filter, setFilter] = useState<JobFilter>("all");
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -64,7 +68,7 @@ export function TransfersScreen(): ReactNode {
           </View>
         )}
         {items.length > 0 ? (
-          <JobList key={filter} items={items} />
+          <JobList key={filter} items={items} onScroll={recordScrollEvent} />
         ) : (
           <EmptyPanel filter={jobs.length > 0 ? filter : "all"} onShowAll={() => setFilter("all")} />
         )}

@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
 import { getDoneFraction } from "@/core/background/transfer-totals";
+import { findServer } from "@/core/servers/server-store";
 import { fromStoredError } from "@/core/transfers/stored-error";
 import type { TransferJob } from "@/core/transfers/transfer-job";
 import type { TransferProgress } from "@/core/transfers/transfer-queue";
 import { useFormatters } from "@/hooks/use-formatters";
-import { useServer } from "@/hooks/use-server";
+import { useStores } from "@/hooks/use-stores";
 import { describeError } from "@/i18n/describe-error";
 import { wasJobSkipped } from "./job-status";
 
@@ -17,7 +19,8 @@ interface JobDescription {
 
 export function useServerName(serverId: string): string {
   const { t } = useTranslation();
-  return useServer(serverId)?.name ?? t("transfers.deletedServer");
+  const serverName = useStore(useStores().servers, (servers) => findServer(servers, serverId)?.name);
+  return serverName ?? t("transfers.deletedServer");
 }
 
 export function useJobDescription(job: TransferJob, progress: TransferProgress | undefined): JobDescription {

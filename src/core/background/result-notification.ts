@@ -16,9 +16,10 @@ export function addResultListener(context: BackgroundContext, listener: (result:
   const activeJobIds = new Set(getActiveJobIds(context.transfers.jobs.getState()));
   let hasReportedSuspension = false;
 
-  context.transfers.jobs.subscribe((jobs) => {
+  context.transfers.jobs.subscribe((jobs, previousJobs) => {
     if (isForeground(context)) hasReportedSuspension = false;
-    for (const jobId of getActiveJobIds(jobs)) activeJobIds.add(jobId);
+    const changedJobs = jobs.filter((job, index) => job !== previousJobs[index]);
+    for (const jobId of getActiveJobIds(changedJobs)) activeJobIds.add(jobId);
     if (jobs.some(isJobActive)) return;
 
     const endedJobs = jobs.filter((job) => activeJobIds.has(job.id));

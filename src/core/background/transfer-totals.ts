@@ -1,6 +1,8 @@
 import { isJobActive, type TransferJob } from "@/core/transfers/transfer-job";
 import type { TransferProgress } from "@/core/transfers/transfer-queue";
 
+type ProgressByJobId = Partial<Record<string, TransferProgress>>;
+
 export interface TransferTotals {
   activeCount: number;
   doneBytes: number;
@@ -13,11 +15,17 @@ export function getDoneFraction(doneBytes: number, totalBytes: number): number {
   return totalBytes > 0 ? Math.min(1, Math.floor((doneBytes * 100) / totalBytes) / 100) : 0;
 }
 
+function getRate(progress: TransferProgress | undefined): number {
+  return progress && !progress.isStalled ? progress.bytesPerSecond : 0;
+}
+
+/** Returns the bytes per second of all running jobs. */
+export function getTotalRate(progressByJobId: ProgressByJobId): number {
+  return Object.values(progressByJobId).reduce((sum, progress) => sum + getRate(progress), 0);
+}
+
 /** Sums the active jobs and the done ones that were queued with them, so that a job's end does not lower the total. */
-export function getTransferTotals(
-  jobs: readonly TransferJob[],
-  progressByJobId: Partial<Record<string, TransferProgress>>,
-): TransferTotals {
+export function getTransferTotals(jobs: readonly TransferJob[], progressByJobId: ProgressByJobId): TransferTotals {
   const totals = { activeCount: 0, doneBytes: 0, totalBytes: 0, bytesPerSecond: 0 };
   const firstActiveJob = jobs.find(isJobActive);
   const lastActiveJob = jobs.findLast(isJobActive);
@@ -30,7 +38,7 @@ export function getTransferTotals(
       totals.activeCount += 1;
       totals.doneBytes += progress?.doneBytes ?? job.doneBytes;
       totals.totalBytes += job.totalBytes;
-      if (progress && !progress.isStalled) totals.bytesPerSecond += progress.bytesPerSecond;
+      totals.bytesPerSecond += getRate(progress);
     } else if (state === "done" && createdAt <= lastActiveJob.createdAt && finishedAt >= firstActiveJob.createdAt) {
       totals.doneBytes += job.doneBytes;
       totals.totalBytes += job.doneBytes;

@@ -1,7 +1,7 @@
 import { withTimeout } from "@/core/async/timeout";
 import type { DirectoryCache } from "@/core/browser/directory-cache";
 import { getRemoteAccount } from "@/core/servers/remote-account";
-import { findServer } from "@/core/servers/server-store";
+import { omitTombstones } from "@/core/servers/server-store";
 import { createConflictResolver } from "./conflict-resolver";
 import { createDownloadJobs, createDuplicateJob, createUploadJobs, type JobServer, UNSTARTED_JOB } from "./create-jobs";
 import { createDirectoryInvalidator } from "./directory-invalidator";
@@ -84,8 +84,9 @@ export async function startTransferQueue(dependencies: QueueDependencies): Promi
     if (job.isSuspended) scheduler.setJobState(job, { state: "queued" });
   }
 
-  function cancelJobOfDeletedServer(job: TransferJob): void {
-    if (!isJobFinished(job) && !findServer(servers.getState(), job.serverId)) cancelJob(job);
+  function cancelJobsOfDeletedServers(): void {
+    const serverIds = new Set(omitTombstones(servers.getState()).map(({ id }) => id));
+    for (const job of jobs.getAll()) if (!serverIds.has(job.serverId)) cancelJob(job);
   }
 
   function getJobServer(serverId: string): JobServer {
@@ -111,18 +112,22 @@ export async function startTransferQueue(dependencies: QueueDependencies): Promi
     return failedItems.flatMap(({ id, error }) => (error ? [{ relativePath: id, error }] : []));
   }
 
+  cancelJobsOfDeletedServers();
   changeAllJobs((job) => {
     interruptJob(job);
     resumeSuspendedJob(job);
-    cancelJobOfDeletedServer(job);
   });
-  servers.subscribe(() => changeAllJobs(cancelJobOfDeletedServer));
+  servers.subscribe(() => {
+    cancelJobsOfDeletedServers();
+    scheduler.commitChanges();
+  });
   deviceStatus.subscribe(({ isOnline }, previousStatus) => {
     if (isOnline !== previousStatus.isOnline) changeAllJobs(interruptJob);
   });
 
   return {
     jobs: jobs.published,
+    counts: jobs.publishedCounts,
     progress: scheduler.progress,
     conflicts: conflictResolver.prompts,
     enqueueDownloads: async (serverId, sources) =>

@@ -52,6 +52,7 @@ export const transferJobSchema = z.object({
 
 export type TransferJob = z.infer<typeof transferJobSchema>;
 export type TransferState = TransferJob["state"];
+export type JobCounts = Record<TransferState, number>;
 export type RestartReason = NonNullable<TransferJob["restartReason"]>;
 export type JobTotals = Pick<
   TransferJob,

@@ -271,3 +271,29 @@ test("progress reports a stall", async () => {
 
   expect(fixture.transfers.progress.getState()[jobId]).toMatchObject({ bytesPerSecond: 0, isStalled: true });
 });
+
+test("counts the jobs in each state", async () => {
+  await fixture.runDownload("backup.tar");
+  fixture.deviceStatus.setState({ isOnline: false });
+  const [pausedJobId, removedJobId] = await fixture.startDownloads("backup.tar", "backup.tar", "backup.tar");
+
+  fixture.transfers.pauseJob(pausedJobId);
+  fixture.transfers.removeJob(removedJobId);
+
+  expect(fixture.transfers.counts.getState()).toEqual({
+    queued: 1,
+    running: 0,
+    paused: 1,
+    failed: 0,
+    done: 1,
+    cancelled: 0,
+  });
+});
+
+test("counts the stored jobs after a restart", async () => {
+  await fixture.runDownload("backup.tar");
+
+  await fixture.restartApp();
+
+  expect(fixture.transfers.counts.getState()).toMatchObject({ queued: 0, running: 0, done: 1 });
+});

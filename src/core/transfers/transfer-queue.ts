@@ -2,7 +2,7 @@ import type { PromptQueue } from "@/core/async/prompt-queue";
 import type { LocalEntry } from "@/core/files/local-files";
 import type { ReadonlyStore } from "@/core/storage/persisted-store";
 import type { StoredError } from "./stored-error";
-import type { TransferJob } from "./transfer-job";
+import type { JobCounts, TransferJob } from "./transfer-job";
 
 /** A remote file or directory, or a link to one. */
 export interface DownloadSource {
@@ -61,6 +61,8 @@ export interface FileFailure {
 export interface TransferQueue {
   /** Oldest first. It changes when a job changes state, never for progress; an unchanged job keeps its identity. */
   jobs: ReadonlyStore<readonly TransferJob[]>;
+  /** The number of `jobs` in each state. */
+  counts: ReadonlyStore<JobCounts>;
   /** The running jobs by id. It changes at most 5 times a second; an unchanged entry keeps its identity. */
   progress: ReadonlyStore<Partial<Record<string, TransferProgress>>>;
   conflicts: PromptQueue<ConflictRequest, ConflictAnswer>;
