@@ -14,6 +14,7 @@ function DirectoryNavigator({ server, initialPath }: { server: Server; initialPa
   const [history, setHistory] = useState([{ path: initialPath, scrollOffset: 0 }]);
   const { path, scrollOffset } = history[history.length - 1];
   const currentScrollOffsetRef = useRef(0);
+  const [viewKey, setViewKey] = useState(0);
 
   function recordScrollOffset(offset: number): void {
     currentScrollOffsetRef.current = offset;
@@ -28,12 +29,14 @@ function DirectoryNavigator({ server, initialPath }: { server: Server; initialPa
     } else {
       setHistory(history.slice(0, index + 1));
     }
+    // Between two unscrolled directories the view stays mounted and recycles its rows. Only a new view sets an offset.
+    if (currentScrollOffsetRef.current > 0 || history[index]?.scrollOffset > 0) setViewKey(viewKey + 1);
     recordScrollOffset(0);
   }
 
   return (
     <DirectoryView
-      key={path}
+      key={viewKey}
       server={server}
       path={path}
       initialScrollOffset={scrollOffset}

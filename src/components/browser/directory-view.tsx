@@ -1,7 +1,7 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import FolderPlus from "lucide-react-native/icons/folder-plus";
 import Upload from "lucide-react-native/icons/upload";
-import { type ReactElement, type ReactNode, useState } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TransferSummary } from "@/components/transfers/transfer-summary";
@@ -14,6 +14,7 @@ import { getOpenAction } from "@/core/browser/open-action";
 import type { Server } from "@/core/servers/server";
 import { useIsCompact } from "@/hooks/use-is-compact";
 import { useIsTwoPane } from "@/hooks/use-is-two-pane";
+import { useKeyedState } from "@/hooks/use-keyed-state";
 import { useScreenBack } from "@/hooks/use-screen-back";
 import { useStores } from "@/hooks/use-stores";
 import { openEditor } from "@/lib/server-routes";
@@ -53,10 +54,10 @@ export function DirectoryView({
 }: DirectoryViewProps): ReactNode {
   const { t } = useTranslation();
   const { directories } = useStores();
-  const [query, setQuery] = useState("");
-  const [overlay, showOverlay] = useState<Overlay>();
+  const [query, setQuery] = useKeyedState(path, "");
+  const [overlay, showOverlay] = useKeyedState<Overlay | undefined>(path, undefined);
   const listing = useListing(server.id, path, query, initialScrollOffset);
-  const selection = useSelection(listing.visibleEntries);
+  const selection = useSelection(path, listing.visibleEntries);
   const { paths: selectedPaths, toggle: toggleSelection } = selection;
   const commands = useDirectoryCommands(server.id, path);
   const { getSwipeActions, getMenuActions } = useEntryActions({
@@ -141,6 +142,7 @@ export function DirectoryView({
       </PathBar>
       <EntryList
         server={server}
+        path={path}
         listing={listing}
         initialScrollOffset={initialScrollOffset}
         onScrollOffsetChange={onScrollOffsetChange}

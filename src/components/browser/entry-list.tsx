@@ -1,18 +1,21 @@
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import SearchX from "lucide-react-native/icons/search-x";
-import { type ReactElement, type ReactNode, useState } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { RefreshControl } from "react-native";
+import { RefreshControl, View } from "react-native";
 import { ConnectionErrorBanner } from "@/components/connection/connection-error-banner";
 import { ConnectionErrorPanel } from "@/components/connection/connection-error-panel";
 import { Button } from "@/components/ui/button";
+import { KeepMounted } from "@/components/ui/keep-mounted";
 import { ScreenList } from "@/components/ui/screen-list";
 import { StatePanel } from "@/components/ui/state-panel";
 import type { BrowserEntry } from "@/core/browser/browser-entry";
 import { isNetworkError } from "@/core/remote/remote-error";
 import type { Server } from "@/core/servers/server";
+import { useKeyedState } from "@/hooks/use-keyed-state";
 import { useSettings } from "@/hooks/use-settings";
 import { useTheme } from "@/theme/theme";
+import { DeferredRow } from "./deferred-row";
 import { EntryListSkeleton } from "./entry-list-skeleton";
 import type { VisibleListing } from "./use-listing";
 
@@ -21,6 +24,7 @@ const PRESORTED_SCREEN_COUNT = 10;
 
 interface EntryListProps {
   server: Server;
+  path: string;
   listing: VisibleListing;
   initialScrollOffset: number;
   onScrollOffsetChange(offset: number): void;
@@ -32,6 +36,7 @@ interface EntryListProps {
 /** A directory's rows, or its loading, failed, empty or filtered-out state. */
 export function EntryList({
   server,
+  path,
   listing,
   initialScrollOffset,
   onScrollOffsetChange,
@@ -42,8 +47,8 @@ export function EntryList({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [, changeSettings] = useSettings();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  const { entries, sortedEntries, sortMoreEntries, error, refresh } = listing;
+  const [isRefreshing, setIsRefreshing] = useKeyedState(path, false);
+  const { entries, sortedEntries, orderKey, isSettled, sortMoreEntries, error, refresh } = listing;
 
   async function handleRefresh(): Promise<void> {
     setIsRefreshing(true);
@@ -57,51 +62,66 @@ export function EntryList({
   }
 
   // Cached entries stay visible while the network is down, but not once the server has refused the directory.
-  if (error && !(entries && isNetworkError(error)))
-    return <ConnectionErrorPanel server={server} error={error} onRetry={refresh} />;
-  if (!entries) return <EntryListSkeleton />;
+  const hasErrorBanner = entries !== undefined && isNetworkError(error);
 
-  return (
-    <>
-      {error ? (
-        <ConnectionErrorBanner serverId={server.id} error={error} onRetry={refresh} className="mx-5 my-3" />
-      ) : null}
-      {entries.length === 0 && (
+  function renderPanel(): ReactElement | undefined {
+    if (error && !hasErrorBanner) return <ConnectionErrorPanel server={server} error={error} onRetry={refresh} />;
+    if (!entries) return <EntryListSkeleton />;
+    if (sortedEntries.length > 0) return undefined;
+    if (entries.length === 0) {
+      return (
         <StatePanel icon={FolderOpen} title={t("browser.empty.title")} message={t("browser.empty.message")}>
           <Button variant="secondary" label={t("browser.actions.newDirectory")} onPress={onCreateDirectory} />
         </StatePanel>
+      );
+    }
+    return (
+      <StatePanel
+        icon={SearchX}
+        tone="neutral"
+        title={t("browser.noMatches.title")}
+        message={t("browser.noMatches.message")}
+      >
+        <Button variant="secondary" label={t("browser.noMatches.action")} onPress={showAllEntries} />
+      </StatePanel>
+    );
+  }
+
+  const panel = renderPanel();
+  return (
+    <>
+      {hasErrorBanner && (
+        <ConnectionErrorBanner serverId={server.id} error={error} onRetry={refresh} className="mx-5 my-3" />
       )}
-      {entries.length > 0 && sortedEntries.length === 0 && (
-        <StatePanel
-          icon={SearchX}
-          tone="neutral"
-          title={t("browser.noMatches.title")}
-          message={t("browser.noMatches.message")}
-        >
-          <Button variant="secondary" label={t("browser.noMatches.action")} onPress={showAllEntries} />
-        </StatePanel>
-      )}
-      {sortedEntries.length > 0 && (
-        <ScreenList
-          orderKey={listing.orderKey}
-          initialScrollOffset={initialScrollOffset}
-          onScrollOffsetChange={onScrollOffsetChange}
-          data={sortedEntries}
-          onEndReached={sortMoreEntries}
-          onEndReachedThreshold={PRESORTED_SCREEN_COUNT}
-          renderItem={({ item }) => renderEntry(item)}
-          keyExtractor={(entry) => entry.path}
-          refreshControl={
-            <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={handleRefresh}
-              tintColor={colors.primary}
-              colors={[colors.primary]}
-              progressBackgroundColor={colors.card}
-            />
-          }
-        />
-      )}
+      <View className="flex-1">
+        <KeepMounted isHidden={panel !== undefined}>
+          <ScreenList
+            orderKey={orderKey}
+            isOverscanDelayed={!isSettled}
+            initialScrollOffset={initialScrollOffset}
+            onScrollOffsetChange={onScrollOffsetChange}
+            data={sortedEntries}
+            onEndReached={sortMoreEntries}
+            onEndReachedThreshold={PRESORTED_SCREEN_COUNT}
+            renderItem={({ item, index }) => (
+              <DeferredRow index={index} orderKey={orderKey}>
+                {renderEntry(item)}
+              </DeferredRow>
+            )}
+            keyExtractor={(entry) => entry.path}
+            refreshControl={
+              <RefreshControl
+                refreshing={isRefreshing}
+                onRefresh={handleRefresh}
+                tintColor={colors.primary}
+                colors={[colors.primary]}
+                progressBackgroundColor={colors.card}
+              />
+            }
+          />
+        </KeepMounted>
+        {panel}
+      </View>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "@/components/ui/button";
 import { SearchField } from "@/components/ui/search-field";
+import { useKeyedState } from "@/hooks/use-keyed-state";
 import { Breadcrumb } from "./breadcrumb";
 import { SortSheet } from "./sort-sheet";
 
@@ -20,7 +21,7 @@ interface PathBarProps {
 
 export function PathBar({ path, query, onChangeQuery, onSelectPath, children }: PathBarProps): ReactNode {
   const { t } = useTranslation();
-  const [isFiltering, setIsFiltering] = useState(false);
+  const [isFiltering, setIsFiltering] = useKeyedState(path, false);
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
 
   function toggleFilter(): void {

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { BrowserEntry } from "@/core/browser/browser-entry";
 import { deleteEntries } from "@/core/browser/delete-entries";
@@ -7,6 +6,7 @@ import { moveEntries } from "@/core/browser/entry-operations";
 import { toDisplayText } from "@/core/encoding/lossless-utf8";
 import type { RemoteClient } from "@/core/remote/remote-client";
 import { useDialogs } from "@/hooks/use-dialogs";
+import { useKeyedState } from "@/hooks/use-keyed-state";
 import { useServices } from "@/hooks/use-services";
 import { useStores } from "@/hooks/use-stores";
 import { showToast } from "@/lib/feedback";
@@ -35,7 +35,7 @@ export function useDirectoryCommands(serverId: string, path: string): DirectoryC
   const { localFiles } = useServices();
   const { connections, directories, replacer, transfers } = useStores();
   const { askConfirmation, showError } = useDialogs();
-  const [pendingOperation, setPendingOperation] = useState<LongOperation>();
+  const [pendingOperation, setPendingOperation] = useKeyedState<LongOperation | undefined>(path, undefined);
 
   async function applyChange(change: DirectoryChange): Promise<void> {
     const client = await connections.getVerifiedClient(serverId);

@@ -1,19 +1,17 @@
-import { useEffect, useMemo, useState } from "react";
-import { useWindowDimensions } from "react-native";
+import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 import type { BrowserEntry } from "@/core/browser/browser-entry";
 import { getListingKey, type Listing } from "@/core/browser/directory-cache";
 import { filterEntries, sortEntries } from "@/core/browser/sort-entries";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
+import { useKeyedState } from "@/hooks/use-keyed-state";
 import { useSettings } from "@/hooks/use-settings";
 import { useStores } from "@/hooks/use-stores";
+import { MIN_ROW_HEIGHT_PT } from "./entry-row";
 
-/** The `min-h` class of EntryRow. */
-const MIN_ROW_HEIGHT_PT = 60;
-/** A lower bound for the header and the path above the rows. */
-const MIN_HEADER_HEIGHT_PT = 100;
-/** Until a new order has lasted this long, only the rows that fit in the window are sorted and rendered. */
 const SETTLE_DELAY_MS = 250;
+/** More than a list mounts in the tallest window. */
+const UNSETTLED_ROW_LIMIT = 50;
 const INITIAL_ROW_LIMIT = 2000;
 
 export interface VisibleListing extends Listing {
@@ -21,8 +19,10 @@ export interface VisibleListing extends Listing {
   visibleEntries: BrowserEntry[];
   /** The first of `visibleEntries` in the user's order. Sorting all of a large listing would delay its first rows. */
   sortedEntries: BrowserEntry[];
-  /** Changes with the query and the order, but not with a refresh. */
+  /** Changes with the directory, the query and the order, but not with a refresh. */
   orderKey: string;
+  /** False until `orderKey` has lasted SETTLE_DELAY_MS. Work on rows beyond the window waits for it. */
+  isSettled: boolean;
   /** Extends `sortedEntries`. Call it when the list nears its end. */
   sortMoreEntries(): void;
   refresh(): Promise<void>;
@@ -41,12 +41,11 @@ export function useListing(serverId: string, path: string, query = "", initialSc
     });
   }, [directories, serverId, path]);
 
-  const windowRowCount = Math.ceil((useWindowDimensions().height - MIN_HEADER_HEIGHT_PT) / MIN_ROW_HEIGHT_PT);
   const initialRowIndex = Math.ceil(initialScrollOffset / MIN_ROW_HEIGHT_PT);
-  const [settledRowLimit, setSettledRowLimit] = useState(INITIAL_ROW_LIMIT + initialRowIndex);
-  const orderKey = JSON.stringify([entries !== undefined, query, sortKey, sortsDescending]);
+  const [settledRowLimit, setSettledRowLimit] = useKeyedState(path, INITIAL_ROW_LIMIT + initialRowIndex);
+  const orderKey = JSON.stringify([path, entries !== undefined, query, sortKey, sortsDescending]);
   const isSettled = useDebouncedValue(orderKey, SETTLE_DELAY_MS) === orderKey;
-  const rowLimit = isSettled ? settledRowLimit : Math.max(1, windowRowCount);
+  const rowLimit = isSettled ? settledRowLimit : UNSETTLED_ROW_LIMIT;
   const filteredEntries = useMemo(
     () => filterEntries(entries ?? [], query, showsHiddenFiles),
     [entries, query, showsHiddenFiles],
@@ -67,5 +66,5 @@ export function useListing(serverId: string, path: string, query = "", initialSc
     return directories.refresh(serverId, path);
   }
 
-  return { entries, error, visibleEntries, sortedEntries, orderKey, sortMoreEntries, refresh };
+  return { entries, error, visibleEntries, sortedEntries, orderKey, isSettled, sortMoreEntries, refresh };
 }

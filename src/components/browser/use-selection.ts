@@ -1,5 +1,5 @@
-import { useState } from "react";
 import type { BrowserEntry } from "@/core/browser/browser-entry";
+import { useKeyedState } from "@/hooks/use-keyed-state";
 
 export interface Selection {
   /** Undefined outside selection mode. */
@@ -11,8 +11,9 @@ export interface Selection {
   end(): void;
 }
 
-export function useSelection(visibleEntries: BrowserEntry[]): Selection {
-  const [paths, setPaths] = useState<ReadonlySet<string>>();
+/** Selection mode ends when `directoryPath` changes. */
+export function useSelection(directoryPath: string, visibleEntries: BrowserEntry[]): Selection {
+  const [paths, setPaths] = useKeyedState<ReadonlySet<string> | undefined>(directoryPath, undefined);
   return {
     paths,
     entries: paths ? visibleEntries.filter((entry) => paths.has(entry.path)) : [],

@@ -4,14 +4,16 @@ import { type ReactNode, useLayoutEffect, useRef, useState } from "react";
 
 /** How far beyond the window rows are mounted, once the visible ones are. FlashList's default differs between platforms. */
 const DRAW_DISTANCE_PT = 250;
+/** Added until the first scroll, which can then recycle the spare rows. Mounting one takes several times as long. */
+const SPARE_DISTANCE_PT = 60;
 /** By default FlashList mounts its first rows two at a time, with a layout pass after each pair. */
 const OVERRIDE_PROPS = { initialDrawBatchSize: 24 };
 
 interface ScreenListProps<Item> extends FlashListProps<Item> {
   /** The list returns to its top when this changes. */
   orderKey?: string;
-  /** Keeps the previous `data`, so that rows do not move. */
-  isFrozen?: boolean;
+  /** Mounts no rows beyond the window for now. */
+  isOverscanDelayed?: boolean;
   initialScrollOffset?: number;
   onScrollOffsetChange?(offset: number): void;
 }
@@ -20,17 +22,19 @@ interface ScreenListProps<Item> extends FlashListProps<Item> {
 export function ScreenList<Item>({
   data,
   orderKey,
-  isFrozen,
+  isOverscanDelayed,
   initialScrollOffset,
   onScrollOffsetChange,
   ...props
 }: ScreenListProps<Item>): ReactNode {
   const listRef = useRef<FlashListRef<Item>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
+  const [hasScrolled, setHasScrolled] = useState(false);
+  const overscanDistance = hasScrolled ? DRAW_DISTANCE_PT : DRAW_DISTANCE_PT + SPARE_DISTANCE_PT;
   // A covered screen has no layout, so FlashList would measure each new row as empty and mount all of them.
   const isFocused = useIsFocused();
   const [shownData, setShownData] = useState(isFocused ? data : []);
-  if (isFocused && !isFrozen && shownData !== data) setShownData(data);
+  if (isFocused && shownData !== data) setShownData(data);
 
   useLayoutEffect(() => {
     if (orderKey !== undefined) listRef.current?.scrollToTop();
@@ -42,6 +46,7 @@ export function ScreenList<Item>({
   }
 
   function recordScrollOffset(offset: number): void {
+    setHasScrolled(true);
     // The last event of a scroll can arrive after the list has unmounted, and then reports 0.
     if (listRef.current) onScrollOffsetChange?.(offset);
   }
@@ -53,7 +58,7 @@ export function ScreenList<Item>({
       onScroll={({ nativeEvent }) => recordScrollOffset(nativeEvent.contentOffset.y)}
       data={shownData}
       overrideProps={OVERRIDE_PROPS}
-      drawDistance={isLoaded ? DRAW_DISTANCE_PT : 0}
+      drawDistance={isLoaded && !isOverscanDelayed ? overscanDistance : 0}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
