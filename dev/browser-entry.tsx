@@ -1,5 +1,6 @@
 import "./browser/install-buffer";
 import "@expo/metro-runtime";
+import "./browser/covered-screens.css";
 import "./browser/focus-ring.css";
 import { Toaster } from "burnt/web";
 import { registerRootComponent } from "expo";
