@@ -1,9 +1,11 @@
 import { existsSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { defineConfig } from "@playwright/test";
 
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8091);
 const PREVIEW_DIRECTORY = "dist/preview";
+const MAX_WORKER_COUNT = 4;
 const EXPORT_TIMEOUT_MS = 900_000;
 
 function findChromium(): string {
@@ -32,7 +34,7 @@ export default defineConfig({
   globalSetup: "./e2e/support/global-setup.ts",
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  workers: 2,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   fullyParallel: true,
   forbidOnly: true,
   reporter: "list",
