@@ -157,6 +157,18 @@ test("a new order is shown from its first row", async ({ page, demoHost }) => {
   await expect(getRow(page, "site-100")).toBeInViewport();
 });
 
+test("a new order reaches the rows below the window", async ({ page, demoHost }) => {
+  await addDirectories(page, demoHost, 100);
+  await getRow(page, "site-14").waitFor();
+
+  await getButton(page, "Sort").click();
+  await page.getByRole("switch", { name: "Descending" }).click();
+  await getButton(page, "Close").click();
+
+  await expect(getRow(page, "site-85")).toBeVisible();
+  await expect(getRow(page, "site-14")).toBeHidden();
+});
+
 test("going back restores the scroll position at the end of a large directory", async ({ page, demoHost }) => {
   await addDirectories(page, demoHost, 2500);
   await scrollToRow(page, "site-2500");

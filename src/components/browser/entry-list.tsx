@@ -18,6 +18,7 @@ import { useTheme } from "@/theme/theme";
 import { DeferredRow } from "./deferred-row";
 import { EntryListSkeleton } from "./entry-list-skeleton";
 import type { VisibleListing } from "./use-listing";
+import { useSpareEntries } from "./use-spare-entries";
 
 /** More rows are sorted this far before the end, so that a fling does not stop there. */
 const PRESORTED_SCREEN_COUNT = 10;
@@ -48,6 +49,7 @@ export function EntryList({
   const { colors } = useTheme();
   const [, changeSettings] = useSettings();
   const [isRefreshing, setIsRefreshing] = useKeyedState(path, false);
+  const spareEntries = useSpareEntries();
   const { entries, sortedEntries, orderKey, isSettled, sortMoreEntries, error, refresh } = listing;
 
   async function handleRefresh(): Promise<void> {
@@ -88,38 +90,44 @@ export function EntryList({
   }
 
   const panel = renderPanel();
+  // A list applies `initialScrollOffset` only to its first rows.
+  const isOffsetPending = initialScrollOffset > 0 && !entries;
+  const hiddenEntries = isOffsetPending ? undefined : spareEntries;
+  const listEntries = panel ? hiddenEntries : sortedEntries;
   return (
     <>
       {hasErrorBanner && (
         <ConnectionErrorBanner serverId={server.id} error={error} onRetry={refresh} className="mx-5 my-3" />
       )}
       <View className="flex-1">
-        <KeepMounted isHidden={panel !== undefined}>
-          <ScreenList
-            orderKey={orderKey}
-            isOverscanDelayed={!isSettled}
-            initialScrollOffset={initialScrollOffset}
-            onScrollOffsetChange={onScrollOffsetChange}
-            data={sortedEntries}
-            onEndReached={sortMoreEntries}
-            onEndReachedThreshold={PRESORTED_SCREEN_COUNT}
-            renderItem={({ item, index }) => (
-              <DeferredRow index={index} orderKey={orderKey}>
-                {renderEntry(item)}
-              </DeferredRow>
-            )}
-            keyExtractor={(entry) => entry.path}
-            refreshControl={
-              <RefreshControl
-                refreshing={isRefreshing}
-                onRefresh={handleRefresh}
-                tintColor={colors.primary}
-                colors={[colors.primary]}
-                progressBackgroundColor={colors.card}
-              />
-            }
-          />
-        </KeepMounted>
+        {listEntries && (
+          <KeepMounted isHidden={panel !== undefined}>
+            <ScreenList
+              orderKey={orderKey}
+              isOverscanDelayed={!isSettled}
+              initialScrollOffset={initialScrollOffset}
+              onScrollOffsetChange={onScrollOffsetChange}
+              data={listEntries}
+              onEndReached={sortMoreEntries}
+              onEndReachedThreshold={PRESORTED_SCREEN_COUNT}
+              renderItem={({ item, index }) => (
+                <DeferredRow index={index} orderKey={orderKey}>
+                  {renderEntry(item)}
+                </DeferredRow>
+              )}
+              keyExtractor={(entry) => entry.path}
+              refreshControl={
+                <RefreshControl
+                  refreshing={isRefreshing}
+                  onRefresh={handleRefresh}
+                  tintColor={colors.primary}
+                  colors={[colors.primary]}
+                  progressBackgroundColor={colors.card}
+                />
+              }
+            />
+          </KeepMounted>
+        )}
         {panel}
       </View>
     </>

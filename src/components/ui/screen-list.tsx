@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useLayoutEffect, useRef, useState } from "react";
+import { Frozen } from "./frozen";
 
 /** How far beyond the window rows are mounted, once the visible ones are. FlashList's default differs between platforms. */
 const DRAW_DISTANCE_PT = 250;
@@ -18,9 +19,8 @@ interface ScreenListProps<Item> extends FlashListProps<Item> {
   onScrollOffsetChange?(offset: number): void;
 }
 
-/** The virtualized list of a screen. It takes new `data` only while the screen is focused. */
+/** The virtualized list of a screen. It takes new props only while the screen is focused. */
 export function ScreenList<Item>({
-  data,
   orderKey,
   isOverscanDelayed,
   initialScrollOffset,
@@ -31,10 +31,7 @@ export function ScreenList<Item>({
   const [isLoaded, setIsLoaded] = useState(false);
   const [hasScrolled, setHasScrolled] = useState(false);
   const overscanDistance = hasScrolled ? DRAW_DISTANCE_PT : DRAW_DISTANCE_PT + SPARE_DISTANCE_PT;
-  // A covered screen has no layout, so FlashList would measure each new row as empty and mount all of them.
   const isFocused = useIsFocused();
-  const [shownData, setShownData] = useState(isFocused ? data : []);
-  if (isFocused && shownData !== data) setShownData(data);
 
   useLayoutEffect(() => {
     if (orderKey !== undefined) listRef.current?.scrollToTop();
@@ -52,17 +49,18 @@ export function ScreenList<Item>({
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      onLoad={handleLoad}
-      onScroll={({ nativeEvent }) => recordScrollOffset(nativeEvent.contentOffset.y)}
-      data={shownData}
-      overrideProps={OVERRIDE_PROPS}
-      drawDistance={isLoaded && !isOverscanDelayed ? overscanDistance : 0}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      {...props}
-    />
+    <Frozen isFrozen={!isFocused}>
+      <FlashList
+        ref={listRef}
+        onLoad={handleLoad}
+        onScroll={({ nativeEvent }) => recordScrollOffset(nativeEvent.contentOffset.y)}
+        overrideProps={OVERRIDE_PROPS}
+        drawDistance={isLoaded && !isOverscanDelayed ? overscanDistance : 0}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        {...props}
+      />
+    </Frozen>
   );
 }
