@@ -29,8 +29,9 @@ function DirectoryNavigator({ server, initialPath }: { server: Server; initialPa
     } else {
       setHistory(history.slice(0, index + 1));
     }
-    // Between two unscrolled directories the view stays mounted and recycles its rows. Only a new view sets an offset.
-    if (currentScrollOffsetRef.current > 0 || history[index]?.scrollOffset > 0) setViewKey(viewKey + 1);
+    // Only a new view applies a scroll offset. Between two unscrolled directories it stays mounted and recycles its rows.
+    const nextScrollOffset = index === -1 ? 0 : history[index].scrollOffset;
+    if (currentScrollOffsetRef.current > 0 || nextScrollOffset > 0) setViewKey(viewKey + 1);
     recordScrollOffset(0);
   }
 

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import type { BrowserEntry } from "@/core/browser/browser-entry";
 
 /** The request is sent by then, and a listing from a nearby server has arrived. */
-const DELAY_MS = 50;
+const SPARE_ROW_DELAY_MS = 50;
 /** Fills the window of a phone. */
 const SPARE_ROW_COUNT = 12;
 
@@ -19,7 +19,7 @@ const SPARE_ENTRIES = Array.from(
 export function useSpareEntries(): BrowserEntry[] | undefined {
   const [spareEntries, setSpareEntries] = useState<BrowserEntry[]>();
   useEffect(() => {
-    const timer = setTimeout(() => setSpareEntries(SPARE_ENTRIES), DELAY_MS);
+    const timer = setTimeout(() => setSpareEntries(SPARE_ENTRIES), SPARE_ROW_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
   return spareEntries;

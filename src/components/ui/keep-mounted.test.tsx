@@ -3,7 +3,7 @@ import { render, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
 import { KeepMounted } from "./keep-mounted";
 
-function createElement(isHidden, text) {
+function createKeepMounted(isHidden, text) {
   return (
     <KeepMounted isHidden={isHidden}>
       <Text>{text}</Text>
@@ -12,17 +12,17 @@ function createElement(isHidden, text) {
 }
 
 test("hidden children are transparent and take no touches", () => {
-  render(createElement(false, "first"));
+  render(createKeepMounted(false, "first"));
 
-  screen.rerender(createElement(true, "first"));
+  screen.rerender(createKeepMounted(true, "first"));
 
   expect(screen.root).toHaveStyle({ opacity: 0, pointerEvents: "none" });
 });
 
 test("hidden children take no update", () => {
-  render(createElement(false, "first"));
+  render(createKeepMounted(false, "first"));
 
-  screen.rerender(createElement(true, "second"));
+  screen.rerender(createKeepMounted(true, "second"));
 
   expect(screen.getByText("first", { includeHiddenElements: true })).toBeOnTheScreen();
 });

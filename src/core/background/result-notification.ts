@@ -18,6 +18,7 @@ export function addResultListener(context: BackgroundContext, listener: (result:
 
   context.transfers.jobs.subscribe((jobs, previousJobs) => {
     if (isForeground(context)) hasReportedSuspension = false;
+    // An unchanged job keeps its identity, and comparing references is cheaper than reading each job of a long queue.
     const changedJobs = jobs.filter((job, index) => job !== previousJobs[index]);
     for (const jobId of getActiveJobIds(changedJobs)) activeJobIds.add(jobId);
     if (jobs.some(isJobActive)) return;

@@ -1,7 +1,5 @@
 import { isJobActive, type TransferJob } from "@/core/transfers/transfer-job";
-import type { TransferProgress } from "@/core/transfers/transfer-queue";
-
-type ProgressByJobId = Partial<Record<string, TransferProgress>>;
+import type { ProgressByJobId, TransferProgress } from "@/core/transfers/transfer-queue";
 
 export interface TransferTotals {
   activeCount: number;

@@ -3,11 +3,9 @@ import { shallow } from "zustand/vanilla/shallow";
 import type { RunStatus } from "./job-run";
 import { createProgressSampler } from "./progress-sampler";
 import type { TransferJob } from "./transfer-job";
-import type { TransferProgress, TransferQueue } from "./transfer-queue";
+import type { ProgressByJobId, TransferProgress, TransferQueue } from "./transfer-queue";
 
 const PUBLISH_INTERVAL_MS = 200;
-
-type ProgressByJobId = Partial<Record<string, TransferProgress>>;
 
 export interface ProgressMonitor {
   progress: TransferQueue["progress"];

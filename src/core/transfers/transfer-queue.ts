@@ -24,6 +24,8 @@ export interface TransferProgress {
   resumedFromBytes: number;
 }
 
+export type ProgressByJobId = Partial<Record<string, TransferProgress>>;
+
 export interface ConflictSide {
   isDirectory: boolean;
   size: number;
@@ -64,7 +66,7 @@ export interface TransferQueue {
   /** The number of `jobs` in each state. */
   counts: ReadonlyStore<JobCounts>;
   /** The running jobs by id. It changes at most 5 times a second; an unchanged entry keeps its identity. */
-  progress: ReadonlyStore<Partial<Record<string, TransferProgress>>>;
+  progress: ReadonlyStore<ProgressByJobId>;
   conflicts: PromptQueue<ConflictRequest, ConflictAnswer>;
 
   /** Resolves with the job ids once the jobs are stored. Downloads go to `localFiles.downloadDirectory`. */
